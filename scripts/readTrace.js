@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
+
+const COLUMNS = ['t', 'lat', 'lon', 'accuracy'];
+/** Epoch seconds stay below this for millennia, and epoch milliseconds passed it in 1973. */
+const LEAST_EPOCH_MS = 1e11;
+
+const lineError = (line, problem) => new Error(`line ${line}: ${problem}`);
+
+function readNumber(cell, column, line) {
+  if (/^(|null|nan)$/i.test(cell)) return null;
+  if (!/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(cell)) {
+    throw lineError(line, `${column} is "${cell}"; expected a plain number with a decimal point`);
+  }
+  return Number(cell);
+}
+
+function readFix({ cells, line }, names) {
+  if (cells.length !== names.length) {
+    throw lineError(line, `expected ${names.length} values, found ${cells.length}`);
+  }
+  const [t, lat, lon, accuracy] = COLUMNS.map((column) =>
+    readNumber(cells[names.indexOf(column)], column, line),
+  );
+  if (t < LEAST_EPOCH_MS) throw lineError(line, 't must be a time in epoch milliseconds');
+  return { t: Math.round(t), lat, lon, accuracy };
+}
+
+/** Returns the fixes of a CSV trace in order of delivery, or throws an error naming the line. */
+export function readTrace(file) {
+  const text = readFileSync(file, 'utf8').replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse(text, { delimiter: ',' });
+  if (errors.length) throw lineError(errors[0].row + 1, errors[0].message);
+
+  const [header = { cells: [], line: 1 }, ...rows] = data
+    .map((cells, i) => ({ cells: cells.map((cell) => cell.trim()), line: i + 1 }))
+    .filter(({ cells }) => cells.some(Boolean));
+  const names = header.cells.map((name) => name.toLowerCase());
+  if (!COLUMNS.every((column) => names.includes(column))) {
+    throw lineError(header.line, `expected a comma-separated header with ${COLUMNS.join(',')}`);
+  }
+  return rows.map((row) => readFix(row, names));
+}
