@@ -4,7 +4,9 @@ import { readTrace } from './readTrace';
 
 /** The first row starts the shift, and the last row is the final fix taken on Stop. */
 function replayMetres(fixes) {
-  const duringShift = fixes.filter(({ t }) => t >= fixes[0].t && t <= fixes[fixes.length - 1].t);
+  // The final fix can be a cached one, older than the row before it.
+  const endAt = Math.max(...fixes.slice(-2).map(({ t }) => t));
+  const duringShift = fixes.filter(({ t }) => t >= fixes[0].t && t <= endAt);
   return settleMeter(addFixes(newMeter(), duringShift).meter).meter.metres;
 }
 

@@ -1,4 +1,6 @@
-// Draws GPS traces with known true lengths, for tests.
+// Draws GPS traces with known true lengths, and runs the meter over them.
+import { addFixes, hasLateFix, newMeter, remeasure, settleMeter } from '../../src/domain/meter';
+
 const METRES_PER_DEGREE = (6371008.8 * Math.PI) / 180;
 const MELBOURNE = { lat: -37.81, lon: 144.96 };
 /** How long a receiver's error takes to forget where it was. */
@@ -103,3 +105,27 @@ export function trace({
   };
   return self;
 }
+
+/** Delivers batches as the app does, keeping the rows that it would store. */
+export function deliver(batches, shift = { meter: newMeter(), points: [] }) {
+  let { meter } = shift;
+  let rows = new Map(shift.points.map((point) => [point.t, point]));
+  for (const batch of batches) {
+    const isLate = hasLateFix(meter, batch);
+    const step = isLate ? remeasure(meter, [...rows.values()], batch) : addFixes(meter, batch);
+    if (isLate) rows = new Map();
+    for (const point of step.points) rows.set(point.t, point);
+    meter = JSON.parse(JSON.stringify(step.meter));
+  }
+  return { meter, points: [...rows.values()].sort((a, b) => a.t - b.t) };
+}
+
+/** Stops a shift that `deliver` returned. */
+export function stop(shift) {
+  const { meter, points } = settleMeter(shift.meter);
+  const rows = new Map([...shift.points, ...points].map((point) => [point.t, point]));
+  return { meter, points: [...rows.values()] };
+}
+
+/** The settled meter and the stored points of a whole shift. */
+export const measure = (fixes) => stop(deliver([fixes]));

@@ -4,12 +4,20 @@ const EARTH_RADIUS_M = 6371008.8;
 const MAX_ACCURACY_M = 50;
 /** No point is accepted that implies more than 200 km/h. */
 const MAX_SPEED_MPS = 200 / 3.6;
-/** Twice the 10 m rule, because shorter steps add up the zigzag of even a good signal. */
-const MIN_STEP_M = 20;
+/** Above the 10 m rule, because shorter steps add up the zigzag of even a good signal. */
+const MIN_STEP_M = 15;
+/** A step is about as long as the mean accuracy of its two ends. */
+const STEP_PER_ACCURACY = 0.45;
+/** Fixes of a still phone are seldom further apart than this, from one minute to the next. */
+const MIN_NOISE_M = 20;
+const NOISE_PER_ACCURACY = 1.1;
 /** Room to walk around a house or a library without it being a trip. */
 const PREMISES_M = 70;
 /** Accuracy is a 68% radius, so over hours a still phone strays well beyond it. */
 const DRIFT_PER_ACCURACY = 1.25;
+
+/** Phones that save power report every 30 to 60 s, which still follows the road. */
+const SILENCE_S = 75;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const isWithin = (value, limit) => Number.isFinite(value) && Math.abs(value) <= limit;
@@ -32,15 +40,25 @@ export const secondsBetween = (a, b) => (b.t - a.t) / 1000;
 
 export const isTooFast = (a, b) => metresBetween(a, b) > MAX_SPEED_MPS * secondsBetween(a, b);
 
-/** The least distance between two fixes that says more about movement than about their error. */
-export const stepMetres = (a, b) => Math.max(MIN_STEP_M, a.accuracy + b.accuracy);
+/** The shortest distance between two fixes that can be counted. */
+export const stepMetres = (a, b) =>
+  Math.max(MIN_STEP_M, STEP_PER_ACCURACY * (a.accuracy + b.accuracy));
 
 export const isStepApart = (a, b) => metresBetween(a, b) >= stepMetres(a, b);
+
+/** The distance between two fixes that noise alone seldom explains. */
+export const noiseMetres = (a, b) =>
+  Math.max(MIN_NOISE_M, NOISE_PER_ACCURACY * (a.accuracy + b.accuracy));
+
+export const isBeyondNoise = (a, b) => metresBetween(a, b) >= noiseMetres(a, b);
 
 /** How far apart two fixes can be while the worker stays at one address. */
 export const driftMetres = (a, b) => PREMISES_M + DRIFT_PER_ACCURACY * (a.accuracy + b.accuracy);
 
 export const isElsewhere = (a, b) => metresBetween(a, b) >= driftMetres(a, b);
+
+/** True when the phone fell silent at one place and was next heard from at another. */
+export const isGap = (a, b) => secondsBetween(a, b) > SILENCE_S && isElsewhere(a, b);
 
 export const lastOf = (list) => list[list.length - 1];
 

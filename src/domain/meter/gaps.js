@@ -1,9 +1,6 @@
-import { isElsewhere, lastOf, metresBetween, secondsBetween } from './fix';
+import { isGap, lastOf, metresBetween } from './fix';
 import { usableInOrder } from './meter';
 import { closeTrack, extendTrack, newTrack } from './track';
-
-/** Phones that save power report every 30 to 60 s, which still follows the road. */
-const SILENCE_S = 75;
 
 function trustedPoints(points) {
   let track = newTrack();
@@ -21,8 +18,7 @@ export function findGaps(points) {
   const gaps = [];
   trustedPoints(points).forEach((point, i, trusted) => {
     const before = trusted[i - 1];
-    if (!before || secondsBetween(before, point) <= SILENCE_S || !isElsewhere(before, point))
-      return;
+    if (!before || !isGap(before, point)) return;
     const touching = lastOf(gaps)?.to === before.t ? gaps.pop() : { from: before.t, metres: 0 };
     const metres = touching.metres + metresBetween(before, point);
     gaps.push({ from: touching.from, to: point.t, metres });

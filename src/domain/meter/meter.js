@@ -1,9 +1,9 @@
 import { byTime, isUsableFix } from './fix';
-import { isWorthStoring, needsLeadIn } from './thinning';
+import { isCorner, isLeadIn, isWorthStoring, spendAllowance } from './thinning';
 import { closeTrack, extendTrack, newTrack } from './track';
 
-/** `latest` is the newest usable fix, stored or not. */
-export const newMeter = () => ({ metres: 0, latest: null, track: newTrack() });
+/** `latest` is the newest usable fix, stored or not. `spentUntil` rations the stored points. */
+export const newMeter = () => ({ metres: 0, latest: null, spentUntil: 0, track: newTrack() });
 
 const bareFix = ({ t, lat, lon, accuracy }) => ({ t, lat, lon, accuracy });
 
@@ -19,7 +19,7 @@ export function usableInOrder(fixes) {
 
 /** Runs a meter forward, collecting the rows that change. */
 function startRun(meter) {
-  let { track, latest } = meter;
+  let { latest, spentUntil, track } = meter;
   const rows = new Map();
 
   function apply(step) {
@@ -29,24 +29,29 @@ function startRun(meter) {
   function store(fix) {
     rows.set(fix.t, { ...fix, accepted: false });
     apply(extendTrack(track, fix));
+    spentUntil = spendAllowance(spentUntil, fix);
     latest = fix;
   }
-  function offer(fix) {
-    if (isWorthStoring(track, fix)) {
-      if (needsLeadIn(track, latest, fix)) store(latest);
+  const isLatestThinned = () => latest !== null && latest.t > track.last.t;
+  // Corners and cadence can only be judged if no fix came between `latest` and this one.
+  function offer(fix, followsLatest = true) {
+    const canAffordCorner = followsLatest && fix.t >= spentUntil;
+    if (canAffordCorner && isLatestThinned() && isCorner(track, latest, fix)) store(latest);
+    if (isWorthStoring(track, fix, followsLatest ? latest : null)) {
+      if (isLatestThinned() && isLeadIn(track, latest, fix)) store(latest);
       store(fix);
     }
     latest = fix;
   }
   function close() {
-    if (latest && latest.t > track.last.t) store(latest);
+    if (isLatestThinned()) store(latest);
     apply(closeTrack(track));
   }
   const result = () => ({
-    meter: { metres: track.odometer.metres, latest, track },
+    meter: { metres: track.odometer.metres, latest, spentUntil, track },
     points: [...rows.values()].sort(byTime),
   });
-  return { store, offer, close, result };
+  return { store, offer, close, result, lastStored: () => track.last };
 }
 
 const seenUntil = (meter) => meter.latest?.t ?? -Infinity;
@@ -68,8 +73,10 @@ export function remeasure(meter, storedPoints, fixes) {
   const seen = meter.latest ? [meter.latest] : [];
   const run = startRun(newMeter());
   for (const fix of usableInOrder([...storedPoints, ...seen, ...fixes])) {
+    // A duplicate lacks its old neighbours, so it could pass for a corner that it never was.
+    const isFillingHole = !storedTimes.has(run.lastStored()?.t);
     if (storedTimes.has(fix.t)) run.store(fix);
-    else run.offer(fix);
+    else run.offer(fix, isFillingHole || fix.t > seenUntil(meter));
   }
   const result = run.result();
   // Duplicates must not reopen a settled meter.

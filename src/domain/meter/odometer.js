@@ -1,6 +1,7 @@
 // Tells travel from drift among trusted points, and adds up the travel.
 import {
   driftMetres,
+  isElsewhere,
   isStepApart,
   isTooFast,
   lastOf,
@@ -9,38 +10,45 @@ import {
   stepMetres,
 } from './fix';
 
-/** Slower progress than this is a stop, and the next departure must clear the drift again. */
-const MIN_PACE_MPS = 0.4;
+/** After this long without progress the worker has stopped, and must clear the drift to leave. */
+const STOPPED_S = 120;
+/** Until then progress takes one more step for each such period, so that drift cannot keep up. */
+const STEP_PERIOD_S = 60;
 /** Older points on the way out are more likely to be drift than the start of the trip. */
 const TRAIL_S = 300;
+/** A detour just before leaving, such as out of a car park, counts if the signal was this clear. */
+const DETOUR_ACCURACY_M = 12;
+const DETOUR_S = 150;
 
-/** `anchor` is the last accepted point, or the starting place until the first departure. */
+/**
+ * `anchor` is the last accepted point, or the starting place until the first departure. `trail`
+ * holds later points, which count if a departure follows.
+ */
 export const newOdometer = (anchor = null) => ({ metres: 0, anchor, trail: [] });
 
-/** The distance that counts as travel widens from a step to the full drift as a stop goes on. */
-function metresToLeave({ metres, anchor }, point) {
-  const drift = driftMetres(anchor, point);
-  if (metres === 0) return drift;
-  const atLeastPace = MIN_PACE_MPS * secondsBetween(anchor, point);
-  return Math.min(drift, Math.max(stepMetres(anchor, point), atLeastPace));
-}
+export const isUnderWay = ({ metres, anchor }, point) =>
+  metres > 0 && secondsBetween(anchor, point) <= STOPPED_S;
 
-const hasLeft = (odometer, point) =>
-  metresBetween(odometer.anchor, point) >= metresToLeave(odometer, point);
+function hasLeft(odometer, point) {
+  const { anchor } = odometer;
+  if (isElsewhere(anchor, point)) return true;
+  const steps = 1 + secondsBetween(anchor, point) / STEP_PERIOD_S;
+  const keepsPace = metresBetween(anchor, point) >= steps * stepMetres(anchor, point);
+  return keepsPace && isUnderWay(odometer, point);
+}
 
 /** True while one point says that the worker has left and a second has yet to agree. */
 export const isLeaving = (odometer) =>
   odometer.trail.length > 0 && hasLeft(odometer, lastOf(odometer.trail));
 
-/** The recent points that lie on the way from the anchor to `point`. */
 function trailTo({ anchor, trail }, point) {
   const span = metresBetween(anchor, point);
-  return trail.filter(
-    (passed) =>
-      secondsBetween(passed, point) <= TRAIL_S &&
-      metresBetween(anchor, passed) < span &&
-      metresBetween(passed, point) < span,
-  );
+  return trail.filter((passed) => {
+    const age = secondsBetween(passed, point);
+    const isOnTheWay = metresBetween(anchor, passed) < span && metresBetween(passed, point) < span;
+    const isClearDetour = passed.accuracy <= DETOUR_ACCURACY_M && age <= DETOUR_S;
+    return (isOnTheWay && age <= TRAIL_S) || isClearDetour;
+  });
 }
 
 function credit(odometer, path) {
@@ -60,15 +68,18 @@ function credit(odometer, path) {
 export function advance(odometer, point) {
   const { anchor, trail } = odometer;
   const path = [...trailTo(odometer, point), point];
-  const drift = driftMetres(anchor, point);
-  const isUnderWay = metresToLeave(odometer, point) < drift;
-  const isSeconded = trail.length > 0 && metresBetween(anchor, lastOf(trail)) >= drift / 2;
-  const hasLeftTwice = isLeaving(odometer);
-  if (hasLeftTwice && hasLeft(odometer, point)) return credit(odometer, [...trail, point]);
-  if (hasLeft(odometer, point) && (isUnderWay || isSeconded)) return credit(odometer, path);
+  if (hasLeft(odometer, point)) {
+    if (isLeaving(odometer)) return credit(odometer, [...trail, point]);
+    const wasHalfway =
+      trail.length > 0 && metresBetween(anchor, lastOf(trail)) >= driftMetres(anchor, point) / 2;
+    if (wasHalfway || isUnderWay(odometer, point)) return credit(odometer, path);
+  }
   return { odometer: { ...odometer, trail: path }, accepted: [] };
 }
 
-/** Credits a departure that Stop cut short. */
-export const closeOdometer = (odometer) =>
-  isLeaving(odometer) ? credit(odometer, odometer.trail) : { odometer, accepted: [] };
+/** Credits a departure, or a last stretch, that Stop cut short. */
+export function closeOdometer(odometer) {
+  const { trail } = odometer;
+  const isMoving = trail.length > 0 && (isLeaving(odometer) || isUnderWay(odometer, lastOf(trail)));
+  return isMoving ? credit(odometer, trail) : { odometer, accepted: [] };
+}
