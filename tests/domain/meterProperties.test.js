@@ -148,3 +148,9 @@ test.each([5, 15, 30, 50])(
     expect(measure(fixes).points.length).toBeLessThanOrEqual(1100);
   },
 );
+
+test('the same budget holds when indoor fixes are sparse', () => {
+  const indoors = { accuracy: 20, every: 15 };
+  const { fixes } = trace().stay(12600, indoors).drive(60000).stay(12600, indoors);
+  expect(measure(fixes).points.length).toBeLessThanOrEqual(1100);
+});

@@ -13,7 +13,7 @@ import {
 /** After this long without progress the worker has stopped, and must clear the drift to leave. */
 const STOPPED_S = 120;
 /** Until then progress takes one more step for each such period, so that drift cannot keep up. */
-const STEP_PERIOD_S = 60;
+const STEP_PERIOD_S = 45;
 /** Older points on the way out are more likely to be drift than the start of the trip. */
 const TRAIL_S = 300;
 /** A detour just before leaving, such as out of a car park, counts if the signal was this clear. */

@@ -12,7 +12,7 @@ const CORNER_M = 1;
 /** Faster than walking. Error changes slowly, so it adds little to steps at this pace. */
 const RIDING_MPS = 3;
 /** Fixes this far apart are each the only evidence of that part of the route. */
-const SCARCE_S = 18;
+const SCARCE_S = 14;
 /** A doubtful place needs witnesses even when the phone lies still. */
 const UNDECIDED_INTERVAL_S = 15;
 /** A still phone leaves a sign of life this often. */
@@ -24,7 +24,7 @@ const LEAD_IN_S = 10;
 function hasMoved({ last, odometer }, fix, isScarce) {
   if (isBeyondNoise(last, fix)) return true;
   const isRiding = metresBetween(last, fix) >= RIDING_MPS * secondsBetween(last, fix);
-  return isStepApart(last, fix) && (isScarce || (isRiding && isUnderWay(odometer, fix)));
+  return isStepApart(last, fix) && (isScarce || isRiding) && isUnderWay(odometer, fix);
 }
 
 /** `previous` is the fix delivered just before, or null where that is unknown. */
