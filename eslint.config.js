@@ -20,7 +20,7 @@ const LAYERS = {
 const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
   target: `./src/${folder}`,
   from: './src',
-  except: [folder, ...allowed].map((name) => `./${name}`),
+  except: [...new Set([folder, ...allowed])].map((name) => `./${name}`),
 }));
 
 module.exports = defineConfig([

@@ -1,0 +1,57 @@
+import { z } from 'zod/v3';
+
+import { strings } from '../i18n/strings';
+import { kmText, rateText } from './decimals';
+import { readTypedNumber, UNITS } from './typedNumber';
+
+// Each field's rule, declared once. A field takes the typed text and gives the value to store.
+
+const { errors } = strings;
+
+function numberField({ unit, max, places, store, ifBlank }) {
+  const faultOf = (value) => {
+    if (value.lt(0) || value.gt(max)) return errors.outOfRange(max);
+    if (places !== undefined && !value.round(places).eq(value)) return errors.decimals(places);
+    return null;
+  };
+  return z.string().transform((text, context) => {
+    const { value, problem } = readTypedNumber(text, unit);
+    if (problem === 'blank' && ifBlank !== undefined) return ifBlank;
+    const message = problem ? errors[problem] : faultOf(value);
+    if (!message) return store(value.abs());
+    context.addIssue({ code: 'custom', message });
+    return z.NEVER;
+  });
+}
+
+const RATE = { unit: UNITS.money, max: 10000, places: 4, store: rateText };
+
+export const rateField = numberField(RATE);
+export const optionalRateField = numberField({ ...RATE, ifBlank: null });
+export const kmField = numberField({ unit: UNITS.km, max: 2000, store: kmText });
+export const breakField = numberField({
+  unit: UNITS.minutes,
+  max: 24 * 60,
+  places: 0,
+  store: (value) => value.toNumber(),
+  ifBlank: 0,
+});
+
+// Counted in characters, so that an emoji is not two.
+export const textField = (max) =>
+  z.string().refine(
+    (text) => [...text].length <= max,
+    (text) => ({ message: errors.tooLong(max, [...text].length) }),
+  );
+
+export const nameField = (max) => z.string().trim().min(1, errors.blankName).pipe(textField(max));
+
+/** Returns `data` to store when every field is right, and `errors` by field name. */
+export function readForm(schema, values) {
+  const { data, error } = schema.safeParse(values);
+  const issues = error?.issues ?? [];
+  return {
+    data,
+    errors: Object.fromEntries(issues.map(({ path, message }) => [path[0], message])),
+  };
+}

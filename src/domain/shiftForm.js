@@ -1,0 +1,113 @@
+import { startOfHour } from 'date-fns/startOfHour';
+import { z } from 'zod/v3';
+
+import { strings } from '../i18n/strings';
+import { kmText, rateText } from './decimals';
+import { breakField, kmField, rateField, readForm } from './fields';
+import { payFor, ratesFor } from './pay';
+import { endError, isRunning, runningStartError } from './shiftTimes';
+import { clockMinutesBetween, dayOf, HOUR, withPicked } from './time';
+
+const schema = z.object({
+  breakMinutes: breakField,
+  hourlyRate: rateField,
+  kmRate: rateField,
+  km: kmField.nullable(),
+});
+
+/**
+ * `km` is null while it follows GPS, so that an open form has no old figure to write back.
+ * `kmTypedOver` is the GPS figure that the field showed when typing began.
+ */
+export const formOfShift = (shift, activities) => ({
+  clientId: shift.clientId,
+  startAt: shift.startAt,
+  endAt: shift.endAt,
+  breakMinutes: String(shift.breakMinutes),
+  ...rateFields(shift),
+  km: shift.kmEdited ? shift.km : null,
+  kmTypedOver: null,
+  notes: shift.notes,
+  activities,
+});
+
+const rateFields = ({ hourlyRate, kmRate }) => ({
+  hourlyRate: rateText(hourlyRate),
+  kmRate: rateText(kmRate),
+});
+
+export const withClient = (values, client, settings) => ({
+  ...values,
+  clientId: client?.id ?? null,
+  ...rateFields(ratesFor(client, settings)),
+});
+
+/** For a new shift, where picking the day it was worked should not leave the end behind. */
+export function withStartAndEndDay(values, startAt) {
+  const sameDay = dayOf(values.startAt) === dayOf(values.endAt);
+  const endAt = sameDay ? withPicked(values.endAt, 'date', new Date(startAt)) : values.endAt;
+  return { ...values, startAt, endAt };
+}
+
+export const withTypedKm = (values, km, gpsKm) => ({
+  ...values,
+  km,
+  kmTypedOver: values.km === null ? kmText(gpsKm) : values.kmTypedOver,
+});
+
+export const withKmReset = (values) => ({ ...values, km: null, kmTypedOver: null });
+
+export function newShift({ id, client, settings, now }) {
+  return {
+    id,
+    clientId: client?.id ?? null,
+    status: 'active',
+    startAt: now,
+    endAt: null,
+    breakMinutes: 0,
+    ...ratesFor(client, settings),
+    gpsKm: 0,
+    km: '0.00',
+    kmEdited: false,
+    notes: '',
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+/** A shift entered by hand is offered as the last whole hour. */
+export function newManualShift(details) {
+  const endAt = startOfHour(details.now).getTime();
+  return { ...newShift(details), status: 'completed', startAt: endAt - HOUR, endAt };
+}
+
+function timeErrors(values, savedStartAt, now) {
+  const { startAt, endAt } = values;
+  if (isRunning(values)) {
+    const message = startAt !== savedStartAt && runningStartError(startAt, now);
+    return message ? { startAt: message } : {};
+  }
+  const message = endError(startAt, endAt);
+  if (message) return { endAt: message };
+  const length = clockMinutesBetween(startAt, endAt);
+  const breakMinutes = breakField.safeParse(values.breakMinutes).data;
+  return breakMinutes > length ? { breakMinutes: strings.errors.breakTooLong(length) } : {};
+}
+
+/** In `data`, `km` is null unless the worker's own figure is to be paid. */
+export function readShiftForm(values, savedStartAt, now) {
+  const form = readForm(schema, values);
+  const errors = { ...form.errors, ...timeErrors(values, savedStartAt, now) };
+  if (Object.keys(errors).length > 0) return { errors };
+  const { kmTypedOver, ...data } = { ...values, ...form.data };
+  return { errors, data: { ...data, km: data.km === kmTypedOver ? null : data.km } };
+}
+
+export const hasZeroRate = ({ hourlyRate }) => rateField.safeParse(hourlyRate).data === '0.00';
+
+/** The pay for what is typed so far, or null while a field cannot be read. */
+export function payOfForm(values, { gpsKm, payUntil, roundingMinutes }) {
+  const { data } = readShiftForm(values, values.startAt, payUntil);
+  if (!data) return null;
+  return payFor({ ...data, endAt: payUntil, km: data.km ?? kmText(gpsKm) }, roundingMinutes);
+}

@@ -1,0 +1,46 @@
+import { MINUTE } from './time';
+
+// Decides whether a launch asks about a shift that went quiet. `life` holds:
+//   aliveAt     the last fix, activity or use of the app
+//   lastFixAt   the last fix seen, accepted or not
+//   quietFrom   the last fix before the latest long silence
+//   quietUntil  when that silence ended, or null while the question awaits its answer
+
+const LONG_SILENCE = 30 * MINUTE;
+
+/** Opening the app wakes GPS too, so a silence that ended this recently was ended by the launch. */
+const WAKE_UP = 2 * MINUTE;
+
+export const newLife = (startedAt) => ({
+  aliveAt: startedAt,
+  lastFixAt: null,
+  quietFrom: null,
+  quietUntil: null,
+});
+
+export const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
+
+export function afterSign(life, at) {
+  const endsSilence = life.lastFixAt !== null && at - life.aliveAt > LONG_SILENCE;
+  return {
+    ...life,
+    aliveAt: Math.max(life.aliveAt, at),
+    ...(endsSilence && !isAsking(life) && { quietFrom: life.lastFixAt, quietUntil: at }),
+  };
+}
+
+export const afterAnswer = (life) => ({ ...life, quietFrom: null, quietUntil: null });
+
+export function afterFix(life, t, now) {
+  const next = { ...afterSign(life, t), lastFixAt: Math.max(life.lastFixAt ?? t, t) };
+  // A backlog that the phone held on to shows that the silence was shorter than it seemed.
+  const { quietFrom } = next;
+  if (quietFrom === null || t <= quietFrom || t - quietFrom > LONG_SILENCE) return next;
+  return now - t > LONG_SILENCE ? { ...next, quietFrom: t } : afterAnswer(next);
+}
+
+export function afterLaunch(life, now) {
+  const next = afterSign(life, now);
+  const justEnded = next.quietUntil !== null && now - next.quietUntil < WAKE_UP;
+  return justEnded ? { ...next, quietUntil: null } : next;
+}
