@@ -1,0 +1,33 @@
+import { insertRows, updateRow, withBooleans } from './rows';
+
+export async function listActivityTypes(db) {
+  const rows = await db.getAllAsync('SELECT * FROM activityTypes ORDER BY sortOrder');
+  return rows.map(withBooleans('hidden', 'builtIn'));
+}
+
+export const insertActivityType = (db, id, label) =>
+  db.runAsync(
+    `INSERT INTO activityTypes (id, label, sortOrder)
+     SELECT ?, ?, max(sortOrder) + 1 FROM activityTypes`,
+    [id, label],
+  );
+
+export const updateActivityType = (db, id, changes) => updateRow(db, 'activityTypes', id, changes);
+
+export const listActivities = (db, shiftId) =>
+  db.getAllAsync(
+    'SELECT id, activityTypeId, at, note FROM activityLogs WHERE shiftId = ? ORDER BY at, rowid',
+    [shiftId],
+  );
+
+export const insertActivities = (db, shiftId, activities) =>
+  insertRows(
+    db,
+    'activityLogs',
+    activities.map((activity) => ({ ...activity, shiftId })),
+  );
+
+export async function replaceActivities(db, shiftId, activities) {
+  await db.runAsync('DELETE FROM activityLogs WHERE shiftId = ?', [shiftId]);
+  await insertActivities(db, shiftId, activities);
+}

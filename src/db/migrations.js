@@ -1,0 +1,91 @@
+// Migration n is entry n - 1, and `user_version` holds the last one applied.
+// Released entries never change: add a new one.
+const MIGRATIONS = [
+  `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    defaultKmRate TEXT NOT NULL DEFAULT '0.00',
+    weekStartDay INTEGER NOT NULL DEFAULT 1 CHECK (weekStartDay BETWEEN 0 AND 6),
+    currency TEXT NOT NULL DEFAULT 'AUD',
+    roundingMinutes INTEGER NOT NULL DEFAULT 0 CHECK (roundingMinutes IN (0, 6, 15)),
+    diagnosticsEnabled INTEGER NOT NULL DEFAULT 1,
+    isPro INTEGER NOT NULL DEFAULT 0,
+    proCheckedAt INTEGER
+  );
+
+  CREATE TABLE clients (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    hourlyRate TEXT NOT NULL,
+    kmRateOverride TEXT,
+    notes TEXT NOT NULL,
+    archived INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE shifts (
+    id TEXT PRIMARY KEY NOT NULL,
+    clientId TEXT REFERENCES clients (id) ON DELETE RESTRICT,
+    status TEXT NOT NULL CHECK (status IN ('active', 'completed')),
+    startAt INTEGER NOT NULL,
+    endAt INTEGER CHECK (endAt > startAt),
+    breakMinutes INTEGER NOT NULL CHECK (breakMinutes >= 0),
+    hourlyRate TEXT NOT NULL,
+    kmRate TEXT NOT NULL,
+    gpsKm REAL NOT NULL,
+    km TEXT NOT NULL,
+    kmEdited INTEGER NOT NULL,
+    notes TEXT NOT NULL,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    CHECK (status = 'active' OR endAt IS NOT NULL)
+  );
+  CREATE UNIQUE INDEX oneActiveShift ON shifts (status) WHERE status = 'active';
+  CREATE INDEX shiftsByStart ON shifts (startAt, id);
+  CREATE INDEX shiftsByClient ON shifts (clientId, startAt, id);
+
+  CREATE TABLE tracks (
+    shiftId TEXT PRIMARY KEY NOT NULL REFERENCES shifts (id) ON DELETE CASCADE,
+    meter TEXT NOT NULL,
+    stoppedAt INTEGER,
+    aliveAt INTEGER NOT NULL,
+    lastFixAt INTEGER,
+    quietFrom INTEGER,
+    quietUntil INTEGER
+  );
+
+  CREATE TABLE trackPoints (
+    id TEXT GENERATED ALWAYS AS (shiftId || ':' || recordedAt) VIRTUAL,
+    shiftId TEXT NOT NULL REFERENCES shifts (id) ON DELETE CASCADE,
+    recordedAt INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    accuracyM REAL NOT NULL,
+    accepted INTEGER NOT NULL,
+    PRIMARY KEY (shiftId, recordedAt)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE activityTypes (
+    id TEXT PRIMARY KEY NOT NULL,
+    label TEXT NOT NULL,
+    sortOrder INTEGER NOT NULL,
+    hidden INTEGER NOT NULL DEFAULT 0,
+    builtIn INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE activityLogs (
+    id TEXT PRIMARY KEY NOT NULL,
+    shiftId TEXT NOT NULL REFERENCES shifts (id) ON DELETE CASCADE,
+    activityTypeId TEXT NOT NULL REFERENCES activityTypes (id),
+    at INTEGER NOT NULL,
+    note TEXT NOT NULL
+  );
+  CREATE INDEX activityLogsByShift ON activityLogs (shiftId, at);
+  `,
+];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export const migrationsAfter = (version) =>
+  `${MIGRATIONS.slice(version).join('\n')}; PRAGMA user_version = ${SCHEMA_VERSION};`;

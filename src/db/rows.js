@@ -1,0 +1,36 @@
+// Table and column names come from the code. Values are always bound.
+
+const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
+/** Far below SQLite's limit on the values bound to one statement. */
+const MOST_VALUES = 2000;
+
+/** For `insertRows`: where the row exists already, these columns are written over it. */
+export const overwrite = (columns) =>
+  `ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}`;
+
+export async function insertRows(db, table, rows, onConflict = '') {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const slots = `(${columns.map(() => '?')})`;
+  const rowsAtOnce = Math.floor(MOST_VALUES / columns.length);
+  for (let first = 0; first < rows.length; first += rowsAtOnce) {
+    const some = rows.slice(first, first + rowsAtOnce);
+    await db.runAsync(
+      `INSERT INTO ${table} (${columns}) VALUES ${some.map(() => slots)} ${onConflict}`,
+      some.flatMap((row) => columns.map((column) => bindable(row[column]))),
+    );
+  }
+}
+
+export function updateRow(db, table, id, changes) {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  const values = [...Object.values(changes).map(bindable), id];
+  return db.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, values);
+}
+
+/** Returns a function that turns a row's 0 and 1 back into booleans. */
+export const withBooleans =
+  (...columns) =>
+  (row) =>
+    row && { ...row, ...Object.fromEntries(columns.map((column) => [column, row[column] === 1])) };

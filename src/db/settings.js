@@ -1,0 +1,8 @@
+import { updateRow, withBooleans } from './rows';
+
+const toSettings = withBooleans('diagnosticsEnabled', 'isPro');
+
+export const getSettings = async (db) =>
+  toSettings(await db.getFirstAsync('SELECT * FROM settings'));
+
+export const updateSettings = (db, changes) => updateRow(db, 'settings', 1, changes);

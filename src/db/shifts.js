@@ -1,0 +1,75 @@
+import { LONGEST_SHIFT } from '../domain/shiftTimes';
+import { MINUTE } from '../domain/time';
+import { insertRows, updateRow, withBooleans } from './rows';
+
+const toShift = withBooleans('kmEdited');
+
+const SHIFTS = `
+  SELECT shifts.*, (SELECT name FROM clients WHERE id = clientId) AS clientName FROM shifts`;
+
+const one = async (db, clauses, values = []) =>
+  toShift(await db.getFirstAsync(`${SHIFTS} ${clauses}`, values));
+
+const all = async (db, clauses, values) =>
+  (await db.getAllAsync(`${SHIFTS} ${clauses}`, values)).map(toShift);
+
+export const getShift = (db, id) => one(db, 'WHERE id = ?', [id]);
+
+/** An active shift that has an end is one that Stop has not finished with yet. */
+export const getActiveShift = (db) => one(db, "WHERE status = 'active'");
+
+/** No completed shift that started before this can reach `time`. */
+const earliestStartReaching = (time) => time - LONGEST_SHIFT - MINUTE;
+
+/** The completed shifts that may touch a range, and the active one. */
+export async function listShiftsNear(db, { from, to }) {
+  const near = await all(db, "WHERE startAt BETWEEN ? AND ? AND status = 'completed'", [
+    earliestStartReaching(from),
+    to,
+  ]);
+  const active = await getActiveShift(db);
+  return active ? [...near, active] : near;
+}
+
+/** The completed shifts that start in a range, oldest first. */
+export const listCompletedShifts = (db, { from, to }) =>
+  all(db, "WHERE startAt >= ? AND startAt < ? AND status = 'completed' ORDER BY startAt, id", [
+    from,
+    to,
+  ]);
+
+/** The same shifts, each with the labels of its activities in order. */
+export async function listTimesheetShifts(db, range) {
+  const shifts = await listCompletedShifts(db, range);
+  const labels = new Map(shifts.map(({ id }) => [id, []]));
+  const activities = await db.getAllAsync(
+    `SELECT shiftId, label FROM shifts
+     JOIN activityLogs ON shiftId = shifts.id
+     JOIN activityTypes ON activityTypes.id = activityTypeId
+     WHERE startAt >= ? AND startAt < ? ORDER BY at, activityLogs.rowid`,
+    [range.from, range.to],
+  );
+  for (const { shiftId, label } of activities) labels.get(shiftId)?.push(label);
+  return shifts.map((shift) => ({ ...shift, activityLabels: labels.get(shift.id) }));
+}
+
+/**
+ * Newest first, from the shift after `after`.
+ * `clientId` is undefined for all clients, and null for shifts without one.
+ */
+export function listShiftPage(db, { clientId, after, limit }) {
+  const { startAt, id } = after ?? { startAt: Number.MAX_SAFE_INTEGER, id: '' };
+  const [ofClient, client] = clientId === undefined ? ['', []] : ['clientId IS ? AND', [clientId]];
+  return all(
+    db,
+    `WHERE ${ofClient} (startAt, id) < (?, ?) ORDER BY startAt DESC, id DESC LIMIT ?`,
+    [...client, startAt, id, limit],
+  );
+}
+
+export const insertShift = (db, shift) => insertRows(db, 'shifts', [shift]);
+
+export const updateShift = (db, id, changes) => updateRow(db, 'shifts', id, changes);
+
+/** Its track, points and activities go with it, by cascade. */
+export const deleteShift = (db, id) => db.runAsync('DELETE FROM shifts WHERE id = ?', [id]);
