@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { DATABASE_NAME } from '../constants/build';
+
+// Yes-or-no facts about this install. They carry the database's name, so the demo has its own.
+function flag(name) {
+  const key = `${DATABASE_NAME}/${name}`;
+  return {
+    isSet: async () => (await AsyncStorage.getItem(key)) !== null,
+    set: () => AsyncStorage.setItem(key, 'yes'),
+    clear: () => AsyncStorage.removeItem(key),
+  };
+}
+
+export const onboarded = flag('onboarded');
+export const askedForAlways = flag('askedForAlways');
+export const testPurchaseMade = flag('testPurchaseMade');

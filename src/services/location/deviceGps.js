@@ -1,0 +1,95 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+
+import { strings } from '../../i18n/strings';
+import { askedForAlways } from '../flags';
+
+/** The phone keeps this name across updates, and drops a task whose name it cannot find. */
+const TASK = 'shift-distance';
+
+const isAndroid = Platform.OS === 'android';
+
+// With a distance filter, silence could mean either "still" or "no signal".
+const FIX_OPTIONS = isAndroid
+  ? {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 5000,
+      distanceInterval: 0,
+      // Otherwise Android opens a dialog, and waits for it, whenever network location is off.
+      mayShowUserSettingsDialog: false,
+    }
+  : { accuracy: Location.Accuracy.Highest };
+
+const TASK_OPTIONS = isAndroid
+  ? {
+      ...FIX_OPTIONS,
+      // Each background batch is a scheduled job, and Android rations those.
+      deferredUpdatesInterval: 15000,
+      foregroundService: {
+        notificationTitle: strings.gps.notificationTitle,
+        notificationBody: strings.gps.notificationBody,
+        killServiceOnDestroy: false,
+      },
+    }
+  : {
+      ...FIX_OPTIONS,
+      // iOS pauses during a long visit by default, and nothing would resume it.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+    };
+
+let onLocations;
+let watch = null;
+
+export const gps = {
+  /** Must run as the bundle loads: the phone may start it only to deliver fixes. */
+  deliverTo(listener) {
+    onLocations = listener;
+    TaskManager.defineTask(TASK, ({ data }) => listener(data?.locations ?? []));
+  },
+
+  /** One of always, foreground, approximate, off, denied and undetermined. */
+  async readAccess() {
+    if (!(await Location.hasServicesEnabledAsync())) return 'off';
+    const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
+    if (!granted) return status === 'undetermined' ? 'undetermined' : 'denied';
+    if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
+    return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'foreground';
+  },
+
+  requestForeground: () => Location.requestForegroundPermissionsAsync(),
+
+  async requestAlways() {
+    // iOS shows this prompt once, but after a relaunch claims that it could show it again.
+    if (await askedForAlways.isSet()) return Linking.openSettings();
+    await askedForAlways.set();
+    const { granted } = await Location.requestBackgroundPermissionsAsync();
+    if (granted && isAndroid && Platform.Version >= 33) {
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    }
+  },
+
+  openSettings: (access) =>
+    isAndroid && access === 'off'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+
+  /** Starting again without a stop is what revives a task that has gone silent. */
+  startBackground: () => Location.startLocationUpdatesAsync(TASK, TASK_OPTIONS),
+
+  // Rejects where nothing was started.
+  stopBackground: () => Location.stopLocationUpdatesAsync(TASK).catch(() => {}),
+
+  async startWatch() {
+    gps.stopWatch();
+    watch = await Location.watchPositionAsync(FIX_OPTIONS, (location) => onLocations([location]));
+  },
+
+  stopWatch() {
+    watch?.remove();
+    watch = null;
+  },
+
+  finalLocation: () => Location.getCurrentPositionAsync(FIX_OPTIONS),
+};

@@ -1,0 +1,2 @@
+export const onUncaughtError = (listener) =>
+  window.addEventListener('error', ({ error }) => listener(error));
