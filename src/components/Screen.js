@@ -1,0 +1,67 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { column, space, TARGET } from '../constants/theme';
+import { strings } from '../i18n/strings';
+import { AppText } from './AppText';
+import { FadeIn } from './FadeIn';
+import { IconAction } from './IconAction';
+import { ScrollArea } from './ScrollArea';
+
+function Header({ title, onBack }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.slot}>
+        {onBack && (
+          <IconAction icon="arrow-left" tone="text" label={strings.common.back} onPress={onBack} />
+        )}
+      </View>
+      <AppText variant="title" role="heading" aria-level={1} centred style={styles.fill}>
+        {title}
+      </AppText>
+      <View style={styles.slot} />
+    </View>
+  );
+}
+
+/**
+ * A page of cards. `footer` stays above the keyboard. With `scrolls` off, the children bring their
+ * own list.
+ */
+export function Screen({ title, onBack, footer, scrolls = true, children }) {
+  const { palette } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  // On a tab, the tab bar already keeps clear of the home bar.
+  const paddingBottom = footer || onBack ? bottom : 0;
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
+        <View style={{ height: top }} />
+        {title && <Header title={title} onBack={onBack} />}
+        {scrolls ? (
+          <ScrollArea>
+            <FadeIn style={[styles.cards, title && styles.underHeader]}>{children}</FadeIn>
+          </ScrollArea>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={[styles.footer, { borderColor: palette.divider }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  slot: { width: TARGET, minHeight: TARGET },
+  cards: { padding: space.md, gap: space.md },
+  underHeader: { paddingTop: space.xs },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    gap: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

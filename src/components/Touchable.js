@@ -1,0 +1,28 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { TARGET } from '../constants/theme';
+
+/** Everything that can be tapped: big enough for a thumb, and visibly pressed. */
+export function Touchable({ style, label, role = 'button', shrinks, ...props }) {
+  const moves = useTheme().animation.scale > 0 && shrinks;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressed && moves && styles.shrunk,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TARGET, minHeight: TARGET },
+  pressed: { opacity: 0.7 },
+  shrunk: { transform: [{ scale: 0.95 }] },
+});

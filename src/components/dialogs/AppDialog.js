@@ -1,0 +1,81 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { radius, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { Row, Share } from '../Row';
+import { ScrollArea } from '../ScrollArea';
+
+/**
+ * Every dialog is wrapped in this, and shown by being rendered. Its state then lives inside the
+ * portal: props cross a portal one render late, which makes a text field's cursor jump.
+ */
+export const inPortal = (Content) =>
+  function Portalled(props) {
+    return (
+      <Portal>
+        <Content {...props} />
+      </Portal>
+    );
+  };
+
+/**
+ * `confirm` and `cancel` are button props. A tap outside cancels, unless the dialog `holdsInput`.
+ */
+export function AppDialog({ title, message, confirm, cancel, holdsInput, children }) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View style={styles.room}>
+        <Dialog
+          visible
+          dismissable={Boolean(cancel) && !holdsInput}
+          onDismiss={cancel?.onPress}
+          style={styles.dialog}
+        >
+          <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+            <ScrollArea style={styles.scroller}>
+              <View style={styles.content}>
+                <AppText variant="title" role="heading" aria-level={2}>
+                  {title}
+                </AppText>
+                {message && <AppText tone="muted">{message}</AppText>}
+                {children}
+              </View>
+            </ScrollArea>
+            <Row wraps style={styles.actions}>
+              {cancel && (
+                <Share least={100}>
+                  <ActionButton label={strings.common.cancel} {...cancel} />
+                </Share>
+              )}
+              {confirm && (
+                <Share least={100}>
+                  <ActionButton mode="filled" {...confirm} />
+                </Share>
+              )}
+            </Row>
+          </View>
+        </Dialog>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 420,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: radius.prominent,
+  },
+  body: { flexShrink: 1, marginTop: space.md },
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: space.md, gap: space.sm + space.xs },
+  actions: { padding: space.md },
+});

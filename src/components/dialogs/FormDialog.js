@@ -1,0 +1,41 @@
+import { strings } from '../../i18n/strings';
+import { TextField } from '../form/TextField';
+import { useForm } from '../form/useForm';
+import { Notice } from '../Notice';
+import { AppDialog, inPortal } from './AppDialog';
+
+/** Closes once `save` has succeeded, and otherwise keeps what was typed. `children` gets the form. */
+export const FormDialog = inPortal((props) => {
+  const { title, message, confirm, failure = strings.errors.notSaved, onClose } = props;
+  const form = useForm({
+    initialValues: props.initialValues,
+    read: props.read,
+    save: async (data) => {
+      await props.save(data);
+      onClose();
+    },
+  });
+  return (
+    <AppDialog
+      {...{ title, message }}
+      holdsInput
+      cancel={{ onPress: onClose }}
+      confirm={{ label: strings.common.save, ...confirm, ...form.submitButton }}
+    >
+      {props.children(form)}
+      {form.failed && <Notice tone="red" text={failure} />}
+    </AppDialog>
+  );
+});
+
+/** A dialog for the one text value in `initialValues`. `field` holds its text field's props. */
+export function TextDialog({ field, ...props }) {
+  const [name] = Object.keys(props.initialValues);
+  return (
+    <FormDialog {...props}>
+      {(form) => (
+        <TextField autoFocus onSubmitEditing={form.submitForm} {...field} {...form.field(name)} />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,10 @@
+import { hoursText, hundredthsText } from '../domain/decimals';
+import { strings } from '../i18n/strings';
+
+// How the figures of a shift's pay, or of a total, read on screen.
+
+export const hoursOf = ({ minutes }) => strings.figures.inHours(hoursText(minutes));
+
+export const kmOf = ({ kmHundredths }) => strings.figures.inKm(hundredthsText(kmHundredths));
+
+export const hoursAndKmOf = (figures) => `${hoursOf(figures)} · ${kmOf(figures)}`;

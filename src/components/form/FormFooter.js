@@ -1,0 +1,25 @@
+import { strings } from '../../i18n/strings';
+import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
+import { Row, Share } from '../Row';
+
+/** The Save button, with `children` beside it and the reason for a failed save above. */
+export function FormFooter({ form, label = strings.common.save, children }) {
+  const { notSaved, checkFields } = strings.errors;
+  const problem = form.refused ? checkFields : form.failed && notSaved;
+  return (
+    <>
+      {problem && (
+        <AppText tone="red" role="alert">
+          {problem}
+        </AppText>
+      )}
+      <Row>
+        {children && <Share>{children}</Share>}
+        <Share>
+          <ActionButton mode="filled" label={label} {...form.submitButton} />
+        </Share>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { strings } from '../../i18n/strings';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+
+const askBeforeUnload = (event) => event.preventDefault();
+
+/** Leaves the screen once its form is done, and asks before unsaved edits are dropped. */
+export function LeaveGuard({ form }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  const unsaved = form.dirty && !form.done;
+
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+
+  useEffect(() => {
+    if (form.done) navigation.goBack();
+  }, [form.done, navigation]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return undefined;
+    window.addEventListener('beforeunload', askBeforeUnload);
+    return () => window.removeEventListener('beforeunload', askBeforeUnload);
+  }, [unsaved]);
+
+  const { title, message, keep, discard } = strings.unsaved;
+  return (
+    leaving && (
+      <ConfirmDialog
+        {...{ title, message }}
+        label={discard}
+        cancelLabel={keep}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    )
+  );
+}

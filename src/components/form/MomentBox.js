@@ -1,0 +1,72 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { withPicked } from '../../domain/time';
+import { strings } from '../../i18n/strings';
+import { formatDay, formatTime, uses24HourClock } from '../../utils/format';
+import { AppDialog, inPortal } from '../dialogs/AppDialog';
+import { PickerBox } from './PickerBox';
+
+const MODES = {
+  date: { icon: 'calendar-outline', format: formatDay },
+  time: { icon: 'clock-outline', format: formatTime },
+};
+
+const WheelDialog = inPortal(({ title, mode, value, onPick, onClose }) => {
+  const [draft, setDraft] = useState(value);
+  const themeVariant = useTheme().dark ? 'dark' : 'light';
+  const confirm = () => {
+    onClose();
+    onPick(draft);
+  };
+  return (
+    <AppDialog
+      title={title}
+      cancel={{ onPress: onClose }}
+      confirm={{ label: strings.common.done, onPress: confirm }}
+    >
+      <DateTimePicker
+        {...{ mode, themeVariant }}
+        display="spinner"
+        value={draft}
+        style={styles.wheel}
+        onValueChange={(_, picked) => setDraft(picked)}
+      />
+    </AppDialog>
+  );
+});
+
+/** Changes the date or the time of `value`, by `mode`, with the phone's own picker. */
+export function MomentBox({ label, mode, value, error, onChange }) {
+  const [wheelOpen, setWheelOpen] = useState(false);
+  const { icon, format } = MODES[mode];
+  const picker = { mode, value: new Date(value) };
+  const onPick = (picked) => onChange(withPicked(value, mode, picked));
+
+  function open() {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return setWheelOpen(true);
+    const onValueChange = (_, picked) => onPick(picked);
+    DateTimePickerAndroid.open({ ...picker, is24Hour: uses24HourClock, onValueChange });
+  }
+
+  return (
+    <>
+      <PickerBox {...{ label, icon, error }} text={format(value)} onPress={open} />
+      {wheelOpen && (
+        <WheelDialog
+          title={label}
+          {...picker}
+          onPick={onPick}
+          onClose={() => setWheelOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { alignSelf: 'center' },
+});

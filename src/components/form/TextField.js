@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { FieldNote } from './FieldNote';
+import { useFieldLook } from './useFieldLook';
+
+export function TextField({ label, error, hint, attention, onChange, onBlur, ...input }) {
+  const [focused, setFocused] = useState(false);
+  const { box, labelProps } = useFieldLook({ error, focused });
+  return (
+    <FieldNote {...{ error, hint, attention, focused }} testID={`field ${label}`}>
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          autoComplete="off"
+          style={[box, input.multiline && styles.multiline]}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          {...input}
+        />
+        <View aria-hidden style={styles.overlay}>
+          <AppText {...labelProps}>{label}</AppText>
+        </View>
+      </View>
+    </FieldNote>
+  );
+}
+
+/** Props for a field that takes a number, which is usually replaced rather than amended. */
+export const NUMERIC = { inputMode: 'decimal', selectTextOnFocus: true };
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

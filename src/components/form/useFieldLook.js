@@ -1,0 +1,48 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { radius, space } from '../../constants/theme';
+
+const INSET = space.sm + 2;
+const LABEL_TOP = 6;
+
+/** The outlined box of every field, with its label inside at the top. */
+export function useFieldLook({ error, focused }) {
+  const { palette, fonts } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const tone = (error && 'red') || (focused && 'blue');
+  return {
+    labelProps: {
+      variant: 'caption',
+      tone: tone || 'muted',
+      style: styles.label,
+      numberOfLines: 1,
+    },
+    box: {
+      fontFamily: fonts.value.fontFamily,
+      fontSize: fonts.value.fontSize,
+      color: palette.text,
+      backgroundColor: palette.bar,
+      borderColor: palette[tone || 'border'],
+      borderWidth: 1,
+      borderStyle: 'solid',
+      borderRadius: radius.cell,
+      minHeight: 56,
+      paddingTop: LABEL_TOP + fonts.caption.lineHeight * fontScale,
+      paddingBottom: LABEL_TOP,
+      paddingLeft: INSET,
+      paddingRight: INSET,
+    },
+  };
+}
+
+const styles = StyleSheet.create({
+  // Laid over the box, so that a tap on the label is a tap on the field.
+  label: {
+    position: 'absolute',
+    top: LABEL_TOP,
+    left: INSET + 1,
+    right: INSET,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,47 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+
+import { oneAtATime } from '../../utils/async';
+
+/**
+ * Formik over one of the domain's form readers. `save` gets the clean data, and can return false
+ * to leave the form open. A save that fails leaves every value as it was typed.
+ */
+export function useForm({ initialValues, read, save }) {
+  const [once] = useState(() => oneAtATime((job) => job()));
+  const formik = useFormik({
+    initialValues,
+    validate: (values) => read(values).errors,
+    onSubmit: (values, { setStatus }) =>
+      once(async () => {
+        setStatus(undefined);
+        try {
+          if ((await save(read(values).data)) !== false) setStatus('done');
+        } catch {
+          setStatus('failed');
+        }
+      }),
+  });
+  const { values, errors, touched, submitCount, status } = formik;
+  const [firstError] = Object.keys(errors);
+
+  return {
+    ...formik,
+    done: status === 'done',
+    failed: status === 'failed',
+    refused: submitCount > 0 && firstError !== undefined,
+    submitButton: {
+      onPress: formik.submitForm,
+      disabled: formik.isSubmitting || status === 'done',
+    },
+
+    /** An error waits until its field has been changed and left, or Save has been tried. */
+    field: (name) => ({
+      value: values[name],
+      error: submitCount > 0 || touched[name] ? errors[name] : undefined,
+      attention: name === firstError ? submitCount : 0,
+      onChange: (value) => formik.setFieldValue(name, value),
+      onBlur: () => values[name] !== initialValues[name] && formik.setFieldTouched(name),
+    }),
+  };
+}

@@ -1,0 +1,74 @@
+import { memo, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { activityIcon } from '../../constants/activityIcons';
+import { radius, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { formatTime } from '../../utils/format';
+import { vibrate } from '../../utils/vibrate';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Share } from '../Row';
+import { Touchable } from '../Touchable';
+
+/** How long the tick shows. A second tap in that time is taken for a slip. */
+const TICK_TIME = 1000;
+
+/** `onLog` resolves to whether the activity was saved. */
+export const ActivityTile = memo(function ActivityTile({ type, lastAt, times, onLog, onNote }) {
+  const { palette } = useTheme();
+  const [phase, setPhase] = useState('ready');
+  const ticked = phase === 'ticked';
+
+  useEffect(() => {
+    if (!ticked) return undefined;
+    const timer = setTimeout(() => setPhase('ready'), TICK_TIME);
+    return () => clearTimeout(timer);
+  }, [ticked]);
+
+  async function log() {
+    if (phase !== 'ready') return;
+    setPhase('saving');
+    const saved = await onLog(type);
+    if (saved) vibrate();
+    setPhase(saved ? 'ticked' : 'ready');
+  }
+
+  const look = ticked
+    ? { backgroundColor: palette.tint.green, borderColor: palette.green }
+    : { backgroundColor: palette.bar, borderColor: palette.divider };
+  return (
+    <Share>
+      <Touchable
+        shrinks
+        label={type.label}
+        accessibilityActions={[{ name: 'longpress', label: strings.activities.addNote }]}
+        style={[styles.tile, look]}
+        onPress={log}
+        onLongPress={() => onNote(type)}
+        onAccessibilityAction={() => onNote(type)}
+      >
+        <Icon name={ticked ? 'check' : activityIcon(type.id)} tone={ticked ? 'green' : 'blue'} />
+        <AppText centred>{type.label}</AppText>
+        {times > 0 && (
+          <AppText variant="caption" tone="green" aria-live="polite" centred>
+            {strings.activities.logged(formatTime(lastAt), times)}
+          </AppText>
+        )}
+      </Touchable>
+    </Share>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.cell,
+    borderWidth: 1,
+  },
+});

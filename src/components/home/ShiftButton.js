@@ -1,0 +1,70 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { radius, shadow, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { vibrate } from '../../utils/vibrate';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+const { home } = strings;
+
+const STATES = {
+  idle: { tone: 'green', icon: 'play', text: home.start, label: home.startLabel },
+  running: { tone: 'red', icon: 'stop', text: home.stop, label: home.stopLabel },
+  stopping: { tone: 'red', text: home.stopping, label: home.stoppingLabel },
+};
+
+/** The second half of a double tap on Start would land on Stop. */
+const DOUBLE_TAP = 600;
+
+export function ShiftButton({ state, onPress }) {
+  const { palette } = useTheme();
+  const startedAt = useRef(-Infinity);
+  const { tone, icon, text, label } = STATES[state];
+
+  function press() {
+    if (Math.abs(Date.now() - startedAt.current) < DOUBLE_TAP) return;
+    if (state === 'idle') startedAt.current = Date.now();
+    vibrate();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      shrinks
+      label={label}
+      disabled={state === 'stopping'}
+      style={[styles.button, { backgroundColor: palette[tone] }]}
+      onPress={press}
+    >
+      <LinearGradient colors={palette.gradient[tone]} {...DIAGONAL} style={styles.face}>
+        {icon ? (
+          <Icon name={icon} tone="onAccent" size={48} />
+        ) : (
+          <ActivityIndicator size="large" color={palette.onAccent} aria-label={label} />
+        )}
+        <AppText variant="action" tone="onAccent" maxFontSizeMultiplier={1.4}>
+          {text}
+        </AppText>
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'center', borderRadius: radius.pill, ...shadow.raised },
+  face: {
+    width: 150,
+    height: 150,
+    borderRadius: 75,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+});

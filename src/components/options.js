@@ -1,0 +1,13 @@
+import { strings } from '../i18n/strings';
+
+// The choices that more than one screen offers.
+
+export const clientOptions = (clients) => [
+  ...clients.map(({ id, name }) => ({ value: id, label: name })),
+  { value: null, label: strings.noClient },
+];
+
+export const WEEK_START_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((day) => ({
+  value: day,
+  label: strings.weekdays[day],
+}));

@@ -1,0 +1,20 @@
+import { activityIcon } from '../../constants/activityIcons';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Fill, Row } from '../Row';
+
+export function ActivityLine({ activity, label, time, children }) {
+  return (
+    <Row testID="activity">
+      <Icon name={activityIcon(activity.activityTypeId)} tone="blue" />
+      <Fill>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="caption" tone="muted">
+          {time}
+        </AppText>
+        {activity.note !== '' && <AppText>{activity.note}</AppText>}
+      </Fill>
+      {children}
+    </Row>
+  );
+}

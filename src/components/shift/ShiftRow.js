@@ -1,0 +1,68 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
+
+import { radius, space } from '../../constants/theme';
+import { payFor } from '../../domain/pay';
+import { strings } from '../../i18n/strings';
+import { formatDay, formatTime, formatTimeSpan } from '../../utils/format';
+import { hoursAndKmOf } from '../figures';
+import { Icon } from '../Icon';
+import { ListCard } from '../ListCard';
+
+function describe(shift, roundingMinutes, money) {
+  const day = formatDay(shift.startAt);
+  if (shift.status === 'active') {
+    const details = [`${day} · ${strings.home.since(formatTime(shift.startAt))}`];
+    return { details, value: strings.shifts.running, tone: 'blue', outlined: true };
+  }
+  const pay = payFor(shift, roundingMinutes);
+  const details = [`${day} · ${formatTimeSpan(shift)}`, hoursAndKmOf(pay)];
+  return { details, value: money.amount(pay.cents), tone: 'green' };
+}
+
+export const ShiftRow = memo(function ShiftRow({
+  shift,
+  roundingMinutes,
+  money,
+  onOpen,
+  onDelete,
+}) {
+  const backgroundColor = useTheme().palette.tint.red;
+  // In a browser, the release that ends a swipe also presses the card.
+  const swiping = useRef(false);
+  return (
+    <Swipeable
+      containerStyle={styles.row}
+      renderRightActions={() => (
+        <View style={[styles.behind, { backgroundColor }]}>
+          <Icon name="delete-outline" tone="red" />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableOpen={(_, row) => {
+        row.close();
+        onDelete(shift);
+      }}
+    >
+      <ListCard
+        testID="shift-row"
+        title={shift.clientName ?? strings.noClient}
+        {...describe(shift, roundingMinutes, money)}
+        onPress={() => swiping.current || onOpen(shift)}
+      />
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { overflow: 'visible' },
+  behind: {
+    width: 2 * space.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+});

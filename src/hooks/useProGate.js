@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+
+import { needsPro } from '../domain/freeLimits';
+
+/**
+ * Returns `allowed(limit, subject)`. Where a free limit stands in the way it opens the paywall, and
+ * resolves when that closes, so the blocked action can go on after a purchase.
+ */
+export function useProGate() {
+  const navigation = useNavigation();
+  const store = useStore();
+
+  return async (limit, subject) => {
+    const blocked = () => needsPro(store.getState().log, limit, subject, Date.now());
+    if (!blocked()) return true;
+    await new Promise((resolve) => {
+      const unsubscribe = navigation.addListener('focus', () => resolve(unsubscribe()));
+      navigation.navigate('Paywall', { limit });
+    });
+    return !blocked();
+  };
+}

@@ -1,0 +1,37 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'react-native-paper';
+
+import { strings } from '../i18n/strings';
+import { ClientEditScreen } from '../screens/ClientEditScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { QuickActivitiesScreen } from '../screens/QuickActivitiesScreen';
+import { ShiftDetailScreen } from '../screens/ShiftDetailScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator();
+
+const DOCUMENT_TITLE = { formatter: () => strings.appName };
+
+export function RootStack() {
+  const theme = useTheme();
+  const screenOptions = {
+    headerShown: false,
+    // Without this a browser scrolls the whole page, taking the header and footer with it.
+    cardStyle: { flex: 1 },
+    ...(theme.animation.scale === 0 && { animation: 'none' }),
+  };
+  return (
+    <NavigationContainer theme={theme.navigation} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
+        <Stack.Screen name="ClientEdit" component={ClientEditScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="QuickActivities" component={QuickActivitiesScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useTheme } from 'react-native-paper';
+
+import { strings } from '../i18n/strings';
+import { ClientsScreen } from '../screens/ClientsScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShiftsScreen } from '../screens/ShiftsScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  ['Home', HomeScreen, 'home'],
+  ['Shifts', ShiftsScreen, 'clock'],
+  ['Clients', ClientsScreen, 'account-multiple'],
+  ['Summary', SummaryScreen, 'chart-box'],
+  ['Settings', SettingsScreen, 'cog'],
+].map(([name, component, icon]) => ({
+  name,
+  component,
+  options: {
+    title: strings.tabs[name],
+    tabBarAccessibilityLabel: strings.tabs[name],
+    tabBarIcon: ({ focused, color }) => (
+      <MaterialCommunityIcons
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={color}
+        aria-hidden
+      />
+    ),
+  },
+}));
+
+export function Tabs() {
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: useTheme().palette.muted,
+    tabBarLabelPosition: 'below-icon',
+    // Five labels share the width, so they keep their size, as the system's own tab bars do.
+    tabBarAllowFontScaling: false,
+  };
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      {TABS.map((tab) => (
+        <Tab.Screen key={tab.name} {...tab} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AddButton, listPadding } from '../components/AddButton';
+import { EmptyState } from '../components/EmptyState';
+import { TextField } from '../components/form/TextField';
+import { ListCard } from '../components/ListCard';
+import { Screen } from '../components/Screen';
+import { space } from '../constants/theme';
+import { searchClients } from '../domain/clients';
+import { useMoney } from '../hooks/useMoney';
+import { strings } from '../i18n/strings';
+import { selectClients } from '../store/logSlice';
+
+const text = strings.clients;
+
+export function ClientsScreen({ navigation }) {
+  const money = useMoney();
+  const clients = useSelector(selectClients);
+  const [search, setSearch] = useState('');
+  const hasClients = clients.length > 0;
+
+  const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
+    <ListCard
+      testID="client-row"
+      title={name}
+      value={strings.figures.perHour(money.rate(hourlyRate))}
+      tone={archived ? 'muted' : 'green'}
+      details={archived ? [text.archived] : []}
+      onPress={() => navigation.navigate('ClientEdit', { clientId: id })}
+    />
+  );
+
+  return (
+    <Screen title={strings.tabs.Clients} scrolls={false}>
+      {hasClients && (
+        <View style={styles.search}>
+          <TextField label={text.search} autoCorrect={false} value={search} onChange={setSearch} />
+        </View>
+      )}
+      <FlatList
+        data={searchClients(clients, search)}
+        renderItem={renderClient}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listPadding}
+        ListEmptyComponent={
+          hasClients ? (
+            <EmptyState icon="magnify" title={text.noMatch} message={text.noMatchHint} />
+          ) : (
+            <EmptyState icon="account-outline" title={text.empty} message={text.emptyHint} />
+          )
+        }
+      />
+      <AddButton label={text.add} onPress={() => navigation.navigate('ClientEdit')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.md, paddingTop: space.xs },
+});

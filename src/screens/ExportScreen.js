@@ -1,0 +1,139 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ActionButton } from '../components/ActionButton';
+import { Card } from '../components/Card';
+import { SubsetDialog } from '../components/dialogs/ChoiceDialog';
+import { hoursOf, kmOf } from '../components/figures';
+import { FieldNote } from '../components/form/FieldNote';
+import { MomentBox } from '../components/form/MomentBox';
+import { PickerBox } from '../components/form/PickerBox';
+import { LoadFailure } from '../components/LoadFailure';
+import { Notice } from '../components/Notice';
+import { clientOptions } from '../components/options';
+import { Row, Share } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { ValueRow } from '../components/ValueRow';
+import { dayRangeError } from '../domain/forms';
+import { needsPro } from '../domain/freeLimits';
+import { dayOf, lastDayOf, rangeOfDays } from '../domain/time';
+import { useClock } from '../hooks/useClock';
+import { useExportPreview } from '../hooks/useExportPreview';
+import { useMoney } from '../hooks/useMoney';
+import { useProGate } from '../hooks/useProGate';
+import { strings } from '../i18n/strings';
+import { exportTimesheet } from '../store/exportActions';
+import { selectClients } from '../store/logSlice';
+
+const { export: text, figures } = strings;
+
+function ClientsField({ value, onChange }) {
+  const options = clientOptions(useSelector(selectClients));
+  const [open, setOpen] = useState(false);
+  const names = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
+  const shown = names.length > 1 ? text.clientCount(names.length) : names[0];
+  return (
+    <>
+      <PickerBox
+        label={text.clients}
+        text={shown ?? strings.allClients}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SubsetDialog
+          title={text.clients}
+          allLabel={strings.allClients}
+          {...{ options, value, onChange }}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Preview({ total }) {
+  const money = useMoney();
+  if (total.shifts === 0) return <Notice tone="blue" text={text.empty} />;
+  return (
+    <Card title={text.preview} testID="preview">
+      <ValueRow label={text.rows} value={total.shifts} />
+      <ValueRow tone="blue" label={figures.hours} value={hoursOf(total)} />
+      <ValueRow tone="amber" label={figures.km} value={kmOf(total)} />
+      <ValueRow tone="green" label={figures.earnings} value={money.amount(total.cents)} />
+    </Card>
+  );
+}
+
+export function ExportScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const allowed = useProGate();
+  const [firstDay, setFirstDay] = useState(route.params.range.from);
+  const [lastDay, setLastDay] = useState(lastDayOf(route.params.range));
+  const [clientIds, setClientIds] = useState([]);
+  const [phase, setPhase] = useState('ready');
+
+  const range = rangeOfDays(firstDay, lastDay);
+  const error = dayRangeError(firstDay, lastDay);
+  const preview = useExportPreview(range, clientIds);
+  const total = !error && !preview.failed && preview.data;
+  const today = useClock(dayOf);
+  const beyondFree = useSelector((state) => needsPro(state.log, 'export', range, today));
+
+  async function exportCsv() {
+    setPhase('busy');
+    try {
+      if (await allowed('export', range)) await dispatch(exportTimesheet(range, clientIds));
+      setPhase('ready');
+    } catch {
+      setPhase('failed');
+    }
+  }
+
+  return (
+    <Screen
+      title={text.title}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {phase === 'failed' && <Notice tone="red" text={text.failed} />}
+          <ActionButton
+            mode="filled"
+            icon="export-variant"
+            label={text.action}
+            disabled={phase === 'busy' || !total?.shifts}
+            onPress={exportCsv}
+          />
+        </>
+      }
+    >
+      <Card title={text.rangeCard}>
+        <FieldNote error={error}>
+          <Row wraps>
+            <Share least={140}>
+              <MomentBox
+                mode="date"
+                label={text.firstDay}
+                value={firstDay}
+                onChange={setFirstDay}
+              />
+            </Share>
+            <Share least={140}>
+              <MomentBox
+                mode="date"
+                label={text.lastDay}
+                value={lastDay}
+                error={error}
+                onChange={setLastDay}
+              />
+            </Share>
+          </Row>
+        </FieldNote>
+        <ClientsField value={clientIds} onChange={setClientIds} />
+        <ValueRow label={text.format} value={text.csv} />
+      </Card>
+      {beyondFree && <Notice tone="blue" text={text.needsPro} />}
+      <LoadFailure query={preview} />
+      {total && <Preview total={total} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ShiftButton } from '../components/home/ShiftButton';
+import { Screen } from '../components/Screen';
+import { activeClients, lastUsedClient } from '../domain/clients';
+import { useStopping } from '../hooks/useStopping';
+import { strings } from '../i18n/strings';
+import { selectLiveShift } from '../store/liveSlice';
+import { selectClients } from '../store/logSlice';
+import { orNotify } from '../store/noticeSlice';
+import { start } from '../store/shiftActions';
+import { ClientPicker } from './home/ClientPicker';
+import { GpsNotice } from './home/GpsNotice';
+import { QuickActivities } from './home/QuickActivities';
+import { RunningCard } from './home/RunningCard';
+import { StopDialogs } from './home/StopDialogs';
+import { ThisWeek } from './home/ThisWeek';
+import { TodayCard } from './home/TodayCard';
+
+export function HomeScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const shift = useSelector(selectLiveShift);
+  const clients = activeClients(useSelector(selectClients));
+  // Undefined until the worker picks, and null for "No client".
+  const [pickedId, setPickedId] = useState();
+  const openShift = (shiftId) => navigation.navigate('ShiftDetail', { shiftId });
+  const stopping = useStopping(shift, openShift);
+
+  const picked = clients.find(({ id }) => id === pickedId);
+  const client = pickedId === null ? null : (picked ?? lastUsedClient(clients));
+
+  async function startShift() {
+    if (await dispatch(orNotify(start(client), strings.home.notStarted))) setPickedId(undefined);
+  }
+
+  return (
+    <Screen>
+      {shift ? (
+        <RunningCard shift={shift} onEdit={() => openShift(shift.id)} />
+      ) : (
+        <>
+          <TodayCard />
+          <ClientPicker
+            {...{ clients, client }}
+            onPick={setPickedId}
+            onAdd={() => navigation.navigate('ClientEdit')}
+          />
+        </>
+      )}
+      <ShiftButton
+        state={shift ? (stopping.busy ? 'stopping' : 'running') : 'idle'}
+        onPress={shift ? stopping.begin : startShift}
+      />
+      {shift ? (
+        <>
+          <GpsNotice shift={shift} />
+          <QuickActivities startAt={shift.startAt} />
+          <StopDialogs shift={shift} stopping={stopping} />
+        </>
+      ) : (
+        <ThisWeek />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { getLocales } from 'expo-localization';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { ActionButton } from '../components/ActionButton';
+import { Banner } from '../components/Banner';
+import { Card } from '../components/Card';
+import { CheckList } from '../components/CheckList';
+import { ChoiceField } from '../components/form/ChoiceField';
+import { FormFooter } from '../components/form/FormFooter';
+import { CURRENCY_FIELD, KM_RATE_FIELD } from '../components/form/settingFields';
+import { TextField } from '../components/form/TextField';
+import { useForm } from '../components/form/useForm';
+import { WEEK_START_OPTIONS } from '../components/options';
+import { Screen } from '../components/Screen';
+import { firstSettings, readSettingsForm } from '../domain/forms';
+import { strings } from '../i18n/strings';
+import { requestAlwaysAccess, requestForegroundAccess } from '../store/locationActions';
+import { finishOnboarding } from '../store/settingsActions';
+
+const text = strings.onboarding;
+
+function PermissionStep({ icon, words: { title, message, points, allow }, request, onDone }) {
+  const [asking, setAsking] = useState(false);
+
+  function ask() {
+    setAsking(true);
+    request().then(onDone);
+  }
+
+  return (
+    <Screen
+      title={strings.appName}
+      footer={
+        <>
+          <ActionButton mode="filled" label={allow} disabled={asking} onPress={ask} />
+          <ActionButton mode="text" label={text.skip} onPress={() => onDone()} />
+        </>
+      }
+    >
+      <Banner {...{ icon, title, message }} />
+      <CheckList items={points} />
+    </Screen>
+  );
+}
+
+function SetupStep() {
+  const dispatch = useDispatch();
+  const form = useForm({
+    initialValues: firstSettings(getLocales()[0]),
+    read: readSettingsForm,
+    save: (settings) => dispatch(finishOnboarding(settings)),
+  });
+  const { title, message, finish } = text.setup;
+  return (
+    <Screen title={strings.appName} footer={<FormFooter form={form} label={finish} />}>
+      <Banner icon="file-table-outline" {...{ title, message }} />
+      <Card>
+        <TextField {...KM_RATE_FIELD} {...form.field('defaultKmRate')} />
+        <ChoiceField
+          label={strings.settings.weekStart}
+          options={WEEK_START_OPTIONS}
+          {...form.field('weekStartDay')}
+        />
+        <TextField {...CURRENCY_FIELD} {...form.field('currency')} />
+      </Card>
+    </Screen>
+  );
+}
+
+export function OnboardingScreen() {
+  const [step, setStep] = useState('foreground');
+  if (step === 'setup') return <SetupStep />;
+
+  // A prompt that is answered after its step was skipped must not bring the step back.
+  const advance = (access) =>
+    setStep((current) => {
+      if (current !== step) return current;
+      return step === 'foreground' && access === 'foreground' ? 'always' : 'setup';
+    });
+
+  const props =
+    step === 'foreground'
+      ? { icon: 'map-marker-distance', request: requestForegroundAccess }
+      : { icon: 'cellphone-marker', request: requestAlwaysAccess };
+  return <PermissionStep key={step} {...props} words={text[step]} onDone={advance} />;
+}

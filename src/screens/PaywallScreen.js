@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+
+import { ActionButton } from '../components/ActionButton';
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { CheckList } from '../components/CheckList';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { StoreProgress } from '../components/StoreProgress';
+import { FREE_CLIENTS } from '../domain/freeLimits';
+import { useStoreRequest } from '../hooks/useStoreRequest';
+import { strings } from '../i18n/strings';
+import { selectSettings } from '../store/logSlice';
+import { isTestPurchase } from '../store/proActions';
+
+const { pro } = strings;
+
+export function PaywallScreen({ navigation, route }) {
+  const { isPro } = useSelector(selectSettings);
+  const request = useStoreRequest();
+  const reason = pro.reasons[route.params?.limit ?? 'none'](FREE_CLIENTS);
+
+  useEffect(() => {
+    if (isPro) navigation.goBack();
+  }, [isPro, navigation]);
+
+  return (
+    <Screen
+      title={pro.title}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <StoreProgress {...request} />
+          <ActionButton
+            mode="filled"
+            label={pro.buy}
+            disabled={request.waiting}
+            onPress={request.buy}
+          />
+          <ActionButton
+            mode="text"
+            label={pro.restore}
+            disabled={request.waiting}
+            onPress={request.restore}
+          />
+        </>
+      }
+    >
+      <Banner icon="star-outline" title={pro.unlock} message={reason} />
+      {isTestPurchase && <Notice text={pro.testPurchase} />}
+      <CheckList items={pro.benefits} />
+      <AppText tone="muted" centred>
+        {pro.neverLocked}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ChoiceDialog } from '../../components/dialogs/ChoiceDialog';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { clientOptions } from '../../components/options';
+import { Fill, Row } from '../../components/Row';
+import { useMoney } from '../../hooks/useMoney';
+import { strings } from '../../i18n/strings';
+
+const { home } = strings;
+
+export function ClientPicker({ clients, client, onPick, onAdd }) {
+  const money = useMoney();
+  const [open, setOpen] = useState(false);
+
+  if (clients.length === 0) {
+    const action = { label: home.addClient, icon: 'plus', onPress: onAdd };
+    return <Notice tone="blue" text={home.noClients} action={action} />;
+  }
+
+  const name = client?.name ?? strings.noClient;
+  return (
+    <>
+      <Card label={strings.common.labelled(home.client, name)} onPress={() => setOpen(true)}>
+        <Row>
+          <Fill>
+            <AppText tone="muted">{home.client}</AppText>
+            <AppText variant="title" tone="blue" numberOfLines={2}>
+              {name}
+            </AppText>
+            {client && (
+              <AppText tone="muted">
+                {strings.figures.perHour(money.rate(client.hourlyRate))}
+              </AppText>
+            )}
+          </Fill>
+          <Icon name="chevron-down" tone="blue" />
+        </Row>
+      </Card>
+      {open && (
+        <ChoiceDialog
+          title={home.chooseClient}
+          options={clientOptions(clients)}
+          value={client?.id ?? null}
+          onChange={onPick}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

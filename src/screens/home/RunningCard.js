@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { GpsChip } from '../../components/home/GpsChip';
+import { IconAction } from '../../components/IconAction';
+import { Fill, Row } from '../../components/Row';
+import { radius, space } from '../../constants/theme';
+import { useClock } from '../../hooks/useClock';
+import { useGpsStatus } from '../../hooks/useGpsStatus';
+import { strings } from '../../i18n/strings';
+import { formatElapsed, formatTime } from '../../utils/format';
+
+const { home } = strings;
+
+/** Stop sits under this card, and must stay on a small screen with large text. */
+const CAPPED = { maxFontSizeMultiplier: 1.4 };
+
+function Elapsed({ shift: { startAt, endAt } }) {
+  const elapsed = useClock((now) => formatElapsed((endAt ?? now) - startAt));
+  const label = home.since(formatTime(startAt));
+  return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...CAPPED} />;
+}
+
+function LiveChip({ shift }) {
+  return <GpsChip chip={useGpsStatus(shift, 'chip')} />;
+}
+
+export function RunningCard({ shift, onEdit }) {
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Fill>
+          <AppText variant="title" role="heading" aria-level={1} numberOfLines={2} {...CAPPED}>
+            {shift.clientName ?? strings.noClient}
+          </AppText>
+        </Fill>
+        <IconAction icon="pencil-outline" label={home.editShift} onPress={onEdit} />
+      </Row>
+      <Row wraps style={styles.figures}>
+        <Elapsed shift={shift} />
+        <Figure
+          tone="amber"
+          label={shift.kmEdited ? home.typedDistance : home.distance}
+          value={strings.figures.inKm(shift.km)}
+          testID="live-km"
+          {...CAPPED}
+        />
+      </Row>
+      <LiveChip shift={shift} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.sm, borderRadius: radius.prominent },
+  figures: { justifyContent: 'space-around' },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { startOfClockMinute } from '../../domain/time';
+import { useClock } from '../../hooks/useClock';
+import { formatLongDay, formatTime } from '../../utils/format';
+
+export function TodayCard() {
+  const minute = useClock(startOfClockMinute);
+  return (
+    <Card style={styles.card}>
+      <AppText variant="value" role="heading" aria-level={1}>
+        {formatLongDay(minute)}
+      </AppText>
+      <AppText variant="figure" tone="blue">
+        {formatTime(minute)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+});

@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { FormFooter } from '../../components/form/FormFooter';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
+import { NUMERIC, TextField } from '../../components/form/TextField';
+import { useForm } from '../../components/form/useForm';
+import { Notice } from '../../components/Notice';
+import { Row, Share } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ActivitiesCard } from '../../components/shift/ActivitiesCard';
+import { DeleteShiftDialog } from '../../components/shift/DeleteShiftDialog';
+import { KilometresCard } from '../../components/shift/KilometresCard';
+import { measurementAt } from '../../domain/shiftDistance';
+import { formOfShift, hasZeroRate, payOfForm, readShiftForm } from '../../domain/shiftForm';
+import { isRunning } from '../../domain/shiftTimes';
+import { startOfClockMinute } from '../../domain/time';
+import { useClock } from '../../hooks/useClock';
+import { useMoney } from '../../hooks/useMoney';
+import { strings } from '../../i18n/strings';
+import { selectActivityTypes, selectSettings } from '../../store/logSlice';
+import { noticeShown, orNotify } from '../../store/noticeSlice';
+import { removeShift, saveShift } from '../../store/shiftActions';
+import { TimeCard } from './TimeCard';
+
+const text = strings.shift;
+
+export function ShiftEditor({ record, isNew, onBack }) {
+  const dispatch = useDispatch();
+  const money = useMoney();
+  const { roundingMinutes } = useSelector(selectSettings);
+  const types = useSelector(selectActivityTypes);
+  const [deleting, setDeleting] = useState(false);
+  // `record` follows the database, and loses its shift on delete. The form keeps its first view.
+  const [opened] = useState(record);
+  const shift = record.shift ?? opened.shift;
+
+  const form = useForm({
+    initialValues: formOfShift(opened.shift, opened.activities),
+    read: (values) => readShiftForm(values, opened.shift.startAt, Date.now()),
+    save: async (edits) => {
+      await dispatch(saveShift(opened.shift, edits));
+      dispatch(noticeShown(text.saved));
+    },
+  });
+  const { startAt, endAt } = form.values;
+  const running = isRunning(form.values);
+  const gps = useMemo(
+    () => measurementAt(shift, record.points, { startAt, endAt }),
+    [shift, record.points, startAt, endAt],
+  );
+  const payUntil = useClock((now) => endAt ?? startOfClockMinute(now));
+  const pay = payOfForm(form.values, { gpsKm: gps.km, payUntil, roundingMinutes });
+
+  async function remove() {
+    if (await dispatch(orNotify(removeShift(shift.id)))) form.setStatus('done');
+  }
+
+  return (
+    <Screen
+      title={isNew ? text.newTitle : running ? text.runningTitle : text.title}
+      onBack={onBack}
+      footer={
+        <FormFooter form={form}>
+          <Figure
+            centred={false}
+            variant="title"
+            tone="green"
+            testID="earnings"
+            label={running ? text.earningsSoFar : strings.figures.earnings}
+            value={pay ? money.amount(pay.cents) : strings.common.unknown}
+          />
+        </FormFooter>
+      }
+    >
+      <TimeCard {...{ form, pay, isNew }} shift={opened.shift} />
+      <KilometresCard {...{ form, gps }} savedGpsKm={shift.gpsKm} />
+      <Card title={text.ratesCard}>
+        <Row wraps>
+          <Share>
+            <TextField label={text.hourlyRate} {...NUMERIC} {...form.field('hourlyRate')} />
+          </Share>
+          <Share>
+            <TextField label={text.kmRate} {...NUMERIC} {...form.field('kmRate')} />
+          </Share>
+        </Row>
+        {hasZeroRate(form.values) && <Notice text={text.zeroRate} />}
+      </Card>
+      <ActivitiesCard {...{ types, startAt, endAt }} {...form.field('activities')} />
+      <Card>
+        <TextField label={strings.common.notes} multiline {...form.field('notes')} />
+      </Card>
+      {!isNew && (
+        <ActionButton
+          icon="delete-outline"
+          tone="red"
+          label={text.delete}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {deleting && (
+        <DeleteShiftDialog shift={shift} onConfirm={remove} onClose={() => setDeleting(false)} />
+      )}
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+}
