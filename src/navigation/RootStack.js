@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'react-native-paper';
+import { enableScreens } from 'react-native-screens';
 
 import { strings } from '../i18n/strings';
 import { ClientEditScreen } from '../screens/ClientEditScreen';
@@ -9,6 +10,9 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { QuickActivitiesScreen } from '../screens/QuickActivitiesScreen';
 import { ShiftDetailScreen } from '../screens/ShiftDetailScreen';
 import { Tabs } from './Tabs';
+
+// Off by default in a browser, where the keyboard could then reach the screens out of view.
+enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -41,6 +41,8 @@ export function Tabs() {
     tabBarLabelPosition: 'below-icon',
     // Five labels share the width, so they keep their size, as the system's own tab bars do.
     tabBarAllowFontScaling: false,
+    tabBarIconStyle: { height: 24 },
+    tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
   };
   return (
     <Tab.Navigator screenOptions={screenOptions}>

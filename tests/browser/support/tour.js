@@ -1,0 +1,97 @@
+import { trace } from '../../support/traces';
+import { expect } from './worker';
+
+export const LONG_NAME =
+  'Margaret-Anne Featherstonehaugh-Cholmondeley of the Northern Beaches Day Program';
+
+/** Visits every screen and dialog with a realistic log, and awaits `look(name)` at each. */
+export async function tour(worker, look) {
+  const { page } = worker;
+  const see = async (name, locator) => {
+    await expect(locator).toBeVisible();
+    await look(name);
+  };
+  const seeDialog = async (name, close = 'Cancel') => {
+    await see(name, worker.dialog());
+    await worker.confirm(close);
+  };
+
+  await page.goto('/');
+  await see('onboarding', worker.button('Allow location'));
+  await worker.tap('Allow location');
+  await see('setup', worker.button('Get started'));
+  await worker.tap('Get started');
+  await see('home-empty', worker.part('week-card'));
+  await worker.tab('Shifts');
+  await see('shifts-empty', worker.text('No shifts yet'));
+  await worker.tab('Clients');
+  await see('clients-empty', worker.text('Add your first client'));
+
+  await worker.addClient(LONG_NAME, '103.11');
+  await worker.addClient('Client B', '67.56');
+  await worker.addClient('Client A', '70.23');
+  await see('clients', worker.text('Client A'));
+  await worker.tap('Add a client');
+  await worker.fill({ 'Hourly rate': '1,200' });
+  await worker.tap('Save');
+  await see('client-errors', worker.text('Enter a name.'));
+  await worker.fill({ Name: 'Client D', 'Hourly rate': '60' });
+  await worker.tap('Save');
+  await see('paywall', worker.button('Buy Pro'));
+  await worker.tap('Back');
+  await worker.tap('Cancel');
+  await seeDialog('discard', 'Discard');
+
+  const times = (date, start, end) => ({
+    'Start date': date,
+    'Start time': start,
+    'End time': end,
+  });
+  await worker.addShift({ ...times('2026-12-31', '13:00', '17:00'), Km: '8.2' }, LONG_NAME);
+  await worker.addShift({ ...times('2027-01-04', '08:00', '15:30'), Km: '31.6' }, 'Client B');
+  await worker.addShift({ ...times('2027-01-05', '09:00', '12:30'), Km: '12.4' }, 'Client A');
+  await worker.tab('Home');
+  await see('home', worker.text('11.00 h'));
+  await worker.tap(/^Client:/);
+  await seeDialog('client-picker');
+
+  await worker.start();
+  await see('running-searching', worker.text('Looking for GPS'));
+  await worker.tap('Personal care');
+  await worker.travel(trace().stay(3000, { every: 300 }).drive(8400, { every: 10 }).fixes);
+  await worker.tap('Transport');
+  await see('running', worker.text('Tracking'));
+  await worker.button('Meal preparation').click({ delay: 800 });
+  await worker.fill({ Note: 'Lunch, and dinner for the freezer' });
+  await seeDialog('activity-note', 'Save');
+  await worker.tap('Stop shift');
+  await seeDialog('stop', 'Stop');
+  await see('shift', worker.field('End time'));
+  await worker.tap('Add activity');
+  await seeDialog('activity');
+  await worker.save();
+
+  await worker.choose(/^Client:/, LONG_NAME);
+  await worker.start();
+  await see('running-long-name', worker.button('Stop shift'));
+  await worker.tab('Shifts');
+  await see('shifts', worker.text('Running'));
+  await worker.tab('Summary');
+  await see('summary', worker.part('by-day'));
+  await worker.tap('Export');
+  await see('export', worker.part('preview'));
+  await worker.tap(/^Clients:/);
+  await seeDialog('export-clients', 'Done');
+  await worker.tap('Back');
+  await worker.tab('Settings');
+  await see('settings', worker.button('Delete all data'));
+  await worker.tap('Delete all data');
+  await seeDialog('erase');
+  await worker.tap(/^Quick activities/);
+  await see('quick-activities', worker.button('Add an activity'));
+
+  await worker.wait(25 * 60);
+  await page.reload();
+  await worker.tap('Stop shift');
+  await seeDialog('end-time');
+}
