@@ -1,12 +1,15 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initSqlJs = require('sql.js');
 
-/** Jest gives tests a copy of `process.env`, so the time zone can only be changed from out here. */
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // Jest gives tests a copy of `process.env`, so the time zone can only be changed from out here.
     this.global.setTimeZone = (zone) => {
       process.env.TZ = zone;
     };
     this.global.setTimeZone('Australia/Sydney');
+    // Compiled once for each worker, and clear of Expo's slow polyfills.
+    this.global.SqlJs = await initSqlJs();
   }
 };

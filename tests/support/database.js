@@ -1,0 +1,100 @@
+// expo-sqlite's async API over real SQLite.
+
+const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT)/;
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'busy_timeout'];
+
+const never = () => new Promise(() => {});
+
+/** The database file of one phone. `onKill` is told when a statement has killed the app. */
+export function createDatabase(bytes, onKill) {
+  const sqlite = new global.SqlJs.Database(bytes);
+  let traps = [];
+  let writesFail = false;
+
+  function query(sql, values = []) {
+    const statement = sqlite.prepare(sql);
+    try {
+      statement.bind(values);
+      const rows = [];
+      while (statement.step()) rows.push({ ...statement.getAsObject() });
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  function isInTransaction() {
+    try {
+      sqlite.run('BEGIN; ROLLBACK');
+      return false;
+    } catch {
+      return true;
+    }
+  }
+
+  function sprungBy(sql) {
+    const sprung = traps.filter((trap) => trap.pattern.test(sql) && trap.skip-- <= 0);
+    traps = traps.filter((trap) => !sprung.includes(trap) || --trap.times > 0);
+    return sprung[0];
+  }
+
+  function execute(sql, run) {
+    database.statements.push(sql);
+    const trap = sprungBy(sql);
+    if (trap?.kills) {
+      if (trap.after) run();
+      onKill();
+      return never();
+    }
+    if (trap) throw new Error(trap.message);
+    if (writesFail && WRITE.test(sql)) throw new Error('database or disk is full');
+    return run();
+  }
+
+  const setTrap = (trap) => traps.push({ skip: 0, times: 1, ...trap });
+
+  const database = {
+    /** Every statement that the app has sent. */
+    statements: [],
+    query,
+
+    /** Fails `times` statements that match, after letting `skip` of them through. */
+    failAt: (pattern, options) => setTrap({ pattern, message: 'disk I/O error', ...options }),
+    /** Kills the app just before a statement that matches, or just `after` it. */
+    killAt: (pattern, options) => setTrap({ pattern, kills: true, ...options }),
+    failWrites(fail = true) {
+      writesFail = fail;
+    },
+    clearFaults() {
+      traps = [];
+      writesFail = false;
+    },
+
+    bytes() {
+      // sql.js closes and reopens the file to export it, which resets these.
+      const pragmas = CONNECTION_PRAGMAS.map(
+        (name) => `PRAGMA ${name} = ${Object.values(query(`PRAGMA ${name}`)[0])}`,
+      );
+      const file = Buffer.from(sqlite.export());
+      sqlite.run(pragmas.join(';'));
+      return file;
+    },
+    /** Ends the connection as a kill does: its pragmas and its uncommitted work are lost. */
+    disconnect: () => sqlite.export(),
+    close: () => sqlite.close(),
+
+    /** `whileAlive` wraps calls so that a dead runtime's never return. */
+    moduleFor(whileAlive) {
+      const connection = whileAlive({
+        execAsync: (sql) => execute(sql, () => void sqlite.exec(sql)),
+        runAsync: (sql, values) => execute(sql, () => void query(sql, values)),
+        getAllAsync: (sql, values) => execute(sql, () => query(sql, values)),
+        getFirstAsync: (sql, values) => execute(sql, () => query(sql, values)[0] ?? null),
+        isInTransactionAsync: isInTransaction,
+        closeAsync: () => void database.disconnect(),
+      });
+      return whileAlive({ openDatabaseAsync: () => connection });
+    },
+  };
+  return database;
+}

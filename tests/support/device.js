@@ -1,0 +1,226 @@
+// A phone that runs the app with no screens. `phone.js` adds those, and says how to use both.
+import * as ReactNative from 'react-native';
+
+import { createDatabase } from './database';
+import { createFiles } from './files';
+import { createLocation, toLocation } from './location';
+
+/** Monday 12 October 2026, 09:00 in Sydney. */
+export const MONDAY_9AM = Date.UTC(2026, 9, 11, 22);
+
+/** A longer wait skips ahead, and runs the timers only for this last part. */
+const TIMERS_RUN_FOR = 20_000;
+
+const ACCESS = {
+  always: { permission: 'always' },
+  foreground: { permission: 'foreground' },
+  denied: { permission: 'denied' },
+  undetermined: { permission: 'undetermined' },
+  approximate: { permission: 'always', precise: false },
+  off: { permission: 'always', switchedOn: false },
+};
+
+const never = () => new Promise(() => {});
+const promisesSettled = () => new Promise((resolve) => setImmediate(resolve));
+
+export function createDevice({
+  os = 'ios',
+  access = 'always',
+  onboarded = true,
+  now = MONDAY_9AM,
+  databaseBytes,
+  locale,
+  standIns,
+  act = (work) => work(),
+} = {}) {
+  jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  let runtime = null;
+  let appState = 'background';
+
+  const gps = createLocation(os, () => appState !== 'background');
+  const database = createDatabase(databaseBytes, () => phone.kill());
+  const storage = new Map(onboarded ? [['shift-log.db/onboarded', 'yes']] : []);
+
+  const run = async (work) => {
+    await act(async () => {
+      await work?.();
+      await promisesSettled();
+    });
+  };
+
+  function nativeModules(own) {
+    const whileAlive = (calls) =>
+      Object.fromEntries(
+        Object.entries(calls).map(([name, call]) => [
+          name,
+          async (...args) => (runtime === own ? call(...args) : never()),
+        ]),
+      );
+    const reactNative = {
+      Platform: { OS: os, Version: os === 'ios' ? '26.0' : 36 },
+      AppState: {
+        get currentState() {
+          return appState;
+        },
+        addEventListener(_, listener) {
+          own.appStateListeners.add(listener);
+          return { remove: () => own.appStateListeners.delete(listener) };
+        },
+      },
+      Linking: whileAlive({
+        openSettings: () => phone.settingsOpened.push('app'),
+        sendIntent: (action) => phone.settingsOpened.push(action),
+      }),
+      PermissionsAndroid: {
+        PERMISSIONS: { POST_NOTIFICATIONS: 'notifications' },
+        ...whileAlive({ request: (permission) => gps.prompts.push(permission) && 'denied' }),
+      },
+      Vibration: { vibrate() {} },
+    };
+    return {
+      'react-native': Object.setPrototypeOf(reactNative, ReactNative),
+      expo: {
+        registerRootComponent: (App) => Object.assign(own, { App }),
+        requireOptionalNativeModule: (name) => phone.nativeModules[name] ?? null,
+      },
+      'expo-font': { useFonts: () => [true, null] },
+      'expo-localization': {
+        getLocales: () => [phone.locale],
+        getCalendars: () => [phone.locale],
+      },
+      'expo-location': gps.moduleFor(whileAlive),
+      'expo-splash-screen': { preventAutoHideAsync: async () => {}, hide() {} },
+      'expo-sqlite': database.moduleFor(whileAlive),
+      'expo-task-manager': { defineTask: (name, task) => own.tasks.set(name, task) },
+      '@react-native-async-storage/async-storage': whileAlive({
+        getItem: (key) => storage.get(key) ?? null,
+        setItem: (key, value) => void storage.set(key, value),
+        removeItem: (key) => void storage.delete(key),
+      }),
+      ...phone.files.modules,
+      ...standIns,
+    };
+  }
+
+  function sendToTask(event) {
+    if (!runtime) phone.startRuntime();
+    const task = runtime.tasks.get(gps.taskName);
+    // Expo unregisters a task that the bundle has not defined.
+    if (task) task(event);
+    else Object.assign(gps, { task: null, subscribed: false });
+  }
+
+  const sendFixes = (fixes) =>
+    sendToTask({ data: { locations: fixes.map((fix) => toLocation(fix, os)) }, error: null });
+
+  async function passTime(ms) {
+    // Timers are frozen off screen.
+    const running = appState === 'background' ? 0 : Math.min(ms, TIMERS_RUN_FOR);
+    jest.setSystemTime(Date.now() + ms - running);
+    if (running > 0) await jest.advanceTimersByTimeAsync(running);
+  }
+
+  function changeAppState(state) {
+    appState = state;
+    [...(runtime?.appStateListeners ?? [])].forEach((listener) => listener(state));
+  }
+
+  const phone = {
+    os,
+    gps,
+    database,
+    storage,
+    files: createFiles(),
+    nativeModules: {},
+    settingsOpened: [],
+    locale: {
+      languageTag: 'en-AU',
+      regionCode: 'AU',
+      currencyCode: 'AUD',
+      decimalSeparator: '.',
+      uses24hourClock: true,
+      ...locale,
+    },
+    /** What a new runtime evaluates. */
+    entryFile: 'index.js',
+
+    run,
+    isRunning: () => runtime !== null,
+    require: (file) => require(`../../${file}`),
+    shifts: () => database.query('SELECT * FROM shifts ORDER BY createdAt, startAt'),
+
+    /** Evaluates the entry file in a fresh runtime, and returns the root component. */
+    startRuntime({ onScreen = false } = {}) {
+      if (runtime) phone.kill();
+      runtime = { tasks: new Map(), appStateListeners: new Set() };
+      appState = onScreen ? 'active' : 'background';
+      global.reloadApp(nativeModules(runtime));
+      phone.require(phone.entryFile);
+      return runtime.App;
+    },
+
+    /** Android ends a headless runtime between batches, while the process lives on. */
+    endRuntime() {
+      runtime = null;
+      appState = 'background';
+      // Clearing the timers also rewinds the clock.
+      const time = Date.now();
+      jest.clearAllTimers();
+      jest.setSystemTime(time);
+      database.disconnect();
+    },
+    /** The system ends the process. A registered task can still wake it. */
+    kill() {
+      phone.endRuntime();
+      gps.endProcess();
+    },
+    /** Nothing more arrives until the app starts its task again. */
+    forceQuit() {
+      phone.kill();
+      gps.subscribed = false;
+    },
+    /** At worst the same as a force-quit, with the phone off for a minute. */
+    reboot() {
+      phone.forceQuit();
+      jest.setSystemTime(Date.now() + 60_000);
+    },
+
+    background: () => run(() => changeAppState('background')),
+    foreground: () =>
+      run(() => {
+        changeAppState('active');
+        const deferred = gps.takeDeferred();
+        if (deferred.length > 0) sendFixes(deferred);
+      }),
+    setAppState: (state) => run(() => changeAppState(state)),
+
+    setAccess(name) {
+      Object.assign(gps, { precise: true, switchedOn: true, ...ACCESS[name] });
+    },
+    setClock: (time) => jest.setSystemTime(time),
+    pass: (ms) => run(() => passTime(ms)),
+
+    /** The receiver gets each fix at its time, and passes it on if the app has asked for it. */
+    travel: (fixes, { afterBatch } = {}) =>
+      run(async () => {
+        for (const fix of fixes) {
+          jest.setSystemTime(Math.max(Date.now(), fix.t));
+          const batch = gps.receive(fix);
+          if (batch.length > 0) sendFixes(batch);
+          await promisesSettled();
+          if (batch.length > 0) afterBatch?.();
+        }
+        if (appState !== 'background') await jest.advanceTimersByTimeAsync(1000);
+      }),
+    /** Hands the task one batch now, whatever its times and whether or not it is still wanted. */
+    deliver: (fixes) => run(() => sendFixes(fixes)),
+    deliverError: () => run(() => sendToTask({ data: {}, error: { code: 0 } })),
+
+    dispose() {
+      phone.kill();
+      database.close();
+    },
+  };
+  phone.setAccess(access);
+  return phone;
+}
