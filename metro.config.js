@@ -1,8 +1,18 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const trimIconFont = require('./scripts/trimIconFont');
 
-// expo-sqlite runs as WebAssembly in the browser.
-config.resolver.assetExts.push('wasm');
+module.exports = trimIconFont().then((trimmed) => {
+  const config = getDefaultConfig(__dirname);
 
-module.exports = config;
+  // expo-sqlite runs as WebAssembly in the browser.
+  config.resolver.assetExts.push('wasm');
+
+  // Development keeps the whole icon font, so that a new icon shows without a restart.
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const found = context.resolveRequest(context, name, platform);
+    const smaller = !context.dev && trimmed[found.filePath ?? found.filePaths?.[0]];
+    return smaller ? context.resolveRequest(context, smaller, platform) : found;
+  };
+  return config;
+});

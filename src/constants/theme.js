@@ -1,4 +1,6 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// By path: Paper's Babel plugin does not know these two, and would bundle the whole library.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
 export const radius = { cell: 8, card: 12, prominent: 16, pill: 999 };
@@ -52,6 +54,7 @@ const LIGHT = {
   gradient: { green: ['#2F8534', '#1B5E20'], red: ['#D32F2F', '#A31515'] },
   divider: '#DADCE0',
   border: '#80868B',
+  backdrop: 'rgba(0, 0, 0, 0.5)',
 };
 
 const DARK = {
@@ -69,6 +72,7 @@ const DARK = {
   gradient: { green: ['#A5D6A7', '#66BB6A'], red: ['#F4B6B6', '#E57373'] },
   divider: '#5F5F5F',
   border: '#8A8A8A',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
 };
 
 export const paletteFor = (scheme) => (scheme === 'dark' ? DARK : LIGHT);
@@ -92,9 +96,7 @@ export function createTheme(scheme, reducedMotion) {
       surface: palette.bar,
       onSurface: palette.text,
       onSurfaceVariant: palette.muted,
-      inverseSurface: palette.text,
-      inverseOnSurface: palette.page,
-      backdrop: 'rgba(0, 0, 0, 0.5)',
+      backdrop: palette.backdrop,
       elevation: { ...base.colors.elevation, level3: palette.card },
     },
     navigation: {

@@ -12,12 +12,12 @@ import { SummaryScreen } from '../screens/SummaryScreen';
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-  ['Home', HomeScreen, 'home'],
-  ['Shifts', ShiftsScreen, 'clock'],
-  ['Clients', ClientsScreen, 'account-multiple'],
-  ['Summary', SummaryScreen, 'chart-box'],
-  ['Settings', SettingsScreen, 'cog'],
-].map(([name, component, icon]) => ({
+  ['Home', HomeScreen, 'home', 'home-outline'],
+  ['Shifts', ShiftsScreen, 'clock', 'clock-outline'],
+  ['Clients', ClientsScreen, 'account-multiple', 'account-multiple-outline'],
+  ['Summary', SummaryScreen, 'chart-box', 'chart-box-outline'],
+  ['Settings', SettingsScreen, 'cog', 'cog-outline'],
+].map(([name, component, filled, outlined]) => ({
   name,
   component,
   options: {
@@ -25,7 +25,7 @@ const TABS = [
     tabBarAccessibilityLabel: strings.tabs[name],
     tabBarIcon: ({ focused, color }) => (
       <MaterialCommunityIcons
-        name={focused ? icon : `${icon}-outline`}
+        name={focused ? filled : outlined}
         size={24}
         color={color}
         aria-hidden
