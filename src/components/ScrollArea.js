@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { space } from '../constants/theme';
 
@@ -26,6 +26,8 @@ export function ScrollArea({ children, ...props }) {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
+      // Lets a browser's keyboard scroll a page that has nothing else to focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {

@@ -220,6 +220,7 @@ export const strings = {
     timeOf: (name) => `${name} time`,
     breakMinutes: 'Break (minutes)',
     paidHours: 'Paid hours',
+    inHoursAndMinutes: (minutes) => `${Math.floor(minutes / 60)} h ${minutes % 60} min`,
     hourlyRate: 'Hourly rate',
     kmRate: 'Km rate',
     km: 'Km',

@@ -1,29 +1,57 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { column } from '../constants/theme';
+import { AppText } from '../components/AppText';
+import { radius, shadow, space } from '../constants/theme';
 import { noticeCleared } from '../store/noticeSlice';
 
-/** Brief messages, over whichever screen is showing. */
+/** Clears the tab bar and a form's footer. */
+const LIFT = 72;
+
+const readingTime = (text) => 1500 + 60 * text.length;
+
+/** Brief messages over whichever screen is showing. Taps pass through them. */
 export function NoticeBar() {
   const dispatch = useDispatch();
   const notice = useSelector((state) => state.notice);
-  if (!notice) return null;
+  const backgroundColor = useTheme().palette.text;
+  const bottom = useSafeAreaInsets().bottom + LIFT;
+
+  useEffect(() => {
+    if (!notice) return undefined;
+    AccessibilityInfo.announceForAccessibility(notice);
+    const timer = setTimeout(() => dispatch(noticeCleared()), readingTime(notice));
+    return () => clearTimeout(timer);
+  }, [notice, dispatch]);
+
   return (
-    <Snackbar
-      key={notice}
-      visible
-      duration={2000 + 50 * notice.length}
-      wrapperStyle={styles.bar}
-      onDismiss={() => dispatch(noticeCleared())}
-    >
-      {notice}
-    </Snackbar>
+    <View role="status" style={[styles.place, { bottom }]}>
+      {notice && (
+        <View style={[styles.pill, { backgroundColor }]}>
+          <AppText tone="page" centred>
+            {notice}
+          </AppText>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar, a form's footer and the add button, and never in a tap's way.
-  bar: { ...column, bottom: 128, pointerEvents: 'none' },
+  place: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.prominent,
+    ...shadow.raised,
+  },
 });

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   },
   body: { flexShrink: 1, marginTop: space.md },
   scroller: { flexGrow: 0 },
-  content: { paddingHorizontal: space.md, gap: space.sm + space.xs },
-  actions: { padding: space.md },
+  content: { paddingHorizontal: space.md, paddingBottom: space.xs, gap: space.sm + space.xs },
+  actions: { padding: space.md, paddingTop: space.sm + space.xs },
 });

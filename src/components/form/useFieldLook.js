@@ -24,6 +24,7 @@ export function useFieldLook({ error, focused }) {
       color: palette.text,
       backgroundColor: palette.bar,
       borderColor: palette[tone || 'border'],
+      outlineColor: palette[tone || 'blue'],
       borderWidth: 1,
       borderStyle: 'solid',
       borderRadius: radius.cell,

@@ -35,6 +35,7 @@ export const ShiftRow = memo(function ShiftRow({
   return (
     <Swipeable
       containerStyle={styles.row}
+      touchAction="pan-y"
       renderRightActions={() => (
         <View style={[styles.behind, { backgroundColor }]}>
           <Icon name="delete-outline" tone="red" />

@@ -64,6 +64,7 @@ export function TimeCard({ form, shift, pay, isNew }) {
             testID="paid-hours"
             tone="blue"
             label={text.paidHours}
+            detail={pay && text.inHoursAndMinutes(pay.minutes)}
             value={pay ? hoursOf(pay) : strings.common.unknown}
           />
         </>

@@ -1,0 +1,106 @@
+// What only the browser build does, and gestures that Jest cannot make.
+import { trace } from '../support/traces';
+import { expect, test } from './support/worker';
+
+test.beforeEach(({ worker }) => worker.onboard());
+
+test('a second tab says why it cannot open, and opens once the first has closed', async ({
+  page,
+  context,
+}) => {
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Already open in another tab')).toBeVisible();
+
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByRole('button', { name: 'Start shift' })).toBeVisible();
+});
+
+test('swiping a shift asks before deleting it, and does not open it', async ({ worker, page }) => {
+  const swipe = async () => {
+    await worker.part('shift-row').hover();
+    const { x, y, width } = await worker.part('shift-row').boundingBox();
+    await page.mouse.move(x + width - 20, y + 30);
+    await page.mouse.down();
+    await page.mouse.move(x + width - 220, y + 30, { steps: 12 });
+    await page.mouse.up();
+  };
+  await worker.addShift({ Km: '5' });
+  await swipe();
+  await worker.confirm('Cancel');
+  await expect(worker.part('shift-row')).toHaveCount(1);
+  await expect(worker.button('Save')).toBeHidden();
+
+  await swipe();
+  await worker.confirm('Delete');
+  await expect(worker.text('No shifts yet')).toBeVisible();
+});
+
+test('a date can be typed key by key', async ({ worker, page }) => {
+  await worker.tab('Shifts');
+  await worker.tap('Add a shift');
+  await worker.field('Start date').focus();
+  await page.keyboard.type('11112026');
+
+  await expect(worker.field('Start date')).toHaveValue('2026-11-11');
+  await expect(worker.field('End date')).toHaveValue('2026-11-11');
+  await expect(worker.field('Start time')).toHaveValue('08:00');
+});
+
+test('the running timer redraws only itself', async ({ worker, page }) => {
+  await worker.start();
+  await expect(worker.part('elapsed')).toHaveText(/0:00:0[2-9]/);
+  const changed = await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const parts = [];
+        new MutationObserver((records) => {
+          parts.push(...records.map(({ target }) => target.parentElement.dataset.testid));
+          if (parts.length >= 3) resolve([...new Set(parts)]);
+        }).observe(document.body, {
+          subtree: true,
+          characterData: true,
+          childList: true,
+          attributes: true,
+        });
+      }),
+  );
+  expect(changed).toEqual(['elapsed']);
+});
+
+test('GPS follows each of two shifts in a row, and is off in between', async ({ worker, page }) => {
+  for (const metres of [2000, 1000]) {
+    await worker.start();
+    await worker.travel(trace({ noise: 0 }).drive(metres).fixes);
+    await worker.stop();
+    await expect(worker.field('Km')).toHaveValue((metres / 1000).toFixed(2));
+    await page.waitForFunction(() => !window.fakeGps.isOn());
+    await worker.tap('Back');
+  }
+});
+
+test('Delete all data leaves no marked text in the stored files', async ({ worker, page }) => {
+  const holdsMark = async () => {
+    // The app's files can be read only while it is not holding them.
+    await page.goto('/metadata.json');
+    return page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      const files = await Array.fromAsync((await root.getDirectoryHandle('expo-sqlite')).values());
+      const texts = await Promise.all(files.map(async (file) => (await file.getFile()).text()));
+      return texts.some((text) => text.includes('MARKED'));
+    });
+  };
+  await worker.addClient('MARKED name', '60', { Notes: 'MARKED notes' });
+  await worker.start();
+  expect(await holdsMark()).toBe(true);
+
+  await page.goto('/');
+  await worker.tab('Settings');
+  await worker.tap('Delete all data');
+  await worker.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await worker.confirm('Delete');
+  await expect(worker.button('Allow location')).toBeVisible();
+  expect(await page.evaluate(() => window.fakeGps.isOn())).toBe(false);
+  expect(await holdsMark()).toBe(false);
+});
