@@ -18,7 +18,10 @@ export const newLife = (startedAt) => ({
   quietUntil: null,
 });
 
-export const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
+const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
+
+/** The last point time to ask the worker about, or null. */
+export const quietSince = (life) => (isAsking(life) ? life.quietFrom : null);
 
 export function afterSign(life, at) {
   const endsSilence = life.lastFixAt !== null && at - life.aliveAt > LONG_SILENCE;

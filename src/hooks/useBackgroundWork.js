@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { SECOND } from '../domain/time';
+import { strings } from '../i18n/strings';
 import { alignTracking, isOnScreen } from '../services/tracking/alignment';
 import { watchTracking } from '../services/tracking/status';
 import { followAppState } from '../services/tracking/upkeep';
@@ -9,7 +10,6 @@ import { distanceChanged, gpsChanged, quietChanged } from '../store/liveSlice';
 import { reloadLog } from '../store/logActions';
 import { noticeShown } from '../store/noticeSlice';
 import { checkPro } from '../store/proActions';
-import { strings } from '../i18n/strings';
 
 /** Android's quick settings switch location on and off without the app leaving the screen. */
 const RECHECK_ACCESS = 10 * SECOND;
@@ -25,9 +25,10 @@ export function useBackgroundWork() {
     const stopWatching = watchTracking({
       onStatus: (status) => dispatch(gpsChanged(status)),
       onDistance: (shift) => dispatch(distanceChanged(shift)),
+      onQuiet: (since) => dispatch(quietChanged(since)),
       onLogChanged: reload,
     });
-    const stopFollowing = followAppState((since) => dispatch(quietChanged(since)));
+    const stopFollowing = followAppState();
     // Without an answer, the last known status stands.
     dispatch(checkPro()).catch(() => {});
     return () => {

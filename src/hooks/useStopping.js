@@ -9,8 +9,11 @@ import { stop } from '../store/shiftActions';
 /** The steps of Stop. `question` is null, "confirm", or the reason for asking for the end time. */
 export function useStopping(shift, onStopped) {
   const dispatch = useDispatch();
-  const [question, ask] = useState(null);
+  const [asked, setAsked] = useState(null);
   const [busy, setBusy] = useState(false);
+  // A question left open when its shift ended must not greet the next one.
+  const question = shift && asked?.shiftId === shift.id ? asked.question : null;
+  const ask = (next) => setAsked({ shiftId: shift.id, question: next });
 
   /** Rejects where the shift could not be saved. */
   async function stopAt(pickedEnd) {

@@ -81,13 +81,15 @@ export const gps = {
   // Rejects where nothing was started.
   stopBackground: () => Location.stopLocationUpdatesAsync(TASK).catch(() => {}),
 
-  async startWatch() {
+  startWatch() {
     gps.stopWatch();
-    watch = await Location.watchPositionAsync(FIX_OPTIONS, (location) => onLocations([location]));
+    watch = Location.watchPositionAsync(FIX_OPTIONS, (location) => onLocations([location]));
+    return watch;
   },
 
   stopWatch() {
-    watch?.remove();
+    // A watch that is still starting is removed once it has.
+    watch?.then((subscription) => subscription.remove()).catch(() => {});
     watch = null;
   },
 

@@ -5,17 +5,32 @@ import { getActiveShift } from '../../db/shifts';
 import { FINAL_FIX_WINDOW } from '../../domain/fixes';
 import { canTrack } from '../../domain/gpsStatus';
 import { isRunning, isTooLong } from '../../domain/shiftTimes';
-import { createQueue, sleep } from '../../utils/async';
+import { MINUTE, SECOND } from '../../domain/time';
+import { createQueue, sleep, withTimeout } from '../../utils/async';
 import { gps } from '../location';
-import { completeShift, recordLocations } from './recorder';
+import { completeShift, recordLocations, retryUnsavedFixes } from './recorder';
 import { announceLogChanged, updateStatus } from './status';
 
 /** Just after a permission dialog, Android can still count the app as off screen. */
 const START_RETRY_DELAY = 500;
 
+/** A call that the phone never answers must not hold up every later alignment. */
+const PHONE_TIMEOUT = 5 * SECOND;
+
+/** A start can succeed and deliver nothing, so it is sent again after this much silence. */
+const RESTART_AFTER = MINUTE;
+
+/** iOS lets the task run on after "Always" is withdrawn, so the task checks for itself. */
+const RECHECK_ACCESS_AFTER = 30 * SECOND;
+
 const inTurn = createQueue();
 let startedFor = null;
+let heardAt = 0;
+let alignedAt = 0;
 let finalFixDeadline = 0;
+
+const answerTo = (call) => withTimeout(call, PHONE_TIMEOUT);
+const isOlderThan = (age, time) => Math.abs(Date.now() - time) > age;
 
 // iOS is "inactive" under its own dialogs and Control Centre, while the app is still in view.
 export const isOnScreen = () => AppState.currentState !== 'background';
@@ -33,18 +48,22 @@ export async function keepingGpsOn(wait) {
 const needsGps = (shift, now) =>
   shift !== null && (isRunning(shift) ? !isTooLong(shift.startAt, now) : now < finalFixDeadline);
 
-export async function switchGpsOff() {
+// A task that would not stop asks for another alignment with its next fix.
+const stopTask = () => answerTo(gps.stopBackground()).catch(() => {});
+
+async function switchGpsOff() {
   startedFor = null;
   gps.stopWatch();
-  await gps.stopBackground();
+  await stopTask();
 }
 
 async function start(access) {
   const attempt = async () => {
     if (isOnScreen()) await (access === 'always' ? gps.startBackground() : gps.startWatch());
   };
+  heardAt = Date.now();
   try {
-    await attempt().catch(() => sleep(START_RETRY_DELAY).then(attempt));
+    await answerTo(attempt().catch(() => sleep(START_RETRY_DELAY).then(attempt)));
     startedFor = access;
   } catch {
     startedFor = null;
@@ -55,10 +74,11 @@ async function start(access) {
 async function switchGpsOn(access, restart) {
   if (access !== 'foreground' || !isOnScreen()) gps.stopWatch();
   // The task outlives location being switched off, so that it goes on when location comes back.
-  if (access !== 'always' && access !== 'off') await gps.stopBackground();
+  if (access !== 'always' && access !== 'off') await stopTask();
 
   if (canTrack(access) && isOnScreen()) {
-    if (restart || startedFor !== access) await start(access);
+    if (restart || startedFor !== access || isOlderThan(RESTART_AFTER, heardAt))
+      await start(access);
   } else {
     startedFor = null;
     updateStatus({ paused: access === 'foreground' });
@@ -66,6 +86,8 @@ async function switchGpsOn(access, restart) {
 }
 
 async function align(restart) {
+  alignedAt = Date.now();
+  await retryUnsavedFixes().catch(() => {});
   // A failed read rejects here and leaves GPS as it is: it does not mean "no shift".
   const shift = await withDb(getActiveShift);
   if (needsGps(shift, Date.now())) return switchGpsOn(await refreshAccess(), restart);
@@ -77,7 +99,7 @@ async function align(restart) {
 }
 
 export async function refreshAccess() {
-  const access = await gps.readAccess();
+  const access = await answerTo(gps.readAccess());
   updateStatus({ access });
   return access;
 }
@@ -97,9 +119,11 @@ export const withGpsOff = (job) => inTurn(() => switchGpsOff().then(job));
 
 /** Takes what the task or the watch delivers. It needs no screen and no store. */
 export async function receiveLocations(locations) {
-  try {
-    if (!needsGps(await recordLocations(locations), Date.now())) await alignTracking();
-  } catch {
-    // The recorder keeps the batch for the next call, and has flagged the failure.
-  }
+  if (locations.length > 0) heardAt = Date.now();
+  // Where the write fails, the recorder keeps the batch for later and flags the failure.
+  const isUnwanted = await recordLocations(locations).then(
+    (shift) => !needsGps(shift, Date.now()),
+    () => false,
+  );
+  if (isUnwanted || isOlderThan(RECHECK_ACCESS_AFTER, alignedAt)) await alignTracking();
 }

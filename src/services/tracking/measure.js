@@ -43,10 +43,10 @@ async function measureActive(db, shift, batch, now) {
   const life = kept.reduce((soFar, { t }) => afterFix(soFar, t, now), stored.life);
   const track = { ...stored, life };
   if (!hasLateFix(track.meter, kept)) {
-    return { shift: await appendFixes(db, shift, track, kept), kept };
+    return { shift: await appendFixes(db, shift, track, kept), kept, life };
   }
   await saveTrack(db, shift.id, { ...track, meter: await mergeFixes(db, shift, track, kept) });
-  return { shift: await recountGpsKm(db, shift), kept };
+  return { shift: await recountGpsKm(db, shift), kept, life };
 }
 
 /** Android can deliver a batch after Stop, even during the next shift. */

@@ -2,7 +2,13 @@ import { withTransaction } from '../../db/connection';
 import { toFix } from '../../domain/fixes';
 import { signalAfter } from '../../domain/gpsStatus';
 import { completeStoppedShift, measureFixes } from './measure';
-import { announceDistance, announceLogChanged, trackingStatus, updateStatus } from './status';
+import {
+  announceDistance,
+  announceLife,
+  announceLogChanged,
+  trackingStatus,
+  updateStatus,
+} from './status';
 
 /** Tried again at once, because Android may end this runtime before the next batch. */
 const ATTEMPTS = 3;
@@ -30,7 +36,7 @@ export async function recordLocations(locations) {
   const now = Date.now();
   const fixes = [...unsaved, ...locations.map((location) => toFix(location, now))];
   unsaved = [];
-  const { shift, kept, pastChanged } = await save((db) => measureFixes(db, fixes, now)).catch(
+  const { shift, kept, life, pastChanged } = await save((db) => measureFixes(db, fixes, now)).catch(
     (error) => {
       unsaved = [...fixes, ...unsaved].slice(-MOST_UNSAVED);
       updateStatus({ saveFailed: true });
@@ -43,12 +49,17 @@ export async function recordLocations(locations) {
     signal: signalAfter(trackingStatus().signal, fixes, kept, now),
   });
   if (shift) announceDistance(shift);
+  if (life) announceLife(life);
   if (pastChanged) announceLogChanged();
   return shift;
 }
 
+export async function retryUnsavedFixes() {
+  if (unsaved.length > 0) await recordLocations([]);
+}
+
 /** Completes a shift whose end is saved, after any fixes that still wait to be written. */
 export async function completeShift() {
-  if (unsaved.length > 0) await recordLocations([]);
+  await retryUnsavedFixes();
   return save((db) => completeStoppedShift(db, Date.now()));
 }

@@ -1,4 +1,5 @@
 import { NO_SIGNAL } from '../../domain/gpsStatus';
+import { quietSince } from '../../domain/signOfLife';
 
 // What tracking tells whoever is looking. Nobody is, when the phone runs only the background task.
 
@@ -14,7 +15,7 @@ const watchers = new Set();
 
 export const trackingStatus = () => status;
 
-/** A watcher has `onStatus(status)`, `onDistance(shift)` and `onLogChanged()`. */
+/** A watcher has `onStatus(status)`, `onDistance(shift)`, `onQuiet(since)` and `onLogChanged()`. */
 export function watchTracking(watcher) {
   watchers.add(watcher);
   watcher.onStatus(status);
@@ -28,5 +29,8 @@ export function updateStatus(changes) {
 }
 
 export const announceDistance = (shift) => watchers.forEach((watcher) => watcher.onDistance(shift));
+
+export const announceLife = (life) =>
+  watchers.forEach((watcher) => watcher.onQuiet(quietSince(life)));
 
 export const announceLogChanged = () => watchers.forEach((watcher) => watcher.onLogChanged());

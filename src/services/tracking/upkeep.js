@@ -3,32 +3,36 @@ import { AppState } from 'react-native';
 import { withTransaction } from '../../db/connection';
 import { getActiveShift } from '../../db/shifts';
 import { changeLife } from '../../db/tracks';
-import { isRunning } from '../../domain/shiftTimes';
-import { afterAnswer, afterLaunch, afterSign, isAsking } from '../../domain/signOfLife';
+import { isRunning, LONGEST_SHIFT } from '../../domain/shiftTimes';
+import { afterAnswer, afterLaunch, afterSign } from '../../domain/signOfLife';
 import { alignTracking, isOnScreen } from './alignment';
+import { announceLife } from './status';
 
-const changeRunningLife = (change) =>
-  withTransaction(async (db) => {
+async function changeRunningLife(change) {
+  const now = Date.now();
+  const life = await withTransaction(async (db) => {
     const shift = await getActiveShift(db);
-    return shift && isRunning(shift) ? changeLife(db, shift, change) : null;
+    if (!shift || !isRunning(shift)) return null;
+    // The app itself stops location at the limit, so the silence after it says nothing.
+    const at = Math.min(now, shift.startAt + LONGEST_SHIFT);
+    return changeLife(db, shift, (before) => change(before, at));
   });
+  if (life) announceLife(life);
+}
 
 export const resumeQuietShift = () => changeRunningLife(afterAnswer);
 
 /**
- * Aligns tracking at launch, and whenever the app comes on screen or leaves it. Calls `onQuiet`
- * with the last point time of a shift that needs asking about, or with null. Returns its own stop.
+ * Notes a sign of life and aligns tracking at launch, and whenever the app comes on screen or
+ * leaves it. Returns its own stop.
  */
-export function followAppState(onQuiet) {
+export function followAppState() {
   // iOS can launch the app unseen, to deliver a fix. The launch that counts is the first on screen.
   let launched = false;
 
   async function noteSignOfLife() {
-    const note = launched ? afterSign : afterLaunch;
-    const now = Date.now();
+    await changeRunningLife(launched ? afterSign : afterLaunch);
     launched = true;
-    const life = await changeRunningLife((before) => note(before, now));
-    onQuiet(life && isAsking(life) ? life.quietFrom : null);
   }
 
   function onChange() {
