@@ -43,6 +43,7 @@ export function createDatabase(bytes, onKill) {
     const trap = sprungBy(sql);
     if (trap?.kills) {
       if (trap.after) run();
+      database.kills += 1;
       onKill();
       return never();
     }
@@ -56,7 +57,11 @@ export function createDatabase(bytes, onKill) {
   const database = {
     /** Every statement that the app has sent. */
     statements: [],
+    /** How many times a statement has killed it. */
+    kills: 0,
+    /** Shares the app's connection, so it also sees an open transaction's work. */
     query,
+    isInTransaction,
 
     /** Fails `times` statements that match, after letting `skip` of them through. */
     failAt: (pattern, options) => setTrap({ pattern, message: 'disk I/O error', ...options }),
@@ -80,7 +85,10 @@ export function createDatabase(bytes, onKill) {
       return file;
     },
     /** Ends the connection as a kill does: its pragmas and its uncommitted work are lost. */
-    disconnect: () => sqlite.export(),
+    disconnect() {
+      if (isInTransaction()) sqlite.run('ROLLBACK');
+      sqlite.export();
+    },
     close: () => sqlite.close(),
 
     /** `whileAlive` wraps calls so that a dead runtime's never return. */

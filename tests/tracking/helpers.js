@@ -1,0 +1,74 @@
+import { metresBetween } from '../../src/domain/meter';
+import { createDevice } from '../support/device';
+import { trace } from '../support/traces';
+
+export const PLATFORMS = ['ios', 'android'];
+
+const SETTINGS = { defaultKmRate: '0.99' };
+
+/** A route that is played leg by leg. `next(draw)` waits for the clock, and returns the new fixes. */
+export function journey(options) {
+  const route = trace({ startAt: Date.now(), ...options });
+  return {
+    km: () => route.metres / 1000,
+    next(draw) {
+      const from = route.fixes.length;
+      route.now = Math.max(route.now, Date.now());
+      draw(route);
+      return route.fixes.slice(from);
+    },
+  };
+}
+
+export const latestShift = (phone) => phone.shifts().at(-1);
+
+export function expectKm(shift, km, share = 0.02) {
+  expect(shift.gpsKm).toBeGreaterThanOrEqual(km * (1 - share));
+  expect(shift.gpsKm).toBeLessThanOrEqual(km * (1 + share));
+}
+
+export const storedPoints = (phone, shift) =>
+  phone.database.query(
+    `SELECT recordedAt AS t, lat, lon, accuracyM AS accuracy, accepted FROM trackPoints
+     WHERE shiftId = ? ORDER BY recordedAt`,
+    [shift.id],
+  );
+
+export function kmOverAcceptedPoints(phone, shift) {
+  const path = storedPoints(phone, shift).filter(({ accepted }) => accepted);
+  return path.slice(1).reduce((sum, point, i) => sum + metresBetween(path[i], point), 0) / 1000;
+}
+
+/**
+ * A phone with tracking but no screens, for tests that need hundreds of runtimes. Its methods make
+ * the calls that the screens make, and do not wait for those that a kill leaves unanswered.
+ */
+export function createScreenlessPhone(options) {
+  const phone = createDevice(options);
+  const tracking = (file) => phone.require(`src/services/tracking/${file}`);
+
+  async function outcomeOf(call, wait = 0) {
+    let outcome = 'unanswered';
+    await phone.run(() => {
+      call().then(
+        () => (outcome = 'saved'),
+        () => (outcome = 'failed'),
+      );
+    });
+    for (let waited = 0; outcome === 'unanswered' && waited < wait; waited += 500) {
+      await phone.pass(500);
+    }
+    return outcome;
+  }
+
+  return Object.assign(phone, {
+    entryFile: 'src/services/tracking/register',
+    launch: () =>
+      phone.run(() => {
+        phone.startRuntime({ onScreen: true });
+        tracking('upkeep').followAppState();
+      }),
+    start: () => outcomeOf(() => tracking('shiftControl').startShift(null, SETTINGS)),
+    stop: () => outcomeOf(() => tracking('shiftControl').stopShift(), 10_000),
+  });
+}

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { strings } from '../../src/i18n/strings';
+import { openApp } from '../support/phone';
+import { journey } from './helpers';
+
+const { chips, causes } = strings.gps;
+
+export async function onShift(options, routeOptions) {
+  const phone = await openApp(options);
+  await phone.tap('Start shift');
+  const route = journey(routeOptions);
+  return { phone, route, go: (draw) => phone.travel(route.next(draw)) };
+}
+
+export async function confirmStop(phone, wait) {
+  await phone.tap('Stop shift');
+  await phone.tap('Stop', { wait });
+}
+
+/** The chip, and the one line that explains it, by their keys in the strings. */
+export function expectStatus(chip, cause) {
+  expect(screen.getByTestId('gps-chip')).toHaveTextContent(chips[chip]);
+  const shown = Object.keys(causes).filter((key) => screen.queryByText(causes[key]));
+  expect(shown).toEqual(cause ? [cause] : []);
+}
+
+export const liveKm = () => parseFloat(screen.getByTestId('live-km').children.join(''));

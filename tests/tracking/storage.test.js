@@ -1,0 +1,177 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import * as fc from 'fast-check';
+
+import { MONDAY_9AM } from '../support/device';
+import { trace } from '../support/traces';
+import {
+  createScreenlessPhone,
+  expectKm,
+  kmOverAcceptedPoints,
+  latestShift,
+  storedPoints,
+} from './helpers';
+
+const LEGS = {
+  stay: (route, size, options) => route.stay(size / 2, { ...options, accuracy: 25 }),
+  walk: (route, size, options) => route.walk(size / 4, options),
+  drive: (route, size, options) => route.drive(size * 2, options),
+  tunnel: (route, size, options) => route.drive(size, { ...options, silent: true }).stay(30),
+  spike: (route, size) => route.misreport({ east: size }),
+};
+
+const leg = fc.record({
+  kind: fc.constantFrom(...Object.keys(LEGS)),
+  size: fc.integer({ min: 200, max: 900 }),
+  heading: fc.integer({ min: 0, max: 359 }),
+});
+
+const routes = fc
+  .tuple(fc.nat(), fc.constantFrom(2, 5, 15), fc.array(leg, { minLength: 2, maxLength: 5 }))
+  .map(([seed, every, legs]) => {
+    const route = trace({ seed, every, startAt: MONDAY_9AM }).drive(500);
+    legs.forEach(({ kind, size, heading }) => LEGS[kind](route, size, { heading }));
+    return route.fixes;
+  });
+
+const holds = (...property) => fc.assert(fc.asyncProperty(...property), { seed: 4, numRuns: 20 });
+
+const inBatchesOf = (size, fixes) =>
+  Array.from({ length: Math.ceil(fixes.length / size) }, (_, i) =>
+    fixes.slice(i * size, (i + 1) * size),
+  );
+
+async function send(phone, batch) {
+  phone.setClock(Math.max(Date.now(), ...batch.map(({ t }) => t)));
+  await phone.deliver(batch);
+}
+
+async function withShift(work) {
+  const phone = createScreenlessPhone();
+  try {
+    await phone.launch();
+    await phone.start();
+    return await work(phone);
+  } finally {
+    phone.dispose();
+  }
+}
+
+/** Plays a whole shift, checking at each step that gpsKm is the sum over its accepted points. */
+const play = (batches, { afterBatch, afterStop = [] } = {}) =>
+  withShift(async (phone) => {
+    function expectSum() {
+      const shift = latestShift(phone);
+      expect(shift.gpsKm).toBeCloseTo(kmOverAcceptedPoints(phone, shift), 9);
+    }
+    for (const [index, batch] of batches.entries()) {
+      await send(phone, batch);
+      expectSum();
+      await afterBatch?.(phone, index);
+    }
+    expect(await phone.stop()).toBe('saved');
+    for (const batch of afterStop) await send(phone, batch);
+    expectSum();
+    const shift = latestShift(phone);
+    return { km: shift.km, gpsKm: shift.gpsKm, points: storedPoints(phone, shift) };
+  });
+
+test('a restart at any point changes nothing', () =>
+  holds(routes, fc.array(fc.nat(), { minLength: 1, maxLength: 4 }), async (fixes, places) => {
+    const restarts = places.map((place) => place % fixes.length);
+    const afterBatch = (phone, index) => restarts.includes(index) && phone.launch();
+    expect(await play(inBatchesOf(1, fixes), { afterBatch })).toEqual(await play([fixes]));
+  }));
+
+test('batch size, order within a batch and duplicates change nothing', () =>
+  holds(routes, fc.integer({ min: 2, max: 40 }), async (fixes, size) => {
+    const batches = inBatchesOf(size, fixes).flatMap((batch, index, all) => [
+      [...batch].reverse(),
+      [...batch, ...(all[index - 1] ?? [])],
+    ]);
+    expect(await play(batches, { afterStop: batches.slice(-2) })).toEqual(await play([fixes]));
+  }));
+
+test('a late batch is not lost, before Stop or after it', () =>
+  holds(
+    fc.nat(),
+    fc.integer({ min: 0, max: 3 }),
+    fc.boolean(),
+    async (seed, index, isAfterStop) => {
+      // Each batch is a side street and back, so a straight line over a missing one would be short.
+      const route = trace({ seed, startAt: MONDAY_9AM }).repeat(4, (street) =>
+        street.drive(500, { heading: 90 }).drive(500).drive(500, { heading: 270 }),
+      );
+      const batches = inBatchesOf(18, route.fixes);
+      const late = batches.splice(index, 1);
+      const shift = await (isAfterStop
+        ? play(batches, { afterStop: late })
+        : play([...batches, ...late]));
+      expectKm(shift, (await play([route.fixes])).gpsKm, 0.01);
+    },
+  ));
+
+test('replay and the app agree', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'traces-'));
+  try {
+    const files = [];
+    const lines = [];
+    for (const fixes of fc.sample(routes, { seed: 4, numRuns: 20 })) {
+      const file = join(folder, `${files.length}.csv`);
+      const rows = fixes.map(({ t, lat, lon, accuracy }) => [t, lat, lon, accuracy]);
+      writeFileSync(file, ['t,lat,lon,accuracy', ...rows].join('\n'));
+      files.push(file);
+      lines.push(`${(await play(inBatchesOf(7, fixes))).gpsKm.toFixed(3)}\t${file}\n`);
+    }
+    const replay = ['-r', 'sucrase/register/js', 'scripts/replay.js', ...files];
+    expect(execFileSync(process.execPath, replay, { encoding: 'utf8' })).toBe(lines.join(''));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+});
+
+/** Eight hours at one fix a second, with an hour of driving on winding streets. */
+const workingDay = () =>
+  trace({ startAt: Date.now(), every: 1 }).repeat(4, (day) =>
+    day
+      .repeat(30, (street, turn) => street.drive(500, { heading: turn * 70 }))
+      .stay(105 * 60, { accuracy: 20 }),
+  );
+
+test('an 8-hour shift with an hour of driving adds at most 100 KB', () =>
+  withShift(async (phone) => {
+    const before = phone.database.bytes().length;
+    const day = workingDay();
+    for (const batch of inBatchesOf(15, day.fixes)) await send(phone, batch);
+    await phone.stop();
+    expectKm(latestShift(phone), day.metres / 1000, 0.03);
+    expect(phone.database.bytes().length - before).toBeLessThanOrEqual(100_000);
+  }));
+
+test('a fix costs the same statements late in a long log, and none reads a whole table', () =>
+  withShift(async (phone) => {
+    const { database } = phone;
+    async function statementsOfADrive() {
+      const [first, ...rest] = trace({ startAt: Date.now() + 60_000, noise: 0 }).drive(5000).fixes;
+      await send(phone, [first]);
+      for (const fix of rest.slice(0, 30)) await send(phone, [fix]);
+      database.statements.length = 0;
+      for (const fix of rest.slice(30)) await send(phone, [fix]);
+      return [...database.statements];
+    }
+    const early = await statementsOfADrive();
+    for (let shifts = 0; shifts < 50; shifts += 1) {
+      await phone.stop();
+      await phone.start();
+    }
+    await send(phone, workingDay().fixes);
+    const late = await statementsOfADrive();
+
+    expect(Math.abs(late.length - early.length)).toBeLessThanOrEqual(1);
+    expect(late.filter((sql) => sql.includes('FROM trackPoints'))).toEqual([]);
+    const plans = [...new Set(late)].flatMap((sql) => database.query(`EXPLAIN QUERY PLAN ${sql}`));
+    expect(plans.filter(({ detail }) => /^SCAN (shifts|track)/.test(detail))).toEqual([]);
+  }));
