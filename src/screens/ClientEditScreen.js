@@ -52,7 +52,12 @@ export function ClientEditScreen({ navigation, route }) {
     if (await dispatch(orNotify(removeClient(client.id)))) form.setStatus('done');
   }
 
-  const archive = () => form.setFieldValue('archived', true).then(form.submitForm);
+  async function archive() {
+    if (!(await dispatch(orNotify(saveClient(client.id, { archived: true }))))) return;
+    // Anything else that was typed stays open, to be saved or discarded.
+    if (form.dirty) form.setFieldValue('archived', true);
+    else form.setStatus('done');
+  }
 
   return (
     <Screen
