@@ -92,7 +92,7 @@ export function createPhone(options = {}) {
 
     /** `wait` is the time that passes afterwards. */
     async tap(name, { wait = TRANSITION } = {}) {
-      await phone.run(() => fireEvent.press(topmost(name)));
+      await phone.run(() => void fireEvent.press(topmost(name)));
       await phone.pass(wait);
     },
 

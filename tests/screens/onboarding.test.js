@@ -1,0 +1,55 @@
+import { openApp } from '../support/phone';
+import { choose, fill, NOT_SAVED, shows, typedIn } from './steps';
+
+const settingsOf = (phone) => phone.database.query('SELECT * FROM settings')[0];
+const firstLaunch = (options) => openApp({ onboarded: false, access: 'undetermined', ...options });
+
+test.each(['ios', 'android'])('on %s it explains, asks twice and sets up, once', async (os) => {
+  const phone = await firstLaunch({ os });
+  shows('Location is used only while a shift runs.');
+  expect(phone.gps.prompts).toEqual([]);
+  await phone.tap('Allow location');
+  await phone.tap('Allow all the time');
+  expect(phone.gps.prompts.slice(0, 2)).toEqual(['foreground', 'always']);
+
+  await fill(phone, { 'Default km rate': '0,88', Currency: 'nzd' });
+  await choose(phone, 'Week starts on', 'Sunday');
+  await phone.tap('Get started');
+  expect(settingsOf(phone)).toMatchObject({
+    defaultKmRate: '0.88',
+    currency: 'NZD',
+    weekStartDay: 0,
+    roundingMinutes: 0,
+  });
+  expect(phone.gps.isOn()).toBe(false);
+
+  await phone.launch();
+  shows('Start');
+});
+
+test('each permission can be skipped', async () => {
+  const phone = await firstLaunch();
+  await phone.tap('Not now');
+  shows('Set up your timesheet');
+  expect(phone.gps.prompts).toEqual([]);
+
+  await phone.launch();
+  await phone.tap('Allow location');
+  await phone.tap('Not now');
+  shows('Set up your timesheet');
+  expect(phone.gps.prompts).toEqual(['foreground']);
+});
+
+test('the locale’s currency can be corrected, and a failed write keeps it', async () => {
+  const phone = await firstLaunch({ os: 'android', locale: { currencyCode: 'USD' } });
+  await phone.tap('Not now');
+  expect(typedIn('Currency')).toBe('USD');
+  await fill(phone, { Currency: 'dollars' });
+  shows(/three-letter currency code/);
+
+  await fill(phone, { Currency: 'AUD' });
+  phone.database.failWrites();
+  await phone.tap('Get started');
+  shows(NOT_SAVED);
+  expect(typedIn('Currency')).toBe('AUD');
+});
