@@ -20,15 +20,21 @@ import { logCrash } from './src/services/diagnostics';
 import { store } from './src/store';
 import { openLog } from './src/store/logActions';
 
-function OpenLog() {
+function BackgroundWork() {
+  useBackgroundWork();
+  return null;
+}
+
+/** The navigators are drawn while the database opens, which shortens the launch. */
+function Shell({ isOpen }) {
   const theme = useAppTheme();
   const onboarded = useSelector((state) => state.log.onboarded);
-  useBackgroundWork();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={theme}>
-          {onboarded ? <RootStack /> : <OnboardingScreen />}
+          {onboarded ? <RootStack /> : isOpen && <OnboardingScreen />}
+          {isOpen && <BackgroundWork />}
           <NoticeBar />
         </PaperProvider>
       </SafeAreaProvider>
@@ -54,8 +60,9 @@ function Launch() {
   // A browser's SQLite worker cannot open again once it has failed.
   const retry = () => (Platform.OS === 'web' ? window.location.reload() : dispatch(openLog()));
 
-  if (!ready) return null;
-  return phase === 'open' ? <OpenLog /> : <FailureView reason={phase} onRetry={retry} />;
+  if (!fontsSettled) return null;
+  if (phase === 'opening' || phase === 'open') return <Shell isOpen={phase === 'open'} />;
+  return <FailureView reason={phase} onRetry={retry} />;
 }
 
 function onCrash(error) {

@@ -8,6 +8,12 @@ module.exports = trimIconFont().then((trimmed) => {
   // expo-sqlite runs as WebAssembly in the browser.
   config.resolver.assetExts.push('wasm');
 
+  // A module runs when it is first used, so neither a launch nor the background task waits for
+  // screens that it does not show.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
   // Development keeps the whole icon font, so that a new icon shows without a restart.
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform);

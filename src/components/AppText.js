@@ -1,8 +1,12 @@
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-/** `tone` names a colour of the palette. */
+import { typeScale } from '../constants/theme';
+
+/** `variant` names a step of the type scale, and `tone` a colour of the palette. */
 export function AppText({ variant = 'body', tone = 'text', centred, style, ...props }) {
   const color = useTheme().palette[tone];
-  const look = centred ? { color, textAlign: 'center' } : { color };
-  return <Text variant={variant} style={[look, style]} {...props} />;
+  return <Text style={[styles[variant], centred && styles.centred, { color }, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: 'center' } });

@@ -1,4 +1,3 @@
-import { configureFonts } from 'react-native-paper';
 // By path: Paper's Babel plugin does not know these two, and would bundle the whole library.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
@@ -19,16 +18,9 @@ export const shadow = {
 export const REGULAR = 'PublicSans-Regular';
 export const BOLD = 'PublicSans-Bold';
 
-const type = (fontFamily, fontSize, lineHeight) => ({
-  fontFamily,
-  fontSize,
-  lineHeight,
-  fontWeight: 'normal',
-  letterSpacing: 0,
-});
+const type = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
-const fonts = {
-  ...configureFonts({ config: { fontFamily: REGULAR, fontWeight: 'normal' } }),
+export const typeScale = {
   caption: type(REGULAR, 12, 16),
   body: type(REGULAR, 14, 20),
   strong: type(BOLD, 14, 20),
@@ -86,7 +78,6 @@ export function createTheme(scheme, reducedMotion) {
   return {
     ...base,
     palette,
-    fonts,
     animation: { scale: reducedMotion ? 0 : 1 },
     colors: {
       ...base.colors,

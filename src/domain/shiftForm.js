@@ -1,4 +1,3 @@
-import { startOfHour } from 'date-fns/startOfHour';
 import { z } from 'zod/v3';
 
 import { strings } from '../i18n/strings';
@@ -6,7 +5,7 @@ import { kmText, rateText } from './decimals';
 import { breakField, kmField, rateField, readForm } from './fields';
 import { payFor, ratesFor } from './pay';
 import { endError, isRunning, runningStartError } from './shiftTimes';
-import { clockMinutesBetween, dayOf, HOUR, withPicked } from './time';
+import { clockMinutesBetween, dayOf, withPicked } from './time';
 
 const schema = z.object({
   breakMinutes: breakField,
@@ -56,30 +55,6 @@ export const withTypedKm = (values, km, gpsKm) => ({
 });
 
 export const withKmReset = (values) => ({ ...values, km: null, kmTypedOver: null });
-
-export function newShift({ id, client, settings, now }) {
-  return {
-    id,
-    clientId: client?.id ?? null,
-    status: 'active',
-    startAt: now,
-    endAt: null,
-    breakMinutes: 0,
-    ...ratesFor(client, settings),
-    gpsKm: 0,
-    km: '0.00',
-    kmEdited: false,
-    notes: '',
-    createdAt: now,
-    updatedAt: now,
-  };
-}
-
-/** A shift entered by hand is offered as the last whole hour. */
-export function newManualShift(details) {
-  const endAt = startOfHour(details.now).getTime();
-  return { ...newShift(details), status: 'completed', startAt: endAt - HOUR, endAt };
-}
 
 function timeErrors(values, savedStartAt, now) {
   const { startAt, endAt } = values;

@@ -1,31 +1,56 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useReducer, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import { withDb } from '../db/connection';
 
+/** Calls `listener` now, and after each change to the log. Returns its own stop. */
+function followLog(store, listener) {
+  let seen = null;
+  function check() {
+    const { revision } = store.getState().log;
+    if (revision === seen) return;
+    seen = revision;
+    listener();
+  }
+  check();
+  return store.subscribe(check);
+}
+
+const withData = (data) => ({ data, failed: false });
+
+const withFailure = ({ data }) => ({ data, failed: true });
+
 /**
  * Reads with `load(db)`, which must keep its identity between renders, and reads again when the
- * log or `refreshKey` changes. A screen out of view waits until it is back. `data` is the last read
- * that worked.
+ * log or `refreshKey` changes. A screen out of view keeps up too, without delaying the one in view.
+ * `data` is the last read that worked.
  */
 export function useQuery(load, refreshKey) {
-  const focused = useIsFocused();
-  const revision = useSelector((state) => (focused ? state.log.revision : null));
-  const [attempt, setAttempt] = useState(0);
+  const store = useStore();
+  const navigation = useNavigation();
+  const [attempt, retry] = useReducer((count) => count + 1, 0);
   const [result, setResult] = useState({ data: undefined, failed: false });
 
   useEffect(() => {
-    if (revision === null) return undefined;
-    let wanted = true;
-    withDb(load).then(
-      (data) => wanted && setResult({ data, failed: false }),
-      () => wanted && setResult(({ data }) => ({ data, failed: true })),
-    );
+    let latest = null;
+    const stop = followLog(store, async () => {
+      const reading = (latest = withDb(load).then(withData, () => withFailure));
+      const change = await reading;
+      if (reading !== latest) return;
+      if (navigation.isFocused()) setResult(change);
+      else startTransition(() => setResult(change));
+    });
     return () => {
-      wanted = false;
+      latest = null;
+      stop();
     };
-  }, [load, refreshKey, revision, attempt]);
+  }, [store, navigation, load, refreshKey, attempt]);
 
-  return { ...result, retry: () => setAttempt(attempt + 1) };
+  useEffect(
+    () => (result.failed ? navigation.addListener('focus', retry) : undefined),
+    [navigation, result.failed],
+  );
+
+  return { ...result, retry };
 }

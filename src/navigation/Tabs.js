@@ -8,6 +8,7 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShiftsScreen } from '../screens/ShiftsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
+import { TabPage } from '../screens/TabPage';
 
 const Tab = createBottomTabNavigator();
 
@@ -34,9 +35,12 @@ const TABS = [
   },
 }));
 
+const inTabPage = ({ children }) => <TabPage>{children}</TabPage>;
+
 export function Tabs() {
   const screenOptions = {
     headerShown: false,
+    lazy: false,
     tabBarInactiveTintColor: useTheme().palette.muted,
     tabBarLabelPosition: 'below-icon',
     // Five labels share the width, so they keep their size, as the system's own tab bars do.
@@ -45,7 +49,7 @@ export function Tabs() {
     tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
   };
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={inTabPage}>
       {TABS.map((tab) => (
         <Tab.Screen key={tab.name} {...tab} />
       ))}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -15,21 +15,31 @@ import { selectClients } from '../store/logSlice';
 
 const text = strings.clients;
 
-export function ClientsScreen({ navigation }) {
-  const money = useMoney();
-  const clients = useSelector(selectClients);
-  const [search, setSearch] = useState('');
-  const hasClients = clients.length > 0;
-
-  const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
+const ClientRow = memo(function ClientRow({ id, name, hourlyRate, archived, money, onOpen }) {
+  return (
     <ListCard
       testID="client-row"
       title={name}
       value={strings.figures.perHour(money.rate(hourlyRate))}
       tone={archived ? 'muted' : 'green'}
       details={archived ? [text.archived] : []}
-      onPress={() => navigation.navigate('ClientEdit', { clientId: id })}
+      onPress={() => onOpen(id)}
     />
+  );
+});
+
+export function ClientsScreen({ navigation }) {
+  const money = useMoney();
+  const clients = useSelector(selectClients);
+  const [search, setSearch] = useState('');
+  const hasClients = clients.length > 0;
+
+  const open = useCallback(
+    (clientId) => navigation.navigate('ClientEdit', { clientId }),
+    [navigation],
+  );
+  const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
+    <ClientRow {...{ id, name, hourlyRate, archived, money }} onOpen={open} />
   );
 
   return (

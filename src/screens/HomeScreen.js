@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ShiftButton } from '../components/home/ShiftButton';
@@ -26,6 +26,9 @@ export function HomeScreen({ navigation }) {
   const [pickedId, setPickedId] = useState();
   const openShift = (shiftId) => navigation.navigate('ShiftDetail', { shiftId });
   const stopping = useStopping(shift, openShift);
+
+  // The grid is most of the drawing, so Start shows the running shift without waiting for it.
+  const showsGrid = useDeferredValue(shift !== null);
 
   const picked = clients.find(({ id }) => id === pickedId);
   const client = pickedId === null ? null : (picked ?? lastUsedClient(clients));
@@ -55,7 +58,7 @@ export function HomeScreen({ navigation }) {
       {shift ? (
         <>
           <GpsNotice shift={shift} />
-          <QuickActivities startAt={shift.startAt} />
+          {showsGrid && <QuickActivities startAt={shift.startAt} />}
           <StopDialogs shift={shift} stopping={stopping} />
         </>
       ) : (

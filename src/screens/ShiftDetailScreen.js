@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { LoadFailure } from '../components/LoadFailure';
 import { Screen } from '../components/Screen';
 import { lastUsedClient } from '../domain/clients';
-import { newManualShift } from '../domain/shiftForm';
+import { newManualShift } from '../domain/newShift';
 import { useShiftRecord } from '../hooks/useShiftRecord';
 import { strings } from '../i18n/strings';
 import { selectClients, selectSettings } from '../store/logSlice';

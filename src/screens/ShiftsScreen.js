@@ -2,13 +2,10 @@ import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ActionButton } from '../components/ActionButton';
 import { AddButton, listPadding } from '../components/AddButton';
 import { AppText } from '../components/AppText';
-import { ChoiceDialog } from '../components/dialogs/ChoiceDialog';
 import { EmptyState } from '../components/EmptyState';
 import { LoadFailure } from '../components/LoadFailure';
-import { clientOptions } from '../components/options';
 import { Screen } from '../components/Screen';
 import { DeleteShiftDialog } from '../components/shift/DeleteShiftDialog';
 import { ShiftRow } from '../components/shift/ShiftRow';
@@ -21,22 +18,22 @@ import { selectClients, selectSettings } from '../store/logSlice';
 import { orNotify } from '../store/noticeSlice';
 import { removeShift } from '../store/shiftActions';
 import { formatRange } from '../utils/format';
+import { ClientFilter } from './shift/ClientFilter';
 
 const text = strings.shifts;
-const ALL = { value: undefined, label: strings.allClients };
 
 export function ShiftsScreen({ navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
   const { weekStartDay, roundingMinutes } = useSelector(selectSettings);
-  const options = [ALL, ...clientOptions(useSelector(selectClients))];
-  const [filterId, setFilterId] = useState(ALL.value);
-  const [filtering, setFiltering] = useState(false);
+  const [filterId, setFilterId] = useState();
   const [deleting, setDeleting] = useState(null);
-  const filter = options.find(({ value }) => value === filterId) ?? ALL;
-  const { query, shifts, loadMore } = useShiftPages(filter.value);
+  // A filter lapses when its client is deleted.
+  const clientId = useSelector((state) =>
+    filterId === null ? null : selectClients(state).find(({ id }) => id === filterId)?.id,
+  );
+  const { query, shifts, loadMore } = useShiftPages(clientId);
 
-  const add = { label: text.add, onPress: () => navigation.navigate('ShiftDetail') };
   const open = useCallback(
     ({ id }) => navigation.navigate('ShiftDetail', { shiftId: id }),
     [navigation],
@@ -67,13 +64,7 @@ export function ShiftsScreen({ navigation }) {
         onEndReached={loadMore}
         ListHeaderComponent={
           <>
-            <ActionButton
-              icon="filter-variant"
-              label={filter.label}
-              mode={filter === ALL ? 'outlined' : 'filled'}
-              style={styles.filter}
-              onPress={() => setFiltering(true)}
-            />
+            <ClientFilter value={clientId} onChange={setFilterId} />
             <LoadFailure query={query} />
           </>
         }
@@ -81,16 +72,7 @@ export function ShiftsScreen({ navigation }) {
           shifts && <EmptyState icon="clock-outline" title={text.empty} message={text.emptyHint} />
         }
       />
-      <AddButton {...add} />
-      {filtering && (
-        <ChoiceDialog
-          title={text.filter}
-          options={options}
-          value={filter.value}
-          onChange={setFilterId}
-          onClose={() => setFiltering(false)}
-        />
-      )}
+      <AddButton label={text.add} onPress={() => navigation.navigate('ShiftDetail')} />
       {deleting && (
         <DeleteShiftDialog
           shift={deleting}
@@ -104,6 +86,5 @@ export function ShiftsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { ...listPadding, paddingTop: space.xs },
-  filter: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: space.xs },
   week: { marginVertical: space.sm },
 });

@@ -66,10 +66,19 @@ function Totals({ summary: { total, byClient, byDay } }) {
   );
 }
 
+function RunningNote({ week }) {
+  const runningSince = useSelector((state) => state.live.shift?.startAt);
+  if (!(runningSince >= week.from && runningSince < week.to)) return null;
+  return (
+    <AppText tone="muted" centred>
+      {text.runningLeftOut}
+    </AppText>
+  );
+}
+
 export function SummaryScreen({ navigation }) {
   const [offset, setOffset] = useState(0);
   const { query, week, summary } = useWeek(offset);
-  const runningSince = useSelector((state) => state.live.shift?.startAt);
 
   return (
     <Screen title={strings.tabs.Summary}>
@@ -96,11 +105,7 @@ export function SummaryScreen({ navigation }) {
         </Row>
       </Card>
       {summary ? <Totals summary={summary} /> : <LoadFailure query={query} />}
-      {runningSince >= week.from && runningSince < week.to && (
-        <AppText tone="muted" centred>
-          {text.runningLeftOut}
-        </AppText>
-      )}
+      <RunningNote week={week} />
       <ActionButton
         icon="export-variant"
         label={strings.export.title}

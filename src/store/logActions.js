@@ -7,7 +7,7 @@ import { enableDiagnostics, logEvent } from '../services/diagnostics';
 import { eraseAllData } from '../services/eraseData';
 import { onboarded } from '../services/flags';
 import { logLoaded } from './logLoaded';
-import { opened, openFailed } from './logSlice';
+import { onboardedChanged, opened, openFailed } from './logSlice';
 
 async function readLog(db) {
   const shift = await getActiveShift(db);
@@ -43,8 +43,9 @@ function reasonFor(error) {
 
 export const openLog = () => async (dispatch) => {
   try {
-    const [isOnboarded] = await Promise.all([onboarded.isSet(), dispatch(reloadLog())]);
-    dispatch(opened(isOnboarded));
+    const flagRead = onboarded.isSet().then((isSet) => dispatch(onboardedChanged(isSet)));
+    await Promise.all([flagRead, dispatch(reloadLog())]);
+    dispatch(opened());
     logEvent('app_opened');
   } catch (error) {
     dispatch(openFailed(reasonFor(error)));
@@ -57,5 +58,5 @@ export const eraseLog = () => async (dispatch) => {
   } finally {
     await dispatch(reloadLog());
   }
-  dispatch(opened(false));
+  dispatch(onboardedChanged(false));
 };

@@ -1,6 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 
-import { shiftStarted } from './liveSlice';
 import { logLoaded } from './logLoaded';
 
 // The small tables, held whole. Shifts are read by the screens that show them, again at each
@@ -16,27 +16,27 @@ const slice = createSlice({
     revision: 0,
   },
   reducers: {
-    opened(log, { payload: onboarded }) {
-      log.phase = 'open';
+    onboardedChanged(log, { payload: onboarded }) {
       log.onboarded = onboarded;
+    },
+    opened(log) {
+      log.phase = 'open';
     },
     openFailed(log, { payload: reason }) {
       log.phase = reason;
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(logLoaded, (log, { payload: { settings, clients, activityTypes } }) => {
-        Object.assign(log, { settings, clients, activityTypes, revision: log.revision + 1 });
-      })
-      .addCase(shiftStarted, (log, { payload: shift }) => {
-        const client = log.clients.find(({ id }) => id === shift.clientId);
-        if (client) client.lastShiftAt = shift.startAt;
-        log.revision += 1;
-      }),
+    builder.addCase(logLoaded, (log, { payload }) => {
+      // A table that is unchanged keeps its identity, so that its screens are not drawn again.
+      for (const table of ['settings', 'clients', 'activityTypes']) {
+        if (!isEqual(original(log)[table], payload[table])) log[table] = payload[table];
+      }
+      log.revision += 1;
+    }),
 });
 
-export const { opened, openFailed } = slice.actions;
+export const { onboardedChanged, opened, openFailed } = slice.actions;
 export const logReducer = slice.reducer;
 
 export const selectSettings = (state) => state.log.settings;

@@ -3,14 +3,14 @@ import { updateSettings } from '../db/settings';
 import { onboarded } from '../services/flags';
 import { newId } from '../utils/newId';
 import { changeLog } from './logActions';
-import { opened } from './logSlice';
+import { onboardedChanged } from './logSlice';
 
 export const saveSettings = (changes) => changeLog((db) => updateSettings(db, changes));
 
 export const finishOnboarding = (settings) => async (dispatch) => {
   await dispatch(saveSettings(settings));
   await onboarded.set();
-  dispatch(opened(true));
+  dispatch(onboardedChanged(true));
 };
 
 export const addActivityType = (label) => changeLog((db) => insertActivityType(db, newId(), label));

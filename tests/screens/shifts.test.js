@@ -148,8 +148,9 @@ test('the list loads in pages, with no shift missed or repeated', async () => {
     phone,
     starts.map((startAt) => ({ startAt, endAt: startAt + HOUR })),
   );
+  await phone.launch();
   await phone.tap('Shifts');
-  const list = () => screen.UNSAFE_getByType(FlatList).props;
+  const list = () => screen.UNSAFE_getAllByType(FlatList)[0].props;
 
   for (const length of [20, 40, 50]) {
     expect(list().data).toHaveLength(length);
@@ -168,4 +169,45 @@ test('a failed read is not shown as an empty log', async () => {
 
   await phone.tap('Try again');
   shows('No shifts yet');
+});
+
+test('a tab out of view keeps up with the log, and needs no read when it is opened', async () => {
+  const phone = await openApp();
+  await step.workShift(phone, 90);
+  await phone.tap('Back');
+  phone.database.failAt(/FROM shifts/, { times: Infinity });
+
+  await phone.tap('Shifts', { wait: 0 });
+  reads('shift-row', /1\.50 h/);
+  await phone.tap('Summary', { wait: 0 });
+  reads('Hours', '1.50 h');
+});
+
+test('a read that failed out of view is tried again when its tab is opened', async () => {
+  const phone = await openApp();
+  await phone.pass(1000);
+  phone.database.failAt(/ORDER BY startAt DESC/);
+  await phone.tap('Start shift');
+  await phone.tap('Shifts');
+
+  lacks(/could not be loaded/);
+  reads('shift-row', /Running/);
+});
+
+test('the filter lapses when its client is deleted', async () => {
+  const phone = await openApp();
+  await addShift(phone, {});
+  await addClient(phone, 'Client A');
+  await phone.tap('Shifts');
+  await phone.tap('All clients');
+  await phone.tap('Client A');
+  shows('No shifts yet');
+  await phone.tap('Clients');
+  await phone.tap(/^Client A, /);
+  await phone.tap('Delete client');
+  await phone.tap('Delete');
+  await phone.tap('Shifts');
+
+  shows('All clients');
+  reads('shift-row', /^No client/);
 });

@@ -75,7 +75,7 @@ export async function buyPro(phone) {
 export function storeShifts(phone, shifts) {
   const { withTransaction } = phone.require('src/db/connection');
   const { insertShift } = phone.require('src/db/shifts');
-  const { newManualShift } = phone.require('src/domain/shiftForm');
+  const { newManualShift } = phone.require('src/domain/newShift');
   const { newId } = phone.require('src/utils/newId');
   const blank = () => newManualShift({ id: newId(), settings: { defaultKmRate: '0' }, now: 0 });
   return phone.run(() =>

@@ -1,14 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, space } from '../../constants/theme';
+import { radius, space, typeScale } from '../../constants/theme';
 
 const INSET = space.sm + 2;
 const LABEL_TOP = 6;
 
 /** The outlined box of every field, with its label inside at the top. */
 export function useFieldLook({ error, focused }) {
-  const { palette, fonts } = useTheme();
+  const { palette } = useTheme();
   const { fontScale } = useWindowDimensions();
   const tone = (error && 'red') || (focused && 'blue');
   return {
@@ -19,8 +19,8 @@ export function useFieldLook({ error, focused }) {
       numberOfLines: 1,
     },
     box: {
-      fontFamily: fonts.value.fontFamily,
-      fontSize: fonts.value.fontSize,
+      fontFamily: typeScale.value.fontFamily,
+      fontSize: typeScale.value.fontSize,
       color: palette.text,
       backgroundColor: palette.bar,
       borderColor: palette[tone || 'border'],
@@ -29,7 +29,7 @@ export function useFieldLook({ error, focused }) {
       borderStyle: 'solid',
       borderRadius: radius.cell,
       minHeight: 56,
-      paddingTop: LABEL_TOP + fonts.caption.lineHeight * fontScale,
+      paddingTop: LABEL_TOP + typeScale.caption.lineHeight * fontScale,
       paddingBottom: LABEL_TOP,
       paddingLeft: INSET,
       paddingRight: INSET,

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -22,13 +23,7 @@ function describe(shift, roundingMinutes, money) {
   return { details, value: money.amount(pay.cents), tone: 'green' };
 }
 
-export const ShiftRow = memo(function ShiftRow({
-  shift,
-  roundingMinutes,
-  money,
-  onOpen,
-  onDelete,
-}) {
+function SwipeToDelete({ shift, roundingMinutes, money, onOpen, onDelete }) {
   const backgroundColor = useTheme().palette.tint.red;
   // In a browser, the release that ends a swipe also presses the card.
   const swiping = useRef(false);
@@ -56,7 +51,10 @@ export const ShiftRow = memo(function ShiftRow({
       />
     </Swipeable>
   );
-});
+}
+
+// Each change to the log reads every row afresh, so rows are compared by value.
+export const ShiftRow = memo(SwipeToDelete, isEqual);
 
 const styles = StyleSheet.create({
   row: { overflow: 'visible' },

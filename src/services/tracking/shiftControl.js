@@ -2,7 +2,7 @@ import { withDb, withTransaction } from '../../db/connection';
 import { getActiveShift, insertShift, updateShift } from '../../db/shifts';
 import { getTrack } from '../../db/tracks';
 import { canTrack } from '../../domain/gpsStatus';
-import { newShift } from '../../domain/shiftForm';
+import { newShift } from '../../domain/newShift';
 import { isRunning, reasonToAskForEnd } from '../../domain/shiftTimes';
 import { SECOND } from '../../domain/time';
 import { oneAtATime, sleep, withTimeout } from '../../utils/async';
@@ -30,6 +30,7 @@ export const startShift = oneAtATime(async (client, settings) => {
   const shift = newShift({ id: newId(), client, settings, now: Date.now() });
   await withDb((db) => insertShift(db, shift));
   beginTracking();
+  announceLogChanged();
   logEvent('shift_started', { withClient: Boolean(client) });
   return { ...shift, clientName: client?.name ?? null };
 });
