@@ -4,6 +4,9 @@
 const Accuracy = { Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
 const IOS_PAUSES_AFTER = 10 * 60_000;
 
+/** The time between background fixes without a foreground service. */
+const ANDROID_RATION = 15 * 60_000;
+
 const never = () => new Promise(() => {});
 const refusal = (code) => Object.assign(new Error(code), { code });
 
@@ -62,6 +65,8 @@ export function createLocation(os, isOnScreen) {
     startsSilently: false,
     /** How many of the next starts reject. */
     refusedStarts: 0,
+    /** Android knows that the app has left the screen before the app does. */
+    seemsOffScreen: false,
     /** The names of calls that never return. */
     hangs: new Set(),
     /** The fix that a request for the position gets. Null rejects. */
@@ -78,6 +83,8 @@ export function createLocation(os, isOnScreen) {
       if (isOnScreen()) gps.watches.forEach((watch) => watch(toLocation(fix, os)));
       if (gps.subscribed && pausesAt(fix)) gps.subscribed = false;
       if (!gps.subscribed || (isAndroid && fix.t <= newestSent)) return [];
+      const isRationed = isAndroid && !isOnScreen() && !gps.task.foregroundService;
+      if (isRationed && fix.t - newestSent < ANDROID_RATION) return [];
       newestSent = fix.t;
       deferred.push(fix);
       const wait = isOnScreen() ? 0 : (gps.task.deferredUpdatesInterval ?? 0);
@@ -115,9 +122,12 @@ export function createLocation(os, isOnScreen) {
         },
         startLocationUpdatesAsync(taskName, task) {
           checkStart();
-          if (isAndroid && !isOnScreen()) throw refusal('ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED');
+          if (task.foregroundService && (gps.seemsOffScreen || !isOnScreen())) {
+            throw refusal('ERR_FOREGROUND_SERVICE_START_NOT_ALLOWED');
+          }
           Object.assign(gps, { taskName, task, subscribed: gps.switchedOn && !gps.startsSilently });
         },
+        hasStartedLocationUpdatesAsync: () => gps.task !== null,
         stopLocationUpdatesAsync() {
           if (!gps.task) throw refusal('E_TASK_NOT_FOUND');
           Object.assign(gps, { task: null, subscribed: false });

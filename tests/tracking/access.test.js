@@ -220,7 +220,7 @@ describe.each(['always', 'foreground'])('a start with access %s', (access) => {
   });
 
   test('that keeps being refused shows as Paused until it works', async () => {
-    const phone = await startedWith((gps) => (gps.refusedStarts = 2));
+    const phone = await startedWith((gps) => (gps.refusedStarts = 3));
     expectStatus('paused', 'startFailed');
     await phone.pass(11 * SECOND);
     await phone.travel(fixNow());

@@ -4,7 +4,7 @@ import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
 import { strings } from '../../src/i18n/strings';
 import { MONDAY_9AM, openApp } from '../support/phone';
 import { EAST } from '../support/traces';
-import { expectKm, latestShift, PLATFORMS, storedPoints } from './helpers';
+import { expectKm, journey, latestShift, PLATFORMS, storedPoints } from './helpers';
 import { confirmStop, expectStatus, liveKm, onShift } from './screens';
 
 const { ending, errors, home } = strings;
@@ -26,6 +26,29 @@ describe.each(PLATFORMS)('%s', (os) => {
     await phone.tap('Start shift', { wait: 0 });
     expect(phone.shifts()).toMatchObject([{ status: 'active', startAt: MONDAY_9AM }]);
     expect(screen.getByLabelText('Stop shift')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['before GPS is asked', (phone) => phone.background()],
+    ['as GPS is asked', (phone) => (phone.gps.seemsOffScreen = true)],
+  ])('a phone locked straight after Start, %s, still counts', async (_, lock) => {
+    const phone = await openApp({ os });
+    const button = screen.getByLabelText('Start shift');
+    const route = journey();
+    await lock(phone);
+    await phone.run(() => void fireEvent.press(button));
+    await phone.background();
+    await phone.travel(route.next((leg) => leg.stay(60).drive(5000).stay(3600)));
+    expectKm(latestShift(phone), 5);
+
+    phone.gps.seemsOffScreen = false;
+    await phone.foreground();
+    await phone.pass(SECOND);
+    await phone.background();
+    await phone.travel(
+      route.next((leg) => leg.drive(2000, { heading: EAST }).drive(2000).stay(60)),
+    );
+    expectKm(latestShift(phone), 9);
   });
 
   test('Stop ends the shift when confirmed, and adds the final fix', async () => {

@@ -78,6 +78,16 @@ export const gps = {
   /** Starting again without a stop is what revives a task that has gone silent. */
   startBackground: () => Location.startLocationUpdatesAsync(TASK, TASK_OPTIONS),
 
+  /**
+   * For a phone that was locked before the start could be sent. Android then refuses the foreground
+   * service, and gives a task without one only a few fixes an hour.
+   */
+  async startUnseen() {
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) return;
+    const { foregroundService, deferredUpdatesInterval, ...options } = TASK_OPTIONS;
+    await Location.startLocationUpdatesAsync(TASK, options);
+  },
+
   // Rejects where nothing was started.
   stopBackground: () => Location.stopLocationUpdatesAsync(TASK).catch(() => {}),
 

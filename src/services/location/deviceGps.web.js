@@ -43,6 +43,8 @@ export const gps = {
     watchId = navigator.geolocation.watchPosition((place) => onLocations([place]), null, OPTIONS);
   },
 
+  startUnseen: () => watchId === null && gps.startBackground(),
+
   stopBackground: stop,
 
   stopWatch() {},

@@ -57,13 +57,24 @@ async function switchGpsOff() {
   await stopTask();
 }
 
+// Where this fails, the full start still follows once the app is back on screen.
+async function startUnseen(access) {
+  if (access === 'always') await answerTo(gps.startUnseen()).catch(() => {});
+}
+
 async function start(access) {
   const attempt = async () => {
     if (isOnScreen()) await (access === 'always' ? gps.startBackground() : gps.startWatch());
   };
+  const afterRefusal = async () => {
+    // The phone may have just been locked, and then the wait lasts until it is unlocked.
+    await startUnseen(access);
+    await sleep(START_RETRY_DELAY);
+    await attempt();
+  };
   heardAt = Date.now();
   try {
-    await answerTo(attempt().catch(() => sleep(START_RETRY_DELAY).then(attempt)));
+    await answerTo(attempt().catch(afterRefusal));
     startedFor = access;
   } catch {
     startedFor = null;
@@ -82,6 +93,7 @@ async function switchGpsOn(access, restart) {
   } else {
     startedFor = null;
     updateStatus({ paused: access === 'foreground' });
+    await startUnseen(access);
   }
 }
 
