@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { space } from '../constants/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Fill, Row } from './Row';
+import { Row, Share } from './Row';
 
 export function ListCard({ title, value, tone, details, outlined, ...card }) {
   const outline = { borderWidth: 2, borderColor: useTheme().palette.blue };
@@ -14,10 +14,10 @@ export function ListCard({ title, value, tone, details, outlined, ...card }) {
       style={[styles.card, outlined && outline]}
       {...card}
     >
-      <Row>
-        <Fill>
+      <Row wraps style={styles.heading}>
+        <Share>
           <AppText variant="section">{title}</AppText>
-        </Fill>
+        </Share>
         <AppText variant="section" tone={tone}>
           {value}
         </AppText>
@@ -33,4 +33,5 @@ export function ListCard({ title, value, tone, details, outlined, ...card }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: space.sm + space.xs, marginBottom: space.sm },
+  heading: { alignItems: 'flex-start', rowGap: 0 },
 });

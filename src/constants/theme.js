@@ -31,6 +31,9 @@ export const typeScale = {
   figure: { ...type(BOLD, 24, 30), fontVariant: ['tabular-nums'] },
 };
 
+/** Props for text that must leave room for a button or a field when the phone's text is large. */
+export const cappedText = { maxFontSizeMultiplier: 1.4 };
+
 const LIGHT = {
   page: '#FEFEFE',
   bar: '#FFFFFF',

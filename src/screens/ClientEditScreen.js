@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../components/ActionButton';
 import { Card } from '../components/Card';
+import { DeleteButton } from '../components/DeleteButton';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { FormFooter } from '../components/form/FormFooter';
 import { LeaveGuard } from '../components/form/LeaveGuard';
@@ -38,7 +39,6 @@ export function ClientEditScreen({ navigation, route }) {
   const { defaultKmRate } = useSelector(selectSettings);
   const clients = useSelector(selectClients);
   const [client] = useState(() => clients.find(({ id }) => id === route.params?.clientId));
-  const [deleting, setDeleting] = useState(false);
 
   const form = useForm({
     initialValues: formOfClient(client),
@@ -97,20 +97,11 @@ export function ClientEditScreen({ navigation, route }) {
         />
       </Card>
       {client && (
-        <ActionButton
-          icon="delete-outline"
-          tone="red"
-          label={text.delete}
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {deleting && (
-        <DeleteDialog
-          client={client}
-          onDelete={remove}
-          onArchive={archive}
-          onClose={() => setDeleting(false)}
-        />
+        <DeleteButton label={text.delete}>
+          {(close) => (
+            <DeleteDialog client={client} onDelete={remove} onArchive={archive} onClose={close} />
+          )}
+        </DeleteButton>
       )}
       <LeaveGuard form={form} />
     </Screen>

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { setTextScale } from './support/largeText';
 import { tour } from './support/tour';
 import { expect, test } from './support/worker';
 
@@ -16,7 +17,14 @@ function layoutFaults() {
   const texts = shown('[dir=auto]');
   const isCut = (node) => node.scrollWidth > node.clientWidth + 1;
   const isOutside = (node) => node.getBoundingClientRect().right > window.innerWidth + 1;
+  const hidesText = (node) => node.scrollHeight > node.clientHeight + 1;
+  const splitsAFigure = (node) => {
+    if (!/^\$[\d,.]+$/.test(node.textContent)) return false;
+    return node.offsetHeight > 1.5 * parseFloat(getComputedStyle(node).lineHeight);
+  };
   return [
+    ...shown('textarea').filter(hidesText).map(named('scrolls')),
+    ...texts.filter(splitsAFigure).map(named('split')),
     ...controls
       .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 48)
       .map(named('small')),
@@ -26,15 +34,17 @@ function layoutFaults() {
   ];
 }
 
-for (const [colorScheme, width, height] of [
-  ['light', 320, 568],
-  ['dark', 390, 844],
+for (const [colorScheme, width, height, textScale] of [
+  ['light', 320, 568, 1],
+  ['dark', 390, 844, 1],
+  ['dark', 320, 568, 2],
 ]) {
-  test.describe(`${colorScheme} at ${width}×${height}`, () => {
+  test.describe(`${colorScheme} at ${width}×${height}, text at ${textScale}×`, () => {
     test.use({ colorScheme, viewport: { width, height }, reducedMotion: 'reduce' });
 
     test('every screen passes axe, fits and has 48-point targets', async ({ worker, page }) => {
       test.slow();
+      if (textScale > 1) await setTextScale(page, textScale);
       await tour(worker, async (screen) => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         const grave = violations

@@ -37,6 +37,31 @@ test('swiping a shift asks before deleting it, and does not open it', async ({ w
   await expect(worker.text('No shifts yet')).toBeVisible();
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+
+  test('a finger scrolls the shifts, and swipes one', async ({ worker, page, context }) => {
+    const touch = await context.newCDPSession(page);
+    async function drag(from, by) {
+      const send = (type, touchPoints) =>
+        touch.send('Input.dispatchTouchEvent', { type, touchPoints });
+      const at = (share) => [{ x: from.x + share * by.x, y: from.y + share * by.y }];
+      await send('touchStart', at(0));
+      for (let step = 1; step <= 12; step++) await send('touchMove', at(step / 12));
+      await send('touchEnd', []);
+    }
+    for (let km = 1; km <= 6; km++) await worker.addShift({ Km: String(km) });
+    await drag({ x: 270, y: 200 }, { x: -200, y: 0 });
+    await worker.confirm('Cancel');
+
+    const last = worker.part('shift-row').last();
+    await expect(last).not.toBeInViewport();
+    await drag({ x: 160, y: 450 }, { x: 0, y: -350 });
+    await expect(last).toBeInViewport();
+    await expect(worker.button('Save')).toBeHidden();
+  });
+});
+
 test('a date can be typed key by key', async ({ worker, page }) => {
   await worker.tab('Shifts');
   await worker.tap('Add a shift');

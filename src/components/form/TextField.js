@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { FieldNote } from './FieldNote';
@@ -37,6 +37,11 @@ export function TextField({ label, error, hint, attention, onChange, onBlur, ...
 export const NUMERIC = { inputMode: 'decimal', selectTextOnFocus: true };
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  // A browser's field must be told to grow as a phone's does, or its text scrolls under the label.
+  multiline: {
+    minHeight: 104,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, space, typeScale } from '../../constants/theme';
+import { cappedText, radius, space, typeScale } from '../../constants/theme';
 
 const INSET = space.sm + 2;
 const LABEL_TOP = 6;
@@ -9,7 +9,7 @@ const LABEL_TOP = 6;
 /** The outlined box of every field, with its label inside at the top. */
 export function useFieldLook({ error, focused }) {
   const { palette } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const labelScale = Math.min(useWindowDimensions().fontScale, cappedText.maxFontSizeMultiplier);
   const tone = (error && 'red') || (focused && 'blue');
   return {
     labelProps: {
@@ -17,6 +17,7 @@ export function useFieldLook({ error, focused }) {
       tone: tone || 'muted',
       style: styles.label,
       numberOfLines: 1,
+      ...cappedText,
     },
     box: {
       fontFamily: typeScale.value.fontFamily,
@@ -29,7 +30,7 @@ export function useFieldLook({ error, focused }) {
       borderStyle: 'solid',
       borderRadius: radius.cell,
       minHeight: 56,
-      paddingTop: LABEL_TOP + typeScale.caption.lineHeight * fontScale,
+      paddingTop: LABEL_TOP + typeScale.caption.lineHeight * labelScale,
       paddingBottom: LABEL_TOP,
       paddingLeft: INSET,
       paddingRight: INSET,

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, space } from '../../constants/theme';
+import { cappedText, radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -20,7 +20,7 @@ export function GpsChip({ chip }) {
   return (
     <Row style={[styles.chip, { backgroundColor }]}>
       <Icon name={icon} tone={tone} size={18} />
-      <AppText variant="strong" tone={tone} aria-live="polite" testID="gps-chip">
+      <AppText variant="strong" tone={tone} aria-live="polite" testID="gps-chip" {...cappedText}>
         {strings.gps.chips[chip]}
       </AppText>
     </Row>

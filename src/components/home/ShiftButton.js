@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, shadow, space } from '../../constants/theme';
+import { cappedText, radius, shadow, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { vibrate } from '../../utils/vibrate';
 import { AppText } from '../AppText';
@@ -47,7 +47,7 @@ export function ShiftButton({ state, onPress }) {
         ) : (
           <ActivityIndicator size="large" color={palette.onAccent} aria-label={label} />
         )}
-        <AppText variant="action" tone="onAccent" maxFontSizeMultiplier={1.4}>
+        <AppText variant="action" tone="onAccent" {...cappedText}>
           {text}
         </AppText>
       </LinearGradient>

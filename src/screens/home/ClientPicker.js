@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { clientOptions } from '../../components/options';
 import { Fill, Row } from '../../components/Row';
+import { cappedText } from '../../constants/theme';
 import { useMoney } from '../../hooks/useMoney';
 import { strings } from '../../i18n/strings';
 
@@ -28,7 +29,7 @@ export function ClientPicker({ clients, client, onPick, onAdd }) {
         <Row>
           <Fill>
             <AppText tone="muted">{home.client}</AppText>
-            <AppText variant="title" tone="blue" numberOfLines={2}>
+            <AppText variant="title" tone="blue" numberOfLines={2} {...cappedText}>
               {name}
             </AppText>
             {client && (

@@ -6,7 +6,7 @@ import { Figure } from '../../components/Figure';
 import { GpsChip } from '../../components/home/GpsChip';
 import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
-import { radius, space } from '../../constants/theme';
+import { cappedText, radius, space } from '../../constants/theme';
 import { useClock } from '../../hooks/useClock';
 import { useGpsStatus } from '../../hooks/useGpsStatus';
 import { strings } from '../../i18n/strings';
@@ -14,13 +14,10 @@ import { formatElapsed, formatTime } from '../../utils/format';
 
 const { home } = strings;
 
-/** Stop sits under this card, and must stay on a small screen with large text. */
-const CAPPED = { maxFontSizeMultiplier: 1.4 };
-
 function Elapsed({ shift: { startAt, endAt } }) {
   const elapsed = useClock((now) => formatElapsed((endAt ?? now) - startAt));
   const label = home.since(formatTime(startAt));
-  return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...CAPPED} />;
+  return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...cappedText} />;
 }
 
 function LiveChip({ shift }) {
@@ -32,7 +29,7 @@ export function RunningCard({ shift, onEdit }) {
     <Card style={styles.card}>
       <Row>
         <Fill>
-          <AppText variant="title" role="heading" aria-level={1} numberOfLines={2} {...CAPPED}>
+          <AppText variant="title" role="heading" aria-level={1} numberOfLines={2} {...cappedText}>
             {shift.clientName ?? strings.noClient}
           </AppText>
         </Fill>
@@ -45,7 +42,7 @@ export function RunningCard({ shift, onEdit }) {
           label={shift.kmEdited ? home.typedDistance : home.distance}
           value={strings.figures.inKm(shift.km)}
           testID="live-km"
-          {...CAPPED}
+          {...cappedText}
         />
       </Row>
       <LiveChip shift={shift} />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { cappedText } from '../../constants/theme';
 import { startOfClockMinute } from '../../domain/time';
 import { useClock } from '../../hooks/useClock';
 import { formatLongDay, formatTime } from '../../utils/format';
@@ -10,10 +11,10 @@ export function TodayCard() {
   const minute = useClock(startOfClockMinute);
   return (
     <Card style={styles.card}>
-      <AppText variant="value" role="heading" aria-level={1}>
+      <AppText variant="value" role="heading" aria-level={1} {...cappedText}>
         {formatLongDay(minute)}
       </AppText>
-      <AppText variant="figure" tone="blue">
+      <AppText variant="figure" tone="blue" {...cappedText}>
         {formatTime(minute)}
       </AppText>
     </Card>

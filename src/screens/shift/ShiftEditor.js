@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Figure } from '../../components/Figure';
 import { FormFooter } from '../../components/form/FormFooter';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ActivitiesCard } from '../../components/shift/ActivitiesCard';
 import { DeleteShiftDialog } from '../../components/shift/DeleteShiftDialog';
 import { KilometresCard } from '../../components/shift/KilometresCard';
+import { cappedText } from '../../constants/theme';
 import { measurementAt } from '../../domain/shiftDistance';
 import { formOfShift, hasZeroRate, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { isRunning } from '../../domain/shiftTimes';
@@ -33,7 +34,6 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const money = useMoney();
   const { roundingMinutes } = useSelector(selectSettings);
   const types = useSelector(selectActivityTypes);
-  const [deleting, setDeleting] = useState(false);
   // `record` follows the database, and loses its shift on delete. The form keeps its first view.
   const [opened] = useState(record);
   const shift = record.shift ?? opened.shift;
@@ -70,6 +70,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
             variant="title"
             tone="green"
             testID="earnings"
+            {...cappedText}
             label={running ? text.earningsSoFar : strings.figures.earnings}
             value={pay ? money.amount(pay.cents) : strings.common.unknown}
           />
@@ -94,15 +95,9 @@ export function ShiftEditor({ record, isNew, onBack }) {
         <TextField label={strings.common.notes} multiline {...form.field('notes')} />
       </Card>
       {!isNew && (
-        <ActionButton
-          icon="delete-outline"
-          tone="red"
-          label={text.delete}
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {deleting && (
-        <DeleteShiftDialog shift={shift} onConfirm={remove} onClose={() => setDeleting(false)} />
+        <DeleteButton label={text.delete}>
+          {(close) => <DeleteShiftDialog shift={shift} onConfirm={remove} onClose={close} />}
+        </DeleteButton>
       )}
       <LeaveGuard form={form} />
     </Screen>
