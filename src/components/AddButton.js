@@ -6,8 +6,7 @@ import { IconAction } from './IconAction';
 
 const SIZE = 56;
 
-/** A list's padding, which lets its last row scroll clear of the button. */
-export const listPadding = { padding: space.md, paddingBottom: SIZE + 2 * space.md };
+export const ADD_BUTTON_ROOM = SIZE + 2 * space.md;
 
 export function AddButton(props) {
   const backgroundColor = useTheme().palette.blue;

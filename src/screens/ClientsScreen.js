@@ -1,8 +1,9 @@
 import { memo, useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AddButton, listPadding } from '../components/AddButton';
+import { AddButton } from '../components/AddButton';
+import { CardList } from '../components/CardList';
 import { EmptyState } from '../components/EmptyState';
 import { TextField } from '../components/form/TextField';
 import { ListCard } from '../components/ListCard';
@@ -49,11 +50,10 @@ export function ClientsScreen({ navigation }) {
           <TextField label={text.search} autoCorrect={false} value={search} onChange={setSearch} />
         </View>
       )}
-      <FlatList
+      <CardList
         data={searchClients(clients, search)}
         renderItem={renderClient}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={listPadding}
+        initialNumToRender={12}
         ListEmptyComponent={
           hasClients ? (
             <EmptyState icon="magnify" title={text.noMatch} message={text.noMatchHint} />
@@ -68,5 +68,5 @@ export function ClientsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingTop: space.xs },
+  search: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
 });

@@ -1,9 +1,10 @@
 import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AddButton, listPadding } from '../components/AddButton';
+import { AddButton } from '../components/AddButton';
 import { AppText } from '../components/AppText';
+import { CardList } from '../components/CardList';
 import { EmptyState } from '../components/EmptyState';
 import { LoadFailure } from '../components/LoadFailure';
 import { Screen } from '../components/Screen';
@@ -55,12 +56,9 @@ export function ShiftsScreen({ navigation }) {
 
   return (
     <Screen title={strings.tabs.Shifts} scrolls={false}>
-      <FlatList
+      <CardList
         data={shifts}
         renderItem={renderShift}
-        initialNumToRender={8}
-        windowSize={7}
-        contentContainerStyle={styles.list}
         onEndReached={loadMore}
         ListHeaderComponent={
           <>
@@ -85,6 +83,5 @@ export function ShiftsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { ...listPadding, paddingTop: space.xs },
   week: { marginVertical: space.sm },
 });

@@ -2,7 +2,7 @@ import { allowedEvent } from '../domain/diagnosticEvents';
 
 const url = process.env.EXPO_PUBLIC_DIAGNOSTICS_URL;
 
-export const postTo = (address) => (event) =>
+const postTo = (address) => (event) =>
   fetch(address, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },

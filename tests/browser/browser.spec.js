@@ -1,6 +1,8 @@
 // What only the browser build does, and gestures that Jest cannot make.
+import { buildLog } from '../../bench/logs';
 import { trace } from '../support/traces';
-import { expect, test } from './support/worker';
+import { storeLog } from './support/storeLog';
+import { expect, test, WEDNESDAY } from './support/worker';
 
 test.beforeEach(({ worker }) => worker.onboard());
 
@@ -60,6 +62,32 @@ test.describe('on a touch screen', () => {
     await expect(last).toBeInViewport();
     await expect(worker.button('Save')).toBeHidden();
   });
+});
+
+test('a long list draws only nearby rows, and keeps its place behind another tab', async ({
+  worker,
+  page,
+}) => {
+  const { bytes } = await buildLog({ shifts: 300, clients: 3 }, WEDNESDAY);
+  await storeLog(page, bytes, test.info().outputPath('log.db'));
+  await page.goto('/');
+  await worker.tab('Shifts');
+  const rows = worker.part('shift-row');
+  const wanted = rows.filter({ hasText: 'Wed 9 Sep 2026' }).first();
+  await expect(async () => {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 600);
+    await expect(wanted).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await wanted.evaluate((row) => row.scrollIntoView({ block: 'center' }));
+
+  await worker.start();
+  await expect(worker.part('elapsed')).toHaveText(/0:00:0[1-9]/);
+  await worker.tab('Shifts');
+  // Time for the list to draw any further rows that it wants.
+  await page.waitForTimeout(1000);
+  await expect(wanted).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(80);
 });
 
 test('a date can be typed key by key', async ({ worker, page }) => {

@@ -6,7 +6,7 @@ import { trace } from '../support/traces';
 
 export const shows = (text) => expect(screen.getAllByText(text).length).toBeGreaterThan(0);
 export const lacks = (text) => expect(screen.queryByText(text)).toBeNull();
-export const part = (testId) => screen.getByTestId(testId);
+const part = (testId) => screen.getByTestId(testId);
 export const reads = (testId, text) => expect(part(testId)).toHaveTextContent(text);
 export const typedIn = (label) =>
   screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput').props.value;

@@ -6,10 +6,9 @@ const MELBOURNE = { lat: -37.81, lon: 144.96 };
 /** How long a receiver's error takes to forget where it was. */
 const ERROR_MEMORY_S = 25;
 
-export const NORTH = 0;
+const NORTH = 0;
 export const EAST = 90;
 export const SOUTH = 180;
-export const WEST = 270;
 
 function seededGaussian(seed) {
   let state = Math.imul(seed, 0x9e3779b1) | 1;

@@ -1,7 +1,7 @@
 import { trace } from '../../support/traces';
 import { expect } from './worker';
 
-export const LONG_NAME =
+const LONG_NAME =
   'Margaret-Anne Featherstonehaugh-Cholmondeley of the Northern Beaches Day Program';
 
 /** Visits every screen and dialog with a realistic log, and awaits `look(name)` at each. */
