@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   multiline: {
     minHeight: 104,
     textAlignVertical: 'top',
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });
