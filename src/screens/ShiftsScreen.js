@@ -11,7 +11,8 @@ import { Screen } from '../components/Screen';
 import { DeleteShiftDialog } from '../components/shift/DeleteShiftDialog';
 import { ShiftRow } from '../components/shift/ShiftRow';
 import { space } from '../constants/theme';
-import { weekOf } from '../domain/time';
+import { dayOf, weekOf } from '../domain/time';
+import { useClock } from '../hooks/useClock';
 import { useMoney } from '../hooks/useMoney';
 import { useShiftPages } from '../hooks/useShiftPages';
 import { strings } from '../i18n/strings';
@@ -27,6 +28,7 @@ export function ShiftsScreen({ navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
   const { weekStartDay, roundingMinutes } = useSelector(selectSettings);
+  const today = useClock(dayOf);
   const [filterId, setFilterId] = useState();
   const [deleting, setDeleting] = useState(null);
   // A filter lapses when its client is deleted.
@@ -49,7 +51,11 @@ export function ShiftsScreen({ navigation }) {
             {formatRange(week)}
           </AppText>
         )}
-        <ShiftRow {...{ shift, roundingMinutes, money }} onOpen={open} onDelete={setDeleting} />
+        <ShiftRow
+          {...{ shift, roundingMinutes, money, today }}
+          onOpen={open}
+          onDelete={setDeleting}
+        />
       </>
     );
   }

@@ -211,3 +211,16 @@ test('the filter lapses when its client is deleted', async () => {
   shows('All clients');
   reads('shift-row', /^No client/);
 });
+
+test('the list shows local times after the phone changes time zone', async () => {
+  const phone = await openApp();
+  await addShift(phone, {});
+  reads('shift-row', /08:00 – 09:00/);
+  try {
+    setTimeZone('Australia/Brisbane');
+    await phone.pass(2000);
+    reads('shift-row', /07:00 – 08:00/);
+  } finally {
+    setTimeZone('Australia/Sydney');
+  }
+});

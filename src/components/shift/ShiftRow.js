@@ -53,7 +53,8 @@ function SwipeToDelete({ shift, roundingMinutes, money, onOpen, onDelete }) {
   );
 }
 
-// Each change to the log reads every row afresh, so rows are compared by value.
+// Each change to the log reads every row afresh, so rows are compared by value. `today` is passed
+// only to redraw their dates and times in a new year or time zone.
 export const ShiftRow = memo(SwipeToDelete, isEqual);
 
 const styles = StyleSheet.create({
