@@ -53,18 +53,11 @@ export async function listTimesheetShifts(db, range) {
   return shifts.map((shift) => ({ ...shift, activityLabels: labels.get(shift.id) }));
 }
 
-/**
- * Newest first, from the shift after `after`.
- * `clientId` is undefined for all clients, and null for shifts without one.
- */
-export function listShiftPage(db, { clientId, after, limit }) {
-  const { startAt, id } = after ?? { startAt: Number.MAX_SAFE_INTEGER, id: '' };
-  const [ofClient, client] = clientId === undefined ? ['', []] : ['clientId IS ? AND', [clientId]];
-  return all(
-    db,
-    `WHERE ${ofClient} (startAt, id) < (?, ?) ORDER BY startAt DESC, id DESC LIMIT ?`,
-    [...client, startAt, id, limit],
-  );
+/** `clientId` is undefined for all clients, and null for shifts without one. */
+export function listNewestShifts(db, { clientId, limit }) {
+  const [ofClient, client] =
+    clientId === undefined ? ['', []] : ['WHERE clientId IS ?', [clientId]];
+  return all(db, `${ofClient} ORDER BY startAt DESC, id DESC LIMIT ?`, [...client, limit]);
 }
 
 export const insertShift = (db, shift) => insertRows(db, 'shifts', [shift]);

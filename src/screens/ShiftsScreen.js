@@ -14,7 +14,7 @@ import { space } from '../constants/theme';
 import { dayOf, weekOf } from '../domain/time';
 import { useClock } from '../hooks/useClock';
 import { useMoney } from '../hooks/useMoney';
-import { useShiftPages } from '../hooks/useShiftPages';
+import { useShiftList } from '../hooks/useShiftList';
 import { strings } from '../i18n/strings';
 import { selectClients, selectSettings } from '../store/logSlice';
 import { orNotify } from '../store/noticeSlice';
@@ -35,7 +35,7 @@ export function ShiftsScreen({ navigation }) {
   const clientId = useSelector((state) =>
     filterId === null ? null : selectClients(state).find(({ id }) => id === filterId)?.id,
   );
-  const { query, shifts, loadMore } = useShiftPages(clientId);
+  const { query, shifts, loadMore } = useShiftList(clientId);
 
   const open = useCallback(
     ({ id }) => navigation.navigate('ShiftDetail', { shiftId: id }),

@@ -18,6 +18,17 @@ import {
 
 const rowsOf = (phone, table) => phone.database.query(`SELECT * FROM ${table}`);
 
+/** Stores a shift at each of `starts`, and returns a reader of the open list's props. */
+async function openListOf(phone, starts) {
+  await step.storeShifts(
+    phone,
+    starts.map((startAt) => ({ startAt, endAt: startAt + HOUR })),
+  );
+  await phone.launch();
+  await phone.tap('Shifts');
+  return () => screen.UNSAFE_getAllByType(FlatList)[0].props;
+}
+
 test('Home offers the last client worked for', async () => {
   const phone = await openApp();
   await addClient(phone, 'Client A');
@@ -144,13 +155,7 @@ test('the list loads in pages, with no shift missed or repeated', async () => {
   const phone = await openApp();
   // Threes that share a start fall across the ends of pages.
   const starts = Array.from({ length: 50 }, (_, n) => MONDAY_9AM - Math.floor(n / 3) * 24 * HOUR);
-  await step.storeShifts(
-    phone,
-    starts.map((startAt) => ({ startAt, endAt: startAt + HOUR })),
-  );
-  await phone.launch();
-  await phone.tap('Shifts');
-  const list = () => screen.UNSAFE_getAllByType(FlatList)[0].props;
+  const list = await openListOf(phone, starts);
 
   for (const length of [20, 40, 50]) {
     expect(list().data).toHaveLength(length);
@@ -158,6 +163,18 @@ test('the list loads in pages, with no shift missed or repeated', async () => {
   }
   expect(new Set(list().data.map(({ id }) => id)).size).toBe(50);
   expect(list().data.map(({ startAt }) => startAt)).toEqual(starts);
+});
+
+test('the list still grows when the log changes just as its end is reached', async () => {
+  const phone = await openApp();
+  const starts = Array.from({ length: 30 }, (_, n) => MONDAY_9AM - (n + 1) * 24 * HOUR);
+  const list = await openListOf(phone, starts);
+  const { store } = phone.require('src/store');
+  const { reloadLog } = phone.require('src/store/logActions');
+
+  const { onEndReached } = list();
+  await phone.run(() => store.dispatch(reloadLog()).then(onEndReached));
+  expect(list().data).toHaveLength(30);
 });
 
 test('a failed read is not shown as an empty log', async () => {
