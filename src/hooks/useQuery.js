@@ -17,10 +17,6 @@ function followLog(store, listener) {
   return store.subscribe(check);
 }
 
-const withData = (data) => ({ data, failed: false });
-
-const withFailure = ({ data }) => ({ data, failed: true });
-
 /**
  * Reads with `load(db)`, which must keep its identity between renders, and reads again when the
  * log or `refreshKey` changes. A screen out of view keeps up too, without delaying the one in view.
@@ -35,11 +31,16 @@ export function useQuery(load, refreshKey) {
   useEffect(() => {
     let latest = null;
     const stop = followLog(store, async () => {
-      const reading = (latest = withDb(load).then(withData, () => withFailure));
-      const change = await reading;
+      const reading = withDb(load).then(
+        (data) => ({ data, failed: false }),
+        () => ({ failed: true }),
+      );
+      latest = reading;
+      const outcome = await reading;
       if (reading !== latest) return;
-      if (navigation.isFocused()) setResult(change);
-      else startTransition(() => setResult(change));
+      const show = () => setResult((last) => ({ ...last, ...outcome }));
+      if (navigation.isFocused()) show();
+      else startTransition(show);
     });
     return () => {
       latest = null;

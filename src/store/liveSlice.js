@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { trackingStatus } from '../services/tracking/status';
-import { logLoaded } from './logLoaded';
+import { logLoaded } from './logSlice';
 
 // A view of the active shift. SQLite holds the truth.
 const slice = createSlice({

@@ -6,8 +6,7 @@ import { getActiveShift } from '../db/shifts';
 import { enableDiagnostics, logEvent } from '../services/diagnostics';
 import { eraseAllData } from '../services/eraseData';
 import { onboarded } from '../services/flags';
-import { logLoaded } from './logLoaded';
-import { onboardedChanged, opened, openFailed } from './logSlice';
+import { logLoaded, onboardedChanged, opened, openFailed } from './logSlice';
 
 async function readLog(db) {
   const shift = await getActiveShift(db);

@@ -1,8 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
-import { logLoaded } from './logLoaded';
-
 // The small tables, held whole. Shifts are read by the screens that show them, again at each
 // `revision`.
 const slice = createSlice({
@@ -25,18 +23,17 @@ const slice = createSlice({
     openFailed(log, { payload: reason }) {
       log.phase = reason;
     },
-  },
-  extraReducers: (builder) =>
-    builder.addCase(logLoaded, (log, { payload }) => {
+    logLoaded(log, { payload }) {
       // A table that is unchanged keeps its identity, so that its screens are not drawn again.
       for (const table of ['settings', 'clients', 'activityTypes']) {
         if (!isEqual(original(log)[table], payload[table])) log[table] = payload[table];
       }
       log.revision += 1;
-    }),
+    },
+  },
 });
 
-export const { onboardedChanged, opened, openFailed } = slice.actions;
+export const { logLoaded, onboardedChanged, opened, openFailed } = slice.actions;
 export const logReducer = slice.reducer;
 
 export const selectSettings = (state) => state.log.settings;

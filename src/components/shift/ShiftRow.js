@@ -23,7 +23,7 @@ function describe(shift, roundingMinutes, money) {
   return { details, value: money.amount(pay.cents), tone: 'green' };
 }
 
-function SwipeToDelete({ shift, roundingMinutes, money, onOpen, onDelete }) {
+function SwipeableShift({ shift, roundingMinutes, money, onOpen, onDelete }) {
   const backgroundColor = useTheme().palette.tint.red;
   // In a browser, the release that ends a swipe also presses the card.
   const swiping = useRef(false);
@@ -55,7 +55,7 @@ function SwipeToDelete({ shift, roundingMinutes, money, onOpen, onDelete }) {
 
 // Each change to the log reads every row afresh, so rows are compared by value. `today` is passed
 // only to redraw their dates and times in a new year or time zone.
-export const ShiftRow = memo(SwipeToDelete, isEqual);
+export const ShiftRow = memo(SwipeableShift, isEqual);
 
 const styles = StyleSheet.create({
   row: { overflow: 'visible' },

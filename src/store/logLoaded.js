@@ -1,3 +1,0 @@
-import { createAction } from '@reduxjs/toolkit';
-
-export const logLoaded = createAction('log/loaded');
