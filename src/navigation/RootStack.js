@@ -8,7 +8,7 @@ import { ClientEditScreen } from '../screens/ClientEditScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { QuickActivitiesScreen } from '../screens/QuickActivitiesScreen';
-import { ShiftDetailScreen } from '../screens/ShiftDetailScreen';
+import { ShiftDetailScreen } from '../screens/shift/ShiftDetailScreen';
 import { Tabs } from './Tabs';
 
 // Off by default in a browser, where the keyboard could then reach the screens out of view.

@@ -4,9 +4,9 @@ import { useTheme } from 'react-native-paper';
 
 import { strings } from '../i18n/strings';
 import { ClientsScreen } from '../screens/ClientsScreen';
-import { HomeScreen } from '../screens/HomeScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
-import { ShiftsScreen } from '../screens/ShiftsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShiftsScreen } from '../screens/shifts/ShiftsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { TabPage } from '../screens/TabPage';
 

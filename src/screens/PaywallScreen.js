@@ -7,9 +7,9 @@ import { Banner } from '../components/Banner';
 import { CheckList } from '../components/CheckList';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { StoreProgress } from '../components/StoreProgress';
+import { PurchaseProgress } from '../components/PurchaseProgress';
 import { FREE_CLIENTS } from '../domain/freeLimits';
-import { useStoreRequest } from '../hooks/useStoreRequest';
+import { usePurchase } from '../hooks/usePurchase';
 import { strings } from '../i18n/strings';
 import { selectSettings } from '../store/logSlice';
 import { isTestPurchase } from '../store/proActions';
@@ -18,7 +18,7 @@ const { pro } = strings;
 
 export function PaywallScreen({ navigation, route }) {
   const { isPro } = useSelector(selectSettings);
-  const request = useStoreRequest();
+  const request = usePurchase();
   const reason = pro.reasons[route.params?.limit ?? 'none'](FREE_CLIENTS);
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function PaywallScreen({ navigation, route }) {
       onBack={navigation.goBack}
       footer={
         <>
-          <StoreProgress {...request} />
+          <PurchaseProgress {...request} />
           <ActionButton
             mode="filled"
             label={pro.buy}

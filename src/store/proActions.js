@@ -6,13 +6,13 @@ import { saveSettings } from './settingsActions';
 
 export { isTestPurchase } from '../services/billing';
 
-const STORE_TIMEOUT = 15 * SECOND;
+const BILLING_TIMEOUT = 15 * SECOND;
 
 /**
  * Resolves to whether Pro is owned. A failure keeps the last known status, and an answer that
  * comes after the timeout is still saved: a worker can spend longer in the store's own sheet.
  */
-const askStore = (request) => (dispatch, getState) => {
+const askBilling = (request) => (dispatch, getState) => {
   const saved = request().then(async (status) => {
     if (status !== 'purchased' && status !== 'free') throw new Error('Unknown store answer');
     const isPro = status === 'purchased';
@@ -20,9 +20,9 @@ const askStore = (request) => (dispatch, getState) => {
     await dispatch(saveSettings({ isPro, proCheckedAt: Date.now() }));
     return isPro;
   });
-  return withTimeout(saved, STORE_TIMEOUT);
+  return withTimeout(saved, BILLING_TIMEOUT);
 };
 
-export const checkPro = () => askStore(getProStatus);
-export const purchasePro = () => askStore(buyPro);
-export const restorePurchase = () => askStore(restorePro);
+export const checkPro = () => askBilling(getProStatus);
+export const purchasePro = () => askBilling(buyPro);
+export const restorePurchase = () => askBilling(restorePro);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
-import { GpsChip } from '../../components/home/GpsChip';
+import { GpsChip } from './GpsChip';
 import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, radius, space } from '../../constants/theme';

@@ -1,4 +1,4 @@
-import { WeekCard } from '../../components/home/WeekCard';
+import { WeekCard } from './WeekCard';
 import { LoadFailure } from '../../components/LoadFailure';
 import { useMoney } from '../../hooks/useMoney';
 import { useWeek } from '../../hooks/useWeek';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { LoadFailure } from '../components/LoadFailure';
-import { Screen } from '../components/Screen';
-import { lastUsedClient } from '../domain/clients';
-import { newManualShift } from '../domain/newShift';
-import { useShiftRecord } from '../hooks/useShiftRecord';
-import { strings } from '../i18n/strings';
-import { selectClients, selectSettings } from '../store/logSlice';
-import { newId } from '../utils/newId';
-import { ShiftEditor } from './shift/ShiftEditor';
+import { LoadFailure } from '../../components/LoadFailure';
+import { Screen } from '../../components/Screen';
+import { lastUsedClient } from '../../domain/clients';
+import { newManualShift } from '../../domain/newShift';
+import { useShiftRecord } from '../../hooks/useShiftRecord';
+import { strings } from '../../i18n/strings';
+import { selectClients, selectSettings } from '../../store/logSlice';
+import { newId } from '../../utils/newId';
+import { ShiftEditor } from './ShiftEditor';
 
 function NewShift({ onBack }) {
   const client = lastUsedClient(useSelector(selectClients));

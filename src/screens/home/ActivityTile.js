@@ -7,10 +7,10 @@ import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { formatTime } from '../../utils/format';
 import { vibrate } from '../../utils/vibrate';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Share } from '../Row';
-import { Touchable } from '../Touchable';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Share } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
 
 /** How long the tick shows. A second tap in that time is taken for a slip. */
 const TICK_TIME = 1000;

@@ -8,9 +8,9 @@ import { radius, space } from '../../constants/theme';
 import { payFor } from '../../domain/pay';
 import { strings } from '../../i18n/strings';
 import { formatDay, formatTime, formatTimeSpan } from '../../utils/format';
-import { hoursAndKmOf } from '../figures';
-import { Icon } from '../Icon';
-import { ListCard } from '../ListCard';
+import { hoursAndKmOf } from '../../components/figures';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
 
 function describe(shift, roundingMinutes, money) {
   const day = formatDay(shift.startAt);

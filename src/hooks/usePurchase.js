@@ -8,7 +8,7 @@ import { purchasePro, restorePurchase } from '../store/proActions';
 const { pro } = strings;
 
 /** Buying and restoring Pro, with the wait and what to say when it does not end in Pro. */
-export function useStoreRequest() {
+export function usePurchase() {
   const dispatch = useDispatch();
   const [{ waiting, problem }, setState] = useState({ waiting: false, problem: null });
 

@@ -1,7 +1,7 @@
-import { activityIcon } from '../../constants/activityIcons';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Fill, Row } from '../Row';
+import { activityIcon } from '../constants/activityIcons';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Fill, Row } from './Row';
 
 export function ActivityLine({ activity, label, time, children }) {
   return (

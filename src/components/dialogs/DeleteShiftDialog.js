@@ -1,6 +1,6 @@
 import { strings } from '../../i18n/strings';
 import { formatDayAndTime } from '../../utils/format';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 export function DeleteShiftDialog({ shift, ...dialog }) {
   const { title, message } = strings.shift.confirmDelete;

@@ -1,27 +1,27 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Card } from '../components/Card';
-import { TextDialog } from '../components/dialogs/FormDialog';
-import { Screen } from '../components/Screen';
-import { SettingRow, SwitchRow } from '../components/SettingRow';
-import { StoreProgress } from '../components/StoreProgress';
-import { readEraseForm } from '../domain/forms';
-import { useStoreRequest } from '../hooks/useStoreRequest';
-import { strings } from '../i18n/strings';
-import { canOpenLocationSettings, openLocationSettings } from '../store/locationActions';
-import { eraseLog } from '../store/logActions';
-import { selectSettings } from '../store/logSlice';
-import { orNotify } from '../store/noticeSlice';
-import { saveSettings } from '../store/settingsActions';
-import { TimesheetSettings } from './settings/TimesheetSettings';
+import { Card } from '../../components/Card';
+import { TextDialog } from '../../components/dialogs/FormDialog';
+import { Screen } from '../../components/Screen';
+import { SettingRow, SwitchRow } from '../../components/SettingRow';
+import { PurchaseProgress } from '../../components/PurchaseProgress';
+import { readEraseForm } from '../../domain/forms';
+import { usePurchase } from '../../hooks/usePurchase';
+import { strings } from '../../i18n/strings';
+import { canOpenLocationSettings, openLocationSettings } from '../../store/locationActions';
+import { eraseLog } from '../../store/logActions';
+import { selectSettings } from '../../store/logSlice';
+import { orNotify } from '../../store/noticeSlice';
+import { saveSettings } from '../../store/settingsActions';
+import { TimesheetSettings } from './TimesheetSettings';
 
 const { settings: text, pro } = strings;
 
 export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { isPro, diagnosticsEnabled } = useSelector(selectSettings);
-  const request = useStoreRequest();
+  const request = usePurchase();
   const [erasing, setErasing] = useState(false);
 
   return (
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }) {
           disabled={request.waiting}
           onPress={request.restore}
         />
-        <StoreProgress {...request} />
+        <PurchaseProgress {...request} />
       </Card>
       <Card title={text.privacyCard}>
         <SwitchRow

@@ -3,9 +3,9 @@ import { useTheme } from 'react-native-paper';
 
 import { cappedText, radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
 
 const LOOKS = {
   tracking: { tone: 'green', icon: 'crosshairs-gps' },

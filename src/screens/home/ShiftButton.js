@@ -6,9 +6,9 @@ import { useTheme } from 'react-native-paper';
 import { cappedText, radius, shadow, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { vibrate } from '../../utils/vibrate';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 
 const { home } = strings;
 

@@ -1,22 +1,22 @@
 import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ShiftButton } from '../components/home/ShiftButton';
-import { Screen } from '../components/Screen';
-import { activeClients, lastUsedClient } from '../domain/clients';
-import { useStopping } from '../hooks/useStopping';
-import { strings } from '../i18n/strings';
-import { selectLiveShift } from '../store/liveSlice';
-import { selectClients } from '../store/logSlice';
-import { orNotify } from '../store/noticeSlice';
-import { start } from '../store/shiftActions';
-import { ClientPicker } from './home/ClientPicker';
-import { GpsNotice } from './home/GpsNotice';
-import { QuickActivities } from './home/QuickActivities';
-import { RunningCard } from './home/RunningCard';
-import { StopDialogs } from './home/StopDialogs';
-import { ThisWeek } from './home/ThisWeek';
-import { TodayCard } from './home/TodayCard';
+import { ShiftButton } from './ShiftButton';
+import { Screen } from '../../components/Screen';
+import { activeClients, lastUsedClient } from '../../domain/clients';
+import { useStopping } from '../../hooks/useStopping';
+import { strings } from '../../i18n/strings';
+import { selectLiveShift } from '../../store/liveSlice';
+import { selectClients } from '../../store/logSlice';
+import { orNotify } from '../../store/noticeSlice';
+import { start } from '../../store/shiftActions';
+import { ClientPicker } from './ClientPicker';
+import { GpsNotice } from './GpsNotice';
+import { QuickActivities } from './QuickActivities';
+import { RunningCard } from './RunningCard';
+import { StopDialogs } from './StopDialogs';
+import { ThisWeek } from './ThisWeek';
+import { TodayCard } from './TodayCard';
 
 export function HomeScreen({ navigation }) {
   const dispatch = useDispatch();

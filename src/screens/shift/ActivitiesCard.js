@@ -4,15 +4,15 @@ import { readActivityForm } from '../../domain/forms';
 import { strings } from '../../i18n/strings';
 import { formatTimeFrom } from '../../utils/format';
 import { newId } from '../../utils/newId';
-import { ActionButton } from '../ActionButton';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { FormDialog } from '../dialogs/FormDialog';
-import { ChoiceField } from '../form/ChoiceField';
-import { MomentField } from '../form/MomentField';
-import { TextField } from '../form/TextField';
-import { IconAction } from '../IconAction';
-import { ActivityLine } from './ActivityLine';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { FormDialog } from '../../components/dialogs/FormDialog';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { MomentField } from '../../components/form/MomentField';
+import { TextField } from '../../components/form/TextField';
+import { IconAction } from '../../components/IconAction';
+import { ActivityLine } from '../../components/ActivityLine';
 
 const text = strings.activities;
 

@@ -5,11 +5,11 @@ import { radius, space } from '../../constants/theme';
 import { hoursText } from '../../domain/decimals';
 import { strings } from '../../i18n/strings';
 import { formatLongDay, formatWeekday } from '../../utils/format';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Figure } from '../Figure';
-import { hoursOf, kmOf } from '../figures';
-import { Row } from '../Row';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { hoursOf, kmOf } from '../../components/figures';
+import { Row } from '../../components/Row';
 
 const { figures, common } = strings;
 

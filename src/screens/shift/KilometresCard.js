@@ -2,11 +2,11 @@ import { kmText } from '../../domain/decimals';
 import { withKmReset, withTypedKm } from '../../domain/shiftForm';
 import { strings } from '../../i18n/strings';
 import { formatTimeFrom } from '../../utils/format';
-import { ActionButton } from '../ActionButton';
-import { Card } from '../Card';
-import { NUMERIC, TextField } from '../form/TextField';
-import { Notice } from '../Notice';
-import { ValueRow } from '../ValueRow';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { NUMERIC, TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
+import { ValueRow } from '../../components/ValueRow';
 
 const text = strings.shift;
 const inKm = (km) => strings.figures.inKm(kmText(km));

@@ -7,7 +7,7 @@ async function call(method) {
   return billing[method]();
 }
 
-export const storeBilling = {
+export const nativeBilling = {
   getProStatus: () => call('getProStatus'),
   buyPro: () => call('buyPro'),
   restorePro: () => call('restorePro'),
