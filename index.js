@@ -1,4 +1,4 @@
-import './src/services/tracking/register';
+import './src/services/tracking';
 
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';

@@ -26,6 +26,25 @@ function readFix({ cells, line }, names) {
   return { t: Math.round(t), lat, lon, accuracy };
 }
 
+const isMost = (items, test) => items.filter(test).length > items.length / 2;
+const pairsOf = (fixes) => fixes.slice(1).map((fix, i) => [fixes[i], fix]);
+
+/** Files that can be read, but would be measured as nothing. */
+const FAULTS = [
+  [
+    (fixes) => isMost(fixes, ({ lat, lon }) => Math.abs(lat) > 90 && Math.abs(lon) <= 90),
+    'lat is beyond 90 degrees; lat and lon seem to be swapped',
+  ],
+  [
+    (fixes) => isMost(pairsOf(fixes), ([a, b]) => a.t === b.t && a.t % 1e5 === 0),
+    't is rounded, as a spreadsheet does with 1.79E+12; save the times as whole numbers',
+  ],
+  [
+    (fixes) => fixes[0].t > fixes.at(-1).t && isMost(pairsOf(fixes), ([a, b]) => a.t > b.t),
+    'the rows are newest first; expected the order of delivery',
+  ],
+];
+
 /** Returns the fixes of a CSV trace in order of delivery, or throws an error naming the line. */
 export function readTrace(file) {
   const text = readFileSync(file, 'utf8').replace(/\r\n?/g, '\n');
@@ -39,5 +58,8 @@ export function readTrace(file) {
   if (!COLUMNS.every((column) => names.includes(column))) {
     throw lineError(header.line, `expected a comma-separated header with ${COLUMNS.join(',')}`);
   }
-  return rows.map((row) => readFix(row, names));
+  const fixes = rows.map((row) => readFix(row, names));
+  const fault = FAULTS.find(([isFound]) => fixes.length > 1 && isFound(fixes));
+  if (fault) throw new Error(fault[1]);
+  return fixes;
 }

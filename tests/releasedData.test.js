@@ -53,7 +53,7 @@ describe('a log of schema version 1', () => {
     const phone = await open();
     await phone.tap('Shifts');
     await phone.tap(/^Client A, .*15\.00 km/);
-    shows(/GPS had a gap from 09:02 to 09:07/);
+    reads('trip', /Vehicle · 9\.0 km5\.\d km as a straight line/);
     await phone.tap('Reset km to GPS value');
     expect(typedIn('Km')).toBe('9.00');
     await step.fill(phone, { 'End time': '09:30' });
@@ -68,5 +68,39 @@ describe('a log of schema version 1', () => {
     await step.stopShift(phone);
 
     expect(typedIn('Km')).toBe('5.00');
+  });
+});
+
+describe('a log of schema version 1, left mid-drive', () => {
+  const open = () =>
+    openApp({
+      now: Date.parse('2026-10-11T22:53:14Z'),
+      databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-1-mid-drive.db')),
+    });
+
+  test('counts on', async () => {
+    const phone = await open();
+    reads('live-km', '3.01 km');
+    const origin = { lat: -37.7920136, lon: 144.9718384 };
+    await phone.travel(step.journey({ origin }).drive(2000).fixes);
+    await step.stopShift(phone);
+    expect(Number(typedIn('Km'))).toBeCloseTo(5.04, 1);
+  });
+
+  test('keeps km that the first meter got wrong, until the worker resets them', async () => {
+    const phone = await open();
+    await phone.tap('Shifts');
+    await phone.tap(/11\.00 km/);
+    expect(typedIn('Km')).toBe('11.00');
+    reads('gps-km', /It was 11\.00 km.*5\.00 km/);
+    reads('trip', /Vehicle · 5\.0 km/);
+    await step.fill(phone, { Notes: 'Checked' });
+    await phone.tap('Save');
+    expect(phone.shifts()[0]).toMatchObject({ km: '11.00', gpsKm: expect.closeTo(11, 2) });
+
+    await phone.tap(/11\.00 km/);
+    await phone.tap('Reset km to GPS value');
+    await phone.tap('Save');
+    expect(phone.shifts()[0]).toMatchObject({ km: '5.00', gpsKm: expect.closeTo(5, 2) });
   });
 });

@@ -2,14 +2,16 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { measure, trace } from './support/traces';
+
+import { measure } from './support/meter';
+import { trace } from './support/traces';
 
 const HEADER = 't,lat,lon,accuracy,speed';
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const { fixes } = trace().stay(120).drive(2500).walk(300);
-const km = (measure(fixes).meter.metres / 1000).toFixed(3);
+const km = (measure(fixes).metres / 1000).toFixed(3);
 
 const toRow = ({ t, lat, lon, accuracy }) => [t, lat, lon, accuracy, ''].join();
 const toCsv = (rows, lineEnd = '\n') => [HEADER, ...rows.map(toRow), ''].join(lineEnd);
@@ -63,6 +65,36 @@ test('names the file and line of each unreadable trace, and measures the others'
     expect.stringContaining('headless.csv: line 1: expected a comma-separated header'),
     expect.stringContaining('missing.csv: ENOENT'),
   ]);
+});
+
+test('lists the trips', () => {
+  const file = save('trips.csv', toCsv(fixes));
+  const lines = replay('--trips', file).stdout.trim().split('\n');
+  expect(lines.map((line) => line.split('\t'))).toEqual(
+    measure(fixes).trips.map(({ metres, mode, from, to }) =>
+      [(metres / 1000).toFixed(3), mode, from, to, file].map(String),
+    ),
+  );
+  expect(lines).toEqual([expect.stringContaining('vehicle'), expect.stringContaining('foot')]);
+});
+
+test.each([-3_600_000, 600_000])('leaves out every other fix, dated %d ms wrong', (error) => {
+  const twoClocks = { alter: ({ t }, n) => n % 2 && { t: t + error } };
+  const day = trace().stay(60).stay(6000, { silent: true }).stay(60).drive(7500, twoClocks);
+  const { stdout } = replay(save('clocks.csv', toCsv(day.stay(1800).fixes)));
+  expect(parseFloat(stdout)).toBeCloseTo(7.5, 0.5);
+});
+
+test.each([
+  ['newest first', fixes.toReversed()],
+  ['swapped', fixes.map((fix) => ({ ...fix, lat: fix.lon, lon: fix.lat }))],
+  ['rounded', fixes.map((fix) => ({ ...fix, t: fix.t.toExponential(5).toUpperCase() }))],
+])('refuses a file whose fault is "%s"', (fault, rows) => {
+  expect(replay(save('faulty.csv', toCsv(rows)))).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(fault),
+  });
 });
 
 test('explains its use when given no file', () => {

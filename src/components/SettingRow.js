@@ -35,7 +35,15 @@ export function SettingRow({ icon, label, value, hint, tone, trailing, ...props 
   );
 }
 
-/** The whole row is the switch, so the one drawn in it takes no touches or focus. */
+/** For a row that is the switch as a whole, so the one drawn in it takes no touches or focus. */
+export function DrawnSwitch({ value }) {
+  return (
+    <View aria-hidden inert style={styles.drawnOnly}>
+      <Switch value={value} />
+    </View>
+  );
+}
+
 export function SwitchRow({ value, onChange, icon, label, hint }) {
   return (
     <SettingRow
@@ -43,11 +51,7 @@ export function SwitchRow({ value, onChange, icon, label, hint }) {
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden inert style={styles.drawnOnly}>
-          <Switch value={value} />
-        </View>
-      }
+      trailing={<DrawnSwitch value={value} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { hoursText, hundredthsText } from '../domain/decimals';
+import { hoursText, hundredthsText, kmText } from '../domain/decimals';
 import { strings } from '../i18n/strings';
 
 // How the figures of a shift's pay, or of a total, read on screen.
@@ -8,3 +8,5 @@ export const hoursOf = ({ minutes }) => strings.figures.inHours(hoursText(minute
 export const kmOf = ({ kmHundredths }) => strings.figures.inKm(hundredthsText(kmHundredths));
 
 export const hoursAndKmOf = (figures) => `${hoursOf(figures)} · ${kmOf(figures)}`;
+
+export const inKm = (km) => strings.figures.inKm(kmText(km));

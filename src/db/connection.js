@@ -19,7 +19,8 @@ async function rollBack(db) {
   rollbackOwed = false;
 }
 
-async function inTransaction(db, work) {
+/** For a `withDb` job that reads first, and only sometimes has to write. */
+export async function inTransaction(db, work) {
   try {
     await db.execAsync('BEGIN IMMEDIATE');
     const result = await work(db);

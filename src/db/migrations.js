@@ -83,6 +83,17 @@ const MIGRATIONS = [
   );
   CREATE INDEX activityLogsByShift ON activityLogs (shiftId, at);
   `,
+  `
+  ALTER TABLE shifts ADD COLUMN tripChoices TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE shifts ADD COLUMN kmTypedAt INTEGER;
+
+  ALTER TABLE tracks ADD COLUMN clock TEXT NOT NULL DEFAULT '{"offset":0,"rival":null}';
+  ALTER TABLE tracks ADD COLUMN untracked TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE tracks ADD COLUMN setBack INTEGER NOT NULL DEFAULT 0;
+  -- Version 1 stored a picked end as the moment of Stop, which came no sooner than the last fix.
+  UPDATE tracks SET stoppedAt = max(stoppedAt, coalesce(lastFixAt, 0) - 10000);
+  CREATE INDEX tracksByStop ON tracks (stoppedAt);
+  `,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

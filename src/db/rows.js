@@ -1,6 +1,9 @@
 // Table and column names come from the code. Values are always bound.
 
-const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
+function bindable(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+}
 
 /** Far below SQLite's limit on the values bound to one statement. */
 const MOST_VALUES = 2000;

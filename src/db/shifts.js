@@ -1,8 +1,9 @@
 import { LONGEST_SHIFT } from '../domain/shiftTimes';
 import { MINUTE } from '../domain/time';
-import { insertRows, updateRow, withBooleans } from './rows';
+import { insertRows, updateRow } from './rows';
 
-const toShift = withBooleans('kmEdited');
+const toShift = (row) =>
+  row && { ...row, kmEdited: row.kmEdited === 1, tripChoices: JSON.parse(row.tripChoices) };
 
 const SHIFTS = `
   SELECT shifts.*, (SELECT name FROM clients WHERE id = clientId) AS clientName FROM shifts`;
@@ -17,6 +18,15 @@ export const getShift = (db, id) => one(db, 'WHERE id = ?', [id]);
 
 /** An active shift that has an end is one that Stop has not finished with yet. */
 export const getActiveShift = (db) => one(db, "WHERE status = 'active'");
+
+/** Those whose last fixes may still be on their way. */
+export const listLastStoppedShifts = (db) =>
+  all(
+    db,
+    `WHERE status = 'completed' AND id IN
+     (SELECT shiftId FROM tracks WHERE stoppedAt NOT NULL ORDER BY stoppedAt DESC LIMIT 3)`,
+    [],
+  );
 
 /** No completed shift that started before this can reach `time`. */
 const earliestStartReaching = (time) => time - LONGEST_SHIFT - MINUTE;

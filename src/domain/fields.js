@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { strings } from '../i18n/strings';
 import { kmText, rateText } from './decimals';
+import { MOST_KM } from './limits';
 import { readTypedNumber, UNITS } from './typedNumber';
 
 // Each field's rule, declared once. A field takes the typed text and gives the value to store.
@@ -28,7 +29,7 @@ const RATE = { unit: UNITS.money, max: 10000, places: 4, store: rateText };
 
 export const rateField = numberField(RATE);
 export const optionalRateField = numberField({ ...RATE, ifBlank: null });
-export const kmField = numberField({ unit: UNITS.km, max: 2000, store: kmText });
+export const kmField = numberField({ unit: UNITS.km, max: MOST_KM, store: kmText });
 export const breakField = numberField({
   unit: UNITS.minutes,
   max: 24 * 60,

@@ -15,6 +15,8 @@ export function newShift({ id, client, settings, now }) {
     gpsKm: 0,
     km: '0.00',
     kmEdited: false,
+    kmTypedAt: null,
+    tripChoices: [],
     notes: '',
     createdAt: now,
     updatedAt: now,

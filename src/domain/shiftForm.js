@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { strings } from '../i18n/strings';
-import { kmText, rateText } from './decimals';
+import { rateText } from './decimals';
 import { breakField, kmField, rateField, readForm } from './fields';
 import { payFor, ratesFor } from './pay';
 import { endError, isRunning, runningStartError } from './shiftTimes';
@@ -11,12 +11,13 @@ const schema = z.object({
   breakMinutes: breakField,
   hourlyRate: rateField,
   kmRate: rateField,
-  km: kmField.nullable(),
+  km: kmField,
 });
 
 /**
- * `km` is null while it follows GPS, so that an open form has no old figure to write back.
- * `kmTypedOver` is the GPS figure that the field showed when typing began.
+ * `km` is null while it follows the trips, so that an open form has no old figure to write back.
+ * `kmTypedAt` is when it was typed, if the shift was running then. `isRemeasured` is set once the
+ * worker has switched a trip or reset the km.
  */
 export const formOfShift = (shift, activities) => ({
   clientId: shift.clientId,
@@ -25,7 +26,9 @@ export const formOfShift = (shift, activities) => ({
   breakMinutes: String(shift.breakMinutes),
   ...rateFields(shift),
   km: shift.kmEdited ? shift.km : null,
-  kmTypedOver: null,
+  kmTypedAt: shift.kmTypedAt,
+  tripChoices: shift.tripChoices,
+  isRemeasured: false,
   notes: shift.notes,
   activities,
 });
@@ -48,13 +51,24 @@ export function withStartAndEndDay(values, startAt) {
   return { ...values, startAt, endAt };
 }
 
-export const withTypedKm = (values, km, gpsKm) => ({
+export const withTypedKm = (values, km, now) => ({
   ...values,
   km,
-  kmTypedOver: values.km === null ? kmText(gpsKm) : values.kmTypedOver,
+  kmTypedAt: isRunning(values) ? now : null,
 });
 
-export const withKmReset = (values) => ({ ...values, km: null, kmTypedOver: null });
+export const withTripChoices = (values, tripChoices) => ({
+  ...values,
+  km: null,
+  kmTypedAt: null,
+  tripChoices,
+  isRemeasured: true,
+});
+
+export const withKmReset = (values) => withTripChoices(values, []);
+
+/** The typed figure as it would be saved, or undefined where there is none that can be read. */
+export const typedKmOf = ({ km }) => kmField.safeParse(km).data;
 
 function timeErrors(values, savedStartAt, now) {
   const { startAt, endAt } = values;
@@ -69,20 +83,22 @@ function timeErrors(values, savedStartAt, now) {
   return breakMinutes > length ? { breakMinutes: strings.errors.breakTooLong(length) } : {};
 }
 
-/** In `data`, `km` is null unless the worker's own figure is to be paid. */
-export function readShiftForm(values, savedStartAt, now) {
-  const form = readForm(schema, values);
+/**
+ * `shownKm` is the shift's km where none is typed. In `data`, `km` is null unless the worker's own
+ * figure is to be paid.
+ */
+export function readShiftForm(values, { savedStartAt, shownKm, now }) {
+  const form = readForm(schema, { ...values, km: values.km ?? shownKm });
   const errors = { ...form.errors, ...timeErrors(values, savedStartAt, now) };
   if (Object.keys(errors).length > 0) return { errors };
-  const { kmTypedOver, ...data } = { ...values, ...form.data };
-  return { errors, data: { ...data, km: data.km === kmTypedOver ? null : data.km } };
+  return { errors, data: { ...values, ...form.data, km: values.km && form.data.km } };
 }
 
 export const hasZeroRate = ({ hourlyRate }) => rateField.safeParse(hourlyRate).data === '0.00';
 
 /** The pay for what is typed so far, or null while a field cannot be read. */
-export function payOfForm(values, { gpsKm, payUntil, roundingMinutes }) {
-  const { data } = readShiftForm(values, values.startAt, payUntil);
+export function payOfForm(values, { shownKm, payUntil, roundingMinutes }) {
+  const { data } = readShiftForm(values, { savedStartAt: values.startAt, shownKm, now: payUntil });
   if (!data) return null;
-  return payFor({ ...data, endAt: payUntil, km: data.km ?? kmText(gpsKm) }, roundingMinutes);
+  return payFor({ ...data, endAt: payUntil, km: data.km ?? shownKm }, roundingMinutes);
 }

@@ -1,5 +1,4 @@
 import { strings } from '../i18n/strings';
-import { isClockSetBack } from './fixes';
 import { clockMinutesBetween, HOUR, MINUTE } from './time';
 
 const { errors } = strings;
@@ -26,9 +25,9 @@ export const overlap = (a, b) =>
   clockMinutesBetween(a.startAt, b.endAt) > 0 && clockMinutesBetween(b.startAt, a.endAt) > 0;
 
 /** Why Stop cannot take the present time as the end, or null where it can. */
-export function reasonToAskForEnd({ startAt }, aliveAt, now) {
+export function reasonToAskForEnd({ startAt }, setBack, now) {
   if (isTooLong(startAt, now)) return 'tooLong';
-  return now < startAt || isClockSetBack(aliveAt, now) ? 'clockSetBack' : null;
+  return setBack > 0 || now < startAt ? 'clockSetBack' : null;
 }
 
 /** Reads the answer to "When did the shift end?". A clock that was set back has no say in it. */

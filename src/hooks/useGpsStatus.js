@@ -1,10 +1,12 @@
 import { useSelector } from 'react-redux';
 
-import { gpsStatus } from '../domain/gpsStatus';
+import { gpsStatus } from '../domain/gps/status';
+import { selectSetBack } from '../store/liveSlice';
 import { useClock } from './useClock';
 
 /** The `chip` or the `cause` for the running shift. Silence changes it too, hence the clock. */
 export function useGpsStatus(shift, part) {
   const gps = useSelector((state) => state.live.gps);
-  return useClock((now) => gpsStatus(gps, shift, now)[part]);
+  const setBack = useSelector(selectSetBack);
+  return useClock((now) => gpsStatus(gps, shift.startAt - setBack, now)[part]);
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { strings } from '../i18n/strings';
+import { isTestPurchase } from '../services/billing';
 import { noticeShown } from '../store/noticeSlice';
 import { purchasePro, restorePurchase } from '../store/proActions';
 
@@ -24,6 +25,7 @@ export function usePurchase() {
   }
 
   return {
+    isTest: isTestPurchase,
     waiting,
     problem,
     buy: () => ask(purchasePro, pro.notBought),

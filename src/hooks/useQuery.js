@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { startTransition, useEffect, useReducer, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { withDb } from '../db/connection';
@@ -18,27 +18,29 @@ function followLog(store, listener) {
 }
 
 /**
- * Reads with `load(db)`, which must keep its identity between renders, and reads again when the
- * log or `refreshKey` changes. A screen out of view keeps up too, without delaying the one in view.
- * `data` is the last read that worked.
+ * Reads with `load(db)`, and again when the log or `refreshKey` changes. `key` names what is read:
+ * `data` is the last read under that key that worked, and never another key's. A screen out of view
+ * keeps up too, without delaying the one in view.
  */
-export function useQuery(load, refreshKey) {
+export function useQuery(key, load, refreshKey) {
   const store = useStore();
   const navigation = useNavigation();
   const [attempt, retry] = useReducer((count) => count + 1, 0);
-  const [result, setResult] = useState({ data: undefined, failed: false });
+  const [result, setResult] = useState(null);
+  const name = JSON.stringify(key);
+  const read = useEffectEvent(() => withDb(load));
 
   useEffect(() => {
     let latest = null;
     const stop = followLog(store, async () => {
-      const reading = withDb(load).then(
-        (data) => ({ data, failed: false }),
-        () => ({ failed: true }),
+      const reading = read().then(
+        (data) => ({ name, data, failed: false }),
+        () => ({ name, failed: true }),
       );
       latest = reading;
       const outcome = await reading;
       if (reading !== latest) return;
-      const show = () => setResult((last) => ({ ...last, ...outcome }));
+      const show = () => setResult((last) => ({ ...(last?.name === name && last), ...outcome }));
       if (navigation.isFocused()) show();
       else startTransition(show);
     });
@@ -46,12 +48,13 @@ export function useQuery(load, refreshKey) {
       latest = null;
       stop();
     };
-  }, [store, navigation, load, refreshKey, attempt]);
+  }, [store, navigation, name, refreshKey, attempt]);
 
+  const { data, failed = false } = result?.name === name ? result : {};
   useEffect(
-    () => (result.failed ? navigation.addListener('focus', retry) : undefined),
-    [navigation, result.failed],
+    () => (failed ? navigation.addListener('focus', retry) : undefined),
+    [navigation, failed],
   );
 
-  return { ...result, retry };
+  return { data, failed, retry };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { listNewestShifts } from '../db/shifts';
 import { useQuery } from './useQuery';
@@ -12,9 +12,7 @@ const FIRST_ROWS = 20;
 export function useShiftList(clientId) {
   const [wanted, setWanted] = useState({ clientId, limit: FIRST_ROWS });
   const limit = wanted.clientId === clientId ? wanted.limit : FIRST_ROWS;
-  const query = useQuery(
-    useCallback((db) => listNewestShifts(db, { clientId, limit }), [clientId, limit]),
-  );
+  const query = useQuery({ clientId }, (db) => listNewestShifts(db, { clientId, limit }), limit);
 
   function loadMore() {
     if (query.data?.length >= limit) setWanted({ clientId, limit: 2 * limit });

@@ -1,37 +1,31 @@
-import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
 import { listActivities } from '../db/activities';
 import { getShift, listShiftsNear } from '../db/shifts';
-import { listPoints } from '../db/tracks';
+import { readTrack } from '../db/tracks';
 import { overlap } from '../domain/shiftTimes';
+import { selectLiveTrack } from '../store/liveSlice';
 import { useQuery } from './useQuery';
 
-/** A shift with its activities and points, read again as GPS moves a running one on. */
+/** A shift with its activities and track. A running one's track comes live, with no read. */
 export function useShiftRecord(id) {
-  const liveKm = useSelector(({ live }) => (live.shift?.id === id ? live.shift.gpsKm : null));
-  const load = useCallback(
-    async (db) => ({
-      shift: await getShift(db, id),
-      activities: await listActivities(db, id),
-      points: await listPoints(db, id),
-    }),
-    [id],
+  const liveTrack = useSelector((state) =>
+    state.live.shift?.id === id ? selectLiveTrack(state) : null,
   );
-  return useQuery(load, liveKm);
+  const query = useQuery(id, async (db) => {
+    const shift = await getShift(db, id);
+    const activities = await listActivities(db, id);
+    return { shift, activities, track: shift && (await readTrack(db, shift)).track };
+  });
+  return query.data && liveTrack ? { ...query, data: { ...query.data, track: liveTrack } } : query;
 }
 
 /** Another shift that shares time with these. A running shift reaches to the present. */
-export function useOverlappingShift(id, startAt, endAt) {
-  const load = useCallback(
-    async (db) => {
-      const untilNow = (shift) => ({ ...shift, endAt: shift.endAt ?? Date.now() });
-      const own = untilNow({ startAt, endAt });
-      if (own.endAt <= startAt) return undefined;
-      const near = await listShiftsNear(db, { from: startAt, to: own.endAt });
-      return near.map(untilNow).find((other) => other.id !== id && overlap(own, other));
-    },
-    [id, startAt, endAt],
-  );
-  return useQuery(load).data;
-}
+export const useOverlappingShift = (id, startAt, endAt) =>
+  useQuery([id, startAt, endAt], async (db) => {
+    const untilNow = (shift) => ({ ...shift, endAt: shift.endAt ?? Date.now() });
+    const own = untilNow({ startAt, endAt });
+    if (own.endAt <= startAt) return undefined;
+    const near = await listShiftsNear(db, { from: startAt, to: own.endAt });
+    return near.map(untilNow).find((other) => other.id !== id && overlap(own, other));
+  }).data;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { listCompletedShifts } from '../db/shifts';
@@ -16,11 +16,8 @@ export function useWeek(offset = 0) {
     () => weekOf(daysAfter(today, 7 * offset), weekStartDay),
     [today, offset, weekStartDay],
   );
-  const query = useQuery(
-    useCallback(
-      async (db) => summariseWeek(await listCompletedShifts(db, week), week, roundingMinutes),
-      [week, roundingMinutes],
-    ),
+  const query = useQuery([week, roundingMinutes], async (db) =>
+    summariseWeek(await listCompletedShifts(db, week), week, roundingMinutes),
   );
   return { query, week, today, summary: query.failed ? undefined : query.data };
 }

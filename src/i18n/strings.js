@@ -143,9 +143,11 @@ export const strings = {
     since: (time) => `Since ${time}`,
     distance: 'Distance',
     typedDistance: 'Distance, as typed',
+    gpsBeside: (km) => `GPS has measured ${km}`,
     thisWeek: 'This week',
     notStarted: 'The shift could not be saved, so it has not started. Try again.',
-    notStopped: 'The shift could not be finished. Tap Stop to try again.',
+    notStopped: (time) =>
+      `The shift ended at ${time}, but could not be saved. Free some storage, and keep the app open.`,
     confirmStop: { title: 'Stop this shift?', message: 'You can correct its details afterwards.' },
   },
 
@@ -170,9 +172,11 @@ export const strings = {
       inaccurate: 'GPS is too rough to count, as is usual indoors. It picks up outside.',
       silent: 'No GPS for a while, as is usual indoors. Outside, check your battery saver.',
     },
-    allow: 'Allow location',
-    allowAlways: 'Allow all the time',
-    openSettings: 'Open settings',
+    prompts: {
+      foreground: 'Allow location',
+      always: 'Allow all the time',
+      settings: 'Open settings',
+    },
     notificationTitle: 'Shift running',
     notificationBody: 'Counting kilometres until you stop the shift.',
   },
@@ -228,7 +232,12 @@ export const strings = {
     notMeasured: 'Not measured',
     retimed: (km) => `For the new times. It was ${km}.`,
     resetKm: 'Reset km to GPS value',
-    gap: (from, to) => `GPS had a gap from ${from} to ${to} while you moved, so km may be low.`,
+    remeasured: (km) => `Measured again. It was ${km}, which stays until you change the km.`,
+    typedWhileRunning:
+      'Typed km stay as they are while GPS goes on. After Stop you can add the rest.',
+    addSince: (km) => `Add the ${km} measured since`,
+    farFromGps: (km) =>
+      `GPS measured ${km} for the whole shift. Check this figure before you save.`,
     zeroRate: 'The hourly rate is 0, so these hours earn nothing.',
     overlap: (client, times) => `This overlaps another shift: ${client}, ${times}.`,
     earningsSoFar: 'Earnings so far',
@@ -240,12 +249,39 @@ export const strings = {
     },
   },
 
+  trips: {
+    title: 'Trips',
+    modes: { vehicle: 'Vehicle', foot: 'On foot', unconfirmed: 'Unconfirmed' },
+    straight: (km) => `${km} as a straight line`,
+    reasons: {
+      detour: 'GPS saw a place, but not the way there or back. Switch on if you went.',
+      jump: 'GPS jumped here and may have been stuck. Switch on if you travelled.',
+      undated: 'GPS was silent, so this may lie outside the shift. Switch on if it was inside.',
+      overLimit: 'This would take the shift past 2000 km. Type the km if it is right.',
+    },
+    untracked: 'Not tracked',
+    causes: {
+      noPermission: 'Location was not allowed',
+      off: 'Location was switched off',
+      paused: 'Paused while the app was in the background',
+      ended: 'The phone ended the app',
+      heldBack: 'The phone held GPS back',
+      weak: 'GPS was too rough while you moved',
+      beforeStart: 'Before you tapped Start',
+      afterStop: 'After you tapped Stop',
+    },
+    leaveOutWalking: 'Leave out walking',
+    countWalking: 'Count walking',
+    showAll: (number) => `Show ${number} more`,
+  },
+
   shifts: {
     add: 'Add a shift',
     empty: 'No shifts yet',
     emptyHint: 'Start one on Home, or add one you have already worked.',
     filter: 'Show shifts of',
     running: 'Running',
+    typed: (figures) => `${figures} (typed)`,
   },
 
   clients: {

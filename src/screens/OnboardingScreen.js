@@ -14,26 +14,22 @@ import { useForm } from '../components/form/useForm';
 import { WEEK_START_OPTIONS } from '../components/options';
 import { Screen } from '../components/Screen';
 import { firstSettings, readSettingsForm } from '../domain/forms';
+import { useLocationPrompts } from '../hooks/useLocationPrompts';
 import { strings } from '../i18n/strings';
-import { requestAlwaysAccess, requestForegroundAccess } from '../store/locationActions';
 import { finishOnboarding } from '../store/settingsActions';
 
 const text = strings.onboarding;
 
-function PermissionStep({ icon, words: { title, message, points, allow }, request, onDone }) {
-  const [asking, setAsking] = useState(false);
-
-  function ask() {
-    setAsking(true);
-    request().then(onDone);
-  }
+function PermissionStep({ icon, words: { title, message, points, allow }, prompt, onDone }) {
+  const prompts = useLocationPrompts();
+  const ask = () => prompts.ask(prompt).then(onDone);
 
   return (
     <Screen
       title={strings.appName}
       footer={
         <>
-          <ActionButton mode="filled" label={allow} disabled={asking} onPress={ask} />
+          <ActionButton mode="filled" label={allow} disabled={prompts.isAsking} onPress={ask} />
           <ActionButton mode="text" label={text.skip} onPress={() => onDone()} />
         </>
       }
@@ -79,9 +75,8 @@ export function OnboardingScreen() {
       return step === 'foreground' && access === 'foreground' ? 'always' : 'setup';
     });
 
-  const props =
-    step === 'foreground'
-      ? { icon: 'map-marker-distance', request: requestForegroundAccess }
-      : { icon: 'cellphone-marker', request: requestAlwaysAccess };
-  return <PermissionStep key={step} {...props} words={text[step]} onDone={advance} />;
+  const icon = step === 'foreground' ? 'map-marker-distance' : 'cellphone-marker';
+  return (
+    <PermissionStep key={step} icon={icon} prompt={step} words={text[step]} onDone={advance} />
+  );
 }

@@ -12,7 +12,6 @@ import { FREE_CLIENTS } from '../domain/freeLimits';
 import { usePurchase } from '../hooks/usePurchase';
 import { strings } from '../i18n/strings';
 import { selectSettings } from '../store/logSlice';
-import { isTestPurchase } from '../store/proActions';
 
 const { pro } = strings;
 
@@ -48,7 +47,7 @@ export function PaywallScreen({ navigation, route }) {
       }
     >
       <Banner icon="star-outline" title={pro.unlock} message={reason} />
-      {isTestPurchase && <Notice text={pro.testPurchase} />}
+      {request.isTest && <Notice text={pro.testPurchase} />}
       <CheckList items={pro.benefits} />
       <AppText tone="muted" centred>
         {pro.neverLocked}

@@ -2,8 +2,7 @@ import { withDb, withTransaction } from '../db/connection';
 import { deleteEverything, scrubFiles } from '../db/erase';
 import { deleteCsvFiles } from './csvFiles';
 import { onboarded } from './flags';
-import { alignTracking, withGpsOff } from './tracking/alignment';
-import { forgetUnsavedFixes } from './tracking/recorder';
+import { alignTracking, forgetUnsavedFixes, withGpsOff } from './tracking';
 
 export async function eraseAllData() {
   try {

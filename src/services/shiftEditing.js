@@ -1,20 +1,20 @@
 import { replaceActivities } from '../db/activities';
 import { getShift, insertShift, updateShift } from '../db/shifts';
-import { listPoints } from '../db/tracks';
-import { gpsKmAt, withGpsKm } from '../domain/shiftDistance';
+import { readTrack } from '../db/tracks';
+import { measureShift } from '../domain/gps/measurement';
+import { figuresFor } from '../domain/shiftKm';
 
 /**
  * Writes a checked form over the shift as it is stored now, which GPS may have moved on since the
  * form opened. `opened` is the shift that the form began with. Belongs inside one transaction.
  */
-export async function saveShiftEdits(db, opened, { activities, km, ...fields }, now) {
+export async function saveShiftEdits(db, opened, form, now) {
   const stored = await getShift(db, opened.id);
-  const times = { startAt: fields.startAt, endAt: fields.endAt ?? stored.endAt };
-  const gpsKm = gpsKmAt(stored ?? opened, await listPoints(db, opened.id), times);
-  const edits = withGpsKm(
-    { ...fields, ...times, km, kmEdited: km !== null, updatedAt: now },
-    gpsKm,
-  );
+  const shift = stored ?? opened;
+  const { activities, isRemeasured, ...fields } = { ...form, endAt: form.endAt ?? shift.endAt };
+  const { track } = await readTrack(db, shift);
+  const figures = figuresFor(shift, form, measureShift({ ...shift, ...fields }, track));
+  const edits = { ...fields, ...figures, updatedAt: now };
 
   if (stored) await updateShift(db, opened.id, edits);
   else await insertShift(db, { ...opened, ...edits });

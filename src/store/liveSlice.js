@@ -1,18 +1,20 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { trackingStatus } from '../services/tracking/status';
+import { trackingStatus } from '../services/tracking';
 import { logLoaded } from './logSlice';
 
-// A view of the active shift. SQLite holds the truth.
+// A view of the active shift. SQLite holds the truth. `track` is null until tracking first saves it.
 const slice = createSlice({
   name: 'live',
-  initialState: () => ({ shift: null, activities: [], gps: trackingStatus(), quietSince: null }),
+  initialState: () => ({ shift: null, activities: [], track: null, gps: trackingStatus() }),
   reducers: {
     shiftStarted(live, { payload: shift }) {
-      Object.assign(live, { shift, activities: [], quietSince: null });
+      Object.assign(live, { shift, activities: [], track: null });
     },
-    distanceChanged({ shift }, { payload: { id, gpsKm, km } }) {
-      if (shift?.id === id) Object.assign(shift, { gpsKm, km });
+    trackChanged(live, { payload: { shift, track } }) {
+      if (live.shift?.id !== shift.id) return;
+      Object.assign(live.shift, { gpsKm: shift.gpsKm, km: shift.km, endAt: shift.endAt });
+      live.track = track;
     },
     activityLogged(live, { payload: activity }) {
       live.activities.push(activity);
@@ -20,18 +22,17 @@ const slice = createSlice({
     gpsChanged(live, { payload: gps }) {
       live.gps = gps;
     },
-    quietChanged(live, { payload: quietSince }) {
-      live.quietSince = quietSince;
-    },
   },
   extraReducers: (builder) =>
     builder.addCase(logLoaded, (live, { payload: { shift, activities } }) => {
+      if (live.shift?.id !== shift?.id) live.track = null;
       Object.assign(live, { shift, activities });
     }),
 });
 
-export const { shiftStarted, distanceChanged, activityLogged, gpsChanged, quietChanged } =
-  slice.actions;
+export const { shiftStarted, trackChanged, activityLogged, gpsChanged } = slice.actions;
 export const liveReducer = slice.reducer;
 
 export const selectLiveShift = (state) => state.live.shift;
+export const selectLiveTrack = (state) => state.live.track;
+export const selectSetBack = (state) => state.live.track?.life.setBack ?? 0;

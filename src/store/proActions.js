@@ -4,8 +4,6 @@ import { logEvent } from '../services/diagnostics';
 import { withTimeout } from '../utils/async';
 import { saveSettings } from './settingsActions';
 
-export { isTestPurchase } from '../services/billing';
-
 const BILLING_TIMEOUT = 15 * SECOND;
 
 /**

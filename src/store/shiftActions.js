@@ -1,14 +1,16 @@
 import { insertActivities } from '../db/activities';
-import { withTransaction } from '../db/connection';
+import { withDb } from '../db/connection';
 import { deleteShift } from '../db/shifts';
-import { changeLife } from '../db/tracks';
-import { afterSign } from '../domain/signOfLife';
 import { saveShiftEdits } from '../services/shiftEditing';
-import { alignTracking } from '../services/tracking/alignment';
-import { startShift, stopShift } from '../services/tracking/shiftControl';
-import { resumeQuietShift } from '../services/tracking/upkeep';
+import {
+  alignTracking,
+  noteUse,
+  resumeQuietShift,
+  startShift,
+  stopShift,
+} from '../services/tracking';
 import { newId } from '../utils/newId';
-import { activityLogged, quietChanged, selectLiveShift, shiftStarted } from './liveSlice';
+import { activityLogged, selectLiveShift, shiftStarted } from './liveSlice';
 import { changeLog } from './logActions';
 import { selectSettings } from './logSlice';
 
@@ -17,21 +19,15 @@ export const start = (client) => async (dispatch, getState) => {
   dispatch(shiftStarted(await startShift(client, selectSettings(getState()))));
 };
 
-export const stop = (pickedEnd) => () => stopShift(pickedEnd);
+export const stop = (shiftId, pickedEnd) => () => stopShift(shiftId, pickedEnd);
 
-export const resume = () => async (dispatch) => {
-  await resumeQuietShift();
-  dispatch(quietChanged(null));
-};
+export const resume = () => resumeQuietShift;
 
 export const logActivity = (fields) => async (dispatch, getState) => {
-  const shift = selectLiveShift(getState());
   const activity = { id: newId(), ...fields };
-  await withTransaction(async (db) => {
-    await insertActivities(db, shift.id, [activity]);
-    await changeLife(db, shift, (life) => afterSign(life, Date.now()));
-  });
+  await withDb((db) => insertActivities(db, selectLiveShift(getState()).id, [activity]));
   dispatch(activityLogged(activity));
+  noteUse();
 };
 
 // Deleting a running shift, or correcting its start, can change whether GPS should be on.

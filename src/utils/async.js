@@ -24,3 +24,7 @@ export function oneAtATime(job) {
   let underWay = null;
   return (...args) => (underWay ??= job(...args).finally(() => (underWay = null)));
 }
+
+/** Tries `job` up to `attempts` times, with no wait between them. */
+export const withRetries = (attempts, job) =>
+  attempts === 1 ? job() : job().catch(() => withRetries(attempts - 1, job));

@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { openApp } from '../support/phone';
 import { EAST } from '../support/traces';
 import { fill, journey, lacks, openNewestShift, reads, shows, stopShift, typedIn } from './steps';
@@ -15,10 +17,10 @@ async function save(phone, fields) {
   return phone.shifts()[0];
 }
 
-test('only a changed km counts as edited, and Reset clears that', async () => {
+test('only typed km count as edited, and Reset clears that', async () => {
   const phone = await drivenShift();
   await stopShift(phone);
-  expect(await save(phone, { Notes: 'Shops', Km: '5,0' })).toMatchObject({
+  expect(await save(phone, { Notes: 'Shops' })).toMatchObject({
     km: '5.00',
     kmEdited: 0,
   });
@@ -50,8 +52,8 @@ test('a form left open on a running shift never overwrites newer GPS km', async 
   const { fixes } = journey().drive(5000);
   await phone.travel(fixes.slice(0, 25));
   await phone.tap('Edit this shift');
-  await fill(phone, { Km: '7' });
-  await fill(phone, { Km: '2.00', Notes: 'Changed my mind' });
+  await fill(phone, { Km: '7', Notes: 'Changed my mind' });
+  await phone.tap('Reset km to GPS value');
   await phone.travel(fixes.slice(25));
   reads('gps-km', /5\.00 km/);
 
@@ -129,6 +131,73 @@ test('a gap while moving is bridged and pointed out, but sitting still is no gap
   await stopShift(phone);
 
   expect(typedIn('Km')).toBe('9.00');
-  shows('GPS had a gap from 10:04 to 10:09 while you moved, so km may be low.');
-  lacks(/gap from 09:/);
+  reads('trip', /10:0[12]–10:11Vehicle · 9\.0 km5\.1 km as a straight line/);
+});
+
+test('moving a running shift’s start past a silent drive gives Home and Stop the same km', async () => {
+  const phone = await drivenShift((trip) => trip.stay(60).drive(10_000, { silent: true }).stay(10));
+  reads('live-km', '10.00 km');
+  await phone.pass(5 * 60_000);
+  await phone.tap('Edit this shift');
+  await save(phone, { 'Start time': '09:13' });
+  reads('live-km', '0.00 km');
+  await stopShift(phone);
+  expect(typedIn('Km')).toBe('0.00');
+});
+
+test.each([4, 14])('an end corrected to 09:09 cuts a drive stopped at 09:10:%d', async (second) => {
+  const phone = await drivenShift((trip) => trip.drive(((596 + second) * 50) / 3, { every: 2 }));
+  await stopShift(phone);
+  await fill(phone, { 'End time': '09:09' });
+  expect(Number(typedIn('Km'))).toBeCloseTo(9, 1);
+});
+
+test('the figure in the field is the figure saved, also where it equals GPS', async () => {
+  const phone = await drivenShift((trip) => trip.drive(3000).stay(3600).drive(9000));
+  await stopShift(phone);
+  await fill(phone, { Km: '12', 'End time': '10:00' });
+  expect(typedIn('Km')).toBe('12');
+  expect(await save(phone, {})).toMatchObject({ km: '12.00', gpsKm: expect.closeTo(3, 2) });
+  await phone.tap('Shifts');
+  reads('shift-row', /12\.00 km \(typed\)/);
+});
+
+test('a fix does not write into the km field while the worker is in it', async () => {
+  const phone = await openApp();
+  await phone.tap('Start shift');
+  const { fixes } = journey().drive(5000);
+  await phone.travel(fixes.slice(0, 25));
+  await phone.tap('Edit this shift');
+  const field = () => screen.getByLabelText('Km');
+  await phone.run(() => fireEvent(field(), 'focus'));
+  await phone.travel(fixes.slice(25));
+
+  expect(field().props).toMatchObject({ value: '', placeholder: '5.00' });
+  expect(await save(phone, { Km: `${field().props.value}25` })).toMatchObject({ km: '25.00' });
+});
+
+test('km typed for a late start are shown beside GPS, and topped up in one tap after Stop', async () => {
+  const phone = await openApp();
+  await phone.tap('Start shift');
+  await phone.tap('Edit this shift');
+  reads('field Km', /Typed km stay as they are/);
+  await save(phone, { Km: '3' });
+  await phone.travel(journey().drive(14_000, { heading: EAST }).fixes);
+  reads('live-km', '3.00 km');
+  reads('live-gps-km', 'GPS has measured 14.00 km');
+  await stopShift(phone);
+  await phone.tap('Add the 14.00 km measured since');
+
+  lacks(/measured since/);
+  expect(await save(phone, {})).toMatchObject({ km: '17.00', kmEdited: 1, kmTypedAt: null });
+});
+
+test('a typed figure far from a well-measured one is pointed out, and allowed', async () => {
+  const phone = await drivenShift((trip) => trip.drive(6500));
+  await stopShift(phone);
+  await fill(phone, { Km: '8' });
+  lacks(/Check this figure/);
+  await fill(phone, { Km: '65' });
+  shows(/GPS measured 6\.50 km .* Check this figure/);
+  expect(await save(phone, {})).toMatchObject({ km: '65.00' });
 });

@@ -10,6 +10,7 @@ export function createDatabase(bytes, onKill) {
   const sqlite = new global.SqlJs.Database(bytes);
   let traps = [];
   let writesFail = false;
+  let generation = 0;
 
   function query(sql, values = []) {
     const statement = sqlite.prepare(sql);
@@ -17,6 +18,7 @@ export function createDatabase(bytes, onKill) {
       statement.bind(values);
       const rows = [];
       while (statement.step()) rows.push({ ...statement.getAsObject() });
+      database.rowsRead += rows.length;
       return rows;
     } finally {
       statement.free();
@@ -59,6 +61,7 @@ export function createDatabase(bytes, onKill) {
     statements: [],
     /** How many times a statement has killed it. */
     kills: 0,
+    rowsRead: 0,
     /** Shares the app's connection, so it also sees an open transaction's work. */
     query,
     isInTransaction,
@@ -67,6 +70,13 @@ export function createDatabase(bytes, onKill) {
     failAt: (pattern, options) => setTrap({ pattern, message: 'disk I/O error', ...options }),
     /** Kills the app just before a statement that matches, or just `after` it. */
     killAt: (pattern, options) => setTrap({ pattern, kills: true, ...options }),
+    /** Whether a trap is still waiting for its statement. */
+    isArmed: () => traps.length > 0,
+    /** As Android's collector does: the open connection is dead for good, and a new one works. */
+    destroyConnection() {
+      generation += 1;
+      database.disconnect();
+    },
     failWrites(fail = true) {
       writesFail = fail;
     },
@@ -93,15 +103,22 @@ export function createDatabase(bytes, onKill) {
 
     /** `whileAlive` wraps calls so that a dead runtime's never return. */
     moduleFor(whileAlive) {
-      const connection = whileAlive({
-        execAsync: (sql) => execute(sql, () => void sqlite.exec(sql)),
-        runAsync: (sql, values) => execute(sql, () => void query(sql, values)),
-        getAllAsync: (sql, values) => execute(sql, () => query(sql, values)),
-        getFirstAsync: (sql, values) => execute(sql, () => query(sql, values)[0] ?? null),
-        isInTransactionAsync: isInTransaction,
-        closeAsync: () => void database.disconnect(),
-      });
-      return whileAlive({ openDatabaseAsync: () => connection });
+      function open() {
+        const own = generation;
+        const send = (sql, run) => {
+          if (own !== generation) throw new Error('java.lang.NullPointerException');
+          return execute(sql, run);
+        };
+        return whileAlive({
+          execAsync: (sql) => send(sql, () => void sqlite.exec(sql)),
+          runAsync: (sql, values) => send(sql, () => void query(sql, values)),
+          getAllAsync: (sql, values) => send(sql, () => query(sql, values)),
+          getFirstAsync: (sql, values) => send(sql, () => query(sql, values)[0] ?? null),
+          isInTransactionAsync: isInTransaction,
+          closeAsync: () => void database.disconnect(),
+        });
+      }
+      return whileAlive({ openDatabaseAsync: open });
     },
   };
   return database;

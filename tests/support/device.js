@@ -3,7 +3,7 @@ import * as ReactNative from 'react-native';
 
 import { createDatabase } from './database';
 import { createFiles } from './files';
-import { createLocation, toLocation } from './location';
+import { createLocation } from './location';
 
 /** Monday 12 October 2026, 09:00 in Sydney. */
 export const MONDAY_9AM = Date.UTC(2026, 9, 11, 22);
@@ -111,7 +111,7 @@ export function createDevice({
   }
 
   const sendFixes = (fixes) =>
-    sendToTask({ data: { locations: fixes.map((fix) => toLocation(fix, os)) }, error: null });
+    sendToTask({ data: { locations: fixes.map(gps.locationOf) }, error: null });
 
   async function passTime(ms) {
     // Timers are frozen off screen.
@@ -214,6 +214,11 @@ export function createDevice({
       }),
     /** Hands the task one batch now, whatever its times and whether or not it is still wanted. */
     deliver: (fixes) => run(() => sendFixes(fixes)),
+    /** iOS hands a backlog over as one event for each fix, without waiting for the task. */
+    deliverEach: (fixes) =>
+      run(async () => {
+        for (const fix of fixes) await sendFixes([fix]);
+      }),
     deliverError: () => run(() => sendToTask({ data: {}, error: { code: 0 } })),
 
     dispose() {

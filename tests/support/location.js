@@ -10,7 +10,7 @@ const ANDROID_RATION = 15 * 60_000;
 const never = () => new Promise(() => {});
 const refusal = (code) => Object.assign(new Error(code), { code });
 
-export const toLocation = ({ t, lat, lon, accuracy }, os) => ({
+const toLocation = ({ t, lat, lon, accuracy }, os) => ({
   timestamp: os === 'ios' ? t + 0.25 : t,
   coords: { latitude: lat, longitude: lon, accuracy, speed: os === 'ios' ? -1 : 0, heading: 0 },
 });
@@ -72,6 +72,10 @@ export function createLocation(os, isOnScreen) {
     /** The fix that a request for the position gets. Null rejects. */
     here: null,
     finalFixRequests: 0,
+    /** How far the phone's clock is ahead of the time on its fixes. */
+    clockAhead: 0,
+
+    locationOf: (fix) => toLocation({ ...fix, t: fix.t - gps.clockAhead }, os),
 
     isOn: () => gps.task !== null || gps.watches.size > 0,
 
@@ -80,7 +84,7 @@ export function createLocation(os, isOnScreen) {
       if (!isGranted() || !gps.switchedOn) return [];
       const fix = gps.precise ? truth : { ...truth, accuracy: 3000 };
       gps.here = fix;
-      if (isOnScreen()) gps.watches.forEach((watch) => watch(toLocation(fix, os)));
+      if (isOnScreen()) gps.watches.forEach((watch) => watch(gps.locationOf(fix)));
       if (gps.subscribed && pausesAt(fix)) gps.subscribed = false;
       if (!gps.subscribed || (isAndroid && fix.t <= newestSent)) return [];
       const isRationed = isAndroid && !isOnScreen() && !gps.task.foregroundService;
@@ -142,7 +146,7 @@ export function createLocation(os, isOnScreen) {
         getCurrentPositionAsync() {
           gps.finalFixRequests += 1;
           if (!gps.here || !isGranted()) throw refusal('ERR_CURRENT_LOCATION_IS_UNAVAILABLE');
-          return toLocation({ ...gps.here, t: Date.now() }, os);
+          return gps.locationOf({ ...gps.here, t: Date.now() });
         },
       };
       const orHanging = Object.entries(calls).map(([name, call]) => [

@@ -1,14 +1,17 @@
-// Draws GPS traces with known true lengths, and runs the meter over them.
-import { addFixes, hasLateFix, newMeter, remeasure, settleMeter } from '../../src/domain/meter';
+// Draws GPS traces with known true lengths.
 
 const METRES_PER_DEGREE = (6371008.8 * Math.PI) / 180;
 const MELBOURNE = { lat: -37.81, lon: 144.96 };
 /** How long a receiver's error takes to forget where it was. */
 const ERROR_MEMORY_S = 25;
 
-const NORTH = 0;
+export const NORTH = 0;
 export const EAST = 90;
 export const SOUTH = 180;
+export const WEST = 270;
+
+/** Even an exact receiver's last digits move. One whose digits do not is stuck. */
+const JITTER_M = 0.001;
 
 function seededGaussian(seed) {
   let state = Math.imul(seed, 0x9e3779b1) | 1;
@@ -27,8 +30,10 @@ function seededGaussian(seed) {
  *   trace().stay(600).drive(5000).stay(600, { accuracy: 25 }).fixes
  *
  * Options, for the whole trace or for one leg: `every` (seconds between fixes), `accuracy`
- * (metres), `noise` (error per axis as a share of accuracy; 0 is exact), `silent` (no fixes).
- * Moving legs also take `heading` (degrees) and `kmh`. `metres` and `now` are the true distance
+ * (metres), `noise` (error per axis as a share of accuracy; 0 is exact), `silent` (no fixes),
+ * `off` (metres east of the truth), `alter(fix, n)` (returns fields to overwrite in the nth fix).
+ * Moving legs also take `heading` (degrees) and `kmh`. A drive that is seen and has no heading goes
+ * north, then east, so that a straight line over it comes out short. `metres` and `now` are the true distance
  * and the time so far.
  */
 export function trace({
@@ -37,7 +42,7 @@ export function trace({
   origin = MELBOURNE,
   ...rest
 } = {}) {
-  const defaults = { every: 5, accuracy: 6, noise: 0.5, silent: false, heading: NORTH, ...rest };
+  const defaults = { every: 5, accuracy: 6, noise: 0.5, silent: false, off: 0, ...rest };
   const gaussian = seededGaussian(seed);
   const place = { east: 0, north: 0 };
   const error = { east: gaussian(), north: gaussian() };
@@ -50,30 +55,38 @@ export function trace({
   }
 
   function leg(seconds, metres, options) {
-    const { every, accuracy, noise, silent, heading } = { ...defaults, ...options };
-    const reportHere = () =>
-      silent || report(error.east * noise * accuracy, error.north * noise * accuracy, accuracy);
-    if (self.now === startAt && !self.fixes.length) reportHere();
+    const { every, accuracy, noise, silent, heading, turns, off, alter } = {
+      ...defaults,
+      ...options,
+    };
+    const spread = noise * accuracy || JITTER_M;
+    function reportHere(tick) {
+      if (silent) return;
+      report(error.east * spread + off, error.north * spread, accuracy);
+      Object.assign(self.fixes.at(-1), alter?.(self.fixes.at(-1), tick));
+    }
+    if (self.now === startAt && !self.fixes.length) reportHere(0);
 
     const ticks = Math.max(1, Math.round(seconds / every));
     const memory = Math.exp(-seconds / ticks / ERROR_MEMORY_S);
     const legStart = self.now;
     for (let tick = 1; tick <= ticks; tick++) {
+      const bearing = heading ?? (turns && !silent && tick > ticks / 2 ? EAST : NORTH);
       self.now = legStart + Math.round((1000 * seconds * tick) / ticks);
-      place.east += (metres / ticks) * Math.sin((heading * Math.PI) / 180);
-      place.north += (metres / ticks) * Math.cos((heading * Math.PI) / 180);
+      place.east += (metres / ticks) * Math.sin((bearing * Math.PI) / 180);
+      place.north += (metres / ticks) * Math.cos((bearing * Math.PI) / 180);
       error.east = memory * error.east + Math.sqrt(1 - memory ** 2) * gaussian();
       error.north = memory * error.north + Math.sqrt(1 - memory ** 2) * gaussian();
-      reportHere();
+      reportHere(tick);
     }
     self.metres += metres;
     return self;
   }
 
   const travelAt =
-    (usualKmh) =>
+    (usualKmh, turns) =>
     (metres, { kmh = usualKmh, ...options } = {}) =>
-      leg((metres * 3.6) / kmh, metres, options);
+      leg((metres * 3.6) / kmh, metres, { turns, ...options });
 
   const self = {
     fixes: [],
@@ -81,7 +94,7 @@ export function trace({
     now: startAt,
     stay: (seconds, options) => leg(seconds, 0, options),
     walk: travelAt(5),
-    drive: travelAt(60),
+    drive: travelAt(60, true),
     /** Reports `count` fixes that are `east` and `north` metres from the truth. */
     misreport({ east = 0, north = 0, count = 1, accuracy = 15, every = defaults.every }) {
       for (let i = 0; i < count; i++) {
@@ -97,6 +110,11 @@ export function trace({
       Object.assign(self.fixes[self.fixes.length - 1], fields);
       return self;
     },
+    /** Options for a leg that repeats the last position, on the fixes that `when(n)` picks. */
+    stuck(when = () => true) {
+      const { lat, lon } = self.fixes.at(-1);
+      return { alter: (_, n) => when(n) && { lat, lon } };
+    },
     repeat(times, draw) {
       for (let i = 0; i < times; i++) draw(self, i);
       return self;
@@ -104,27 +122,3 @@ export function trace({
   };
   return self;
 }
-
-/** Delivers batches as the app does, keeping the rows that it would store. */
-export function deliver(batches, shift = { meter: newMeter(), points: [] }) {
-  let { meter } = shift;
-  let rows = new Map(shift.points.map((point) => [point.t, point]));
-  for (const batch of batches) {
-    const isLate = hasLateFix(meter, batch);
-    const step = isLate ? remeasure(meter, [...rows.values()], batch) : addFixes(meter, batch);
-    if (isLate) rows = new Map();
-    for (const point of step.points) rows.set(point.t, point);
-    meter = JSON.parse(JSON.stringify(step.meter));
-  }
-  return { meter, points: [...rows.values()].sort((a, b) => a.t - b.t) };
-}
-
-/** Stops a shift that `deliver` returned. */
-export function stop(shift) {
-  const { meter, points } = settleMeter(shift.meter);
-  const rows = new Map([...shift.points, ...points].map((point) => [point.t, point]));
-  return { meter, points: [...rows.values()] };
-}
-
-/** The settled meter and the stored points of a whole shift. */
-export const measure = (fixes) => stop(deliver([fixes]));

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
-import { strings } from '../../src/i18n/strings';
 import { openApp } from '../support/phone';
+import { EAST } from '../support/traces';
 import { expectKm, latestShift, PLATFORMS } from './helpers';
-import { confirmStop, expectStatus, liveKm, onShift } from './screens';
+import { confirmStop, expectStatus, liveKm, onShift, tripLines, untrackedLines } from './screens';
 
 const ACCESS = [
   { access: 'always', status: ['tracking'], counts: true },
@@ -14,7 +14,7 @@ const ACCESS = [
   { access: 'off', status: ['noPermission', 'off'] },
 ];
 
-const drive = (metres) => (route) => route.drive(metres);
+const drive = (metres, options) => (route) => route.drive(metres, options);
 
 describe.each(PLATFORMS)('%s', (os) => {
   describe.each(ACCESS)('with access $access', ({ access, status, counts }) => {
@@ -27,7 +27,7 @@ describe.each(PLATFORMS)('%s', (os) => {
 
       const onScreenKm = latestShift(phone).gpsKm;
       await phone.background();
-      await go(drive(1000));
+      await go(drive(1000, { heading: EAST }));
       expect(latestShift(phone).gpsKm > onScreenKm).toBe(access === 'always');
       expect(phone.gps.isOn()).toBe(access === 'always');
       await phone.foreground();
@@ -149,12 +149,13 @@ describe.each(PLATFORMS)('%s', (os) => {
     const { phone, go } = await onShift({ os, access: 'foreground' });
     await go(drive(500));
     await phone.background();
-    await go(drive(5000));
+    await go(drive(5000, { heading: EAST }));
     await phone.foreground();
     expectStatus('paused', 'foregroundOnly');
     await go(drive(500));
     await confirmStop(phone);
-    expect(screen.getByText(strings.shift.gap('09:00', '09:05'))).toBeOnTheScreen();
+    expect(tripLines()).toEqual(['09:00–09:06Vehicle · 5.9 km5.0 km as a straight line']);
+    expect(untrackedLines()).toEqual([expect.stringMatching(/^09:00–09:05.*Paused/)]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { metresBetween } from '../../src/domain/meter';
+import { metresBetween } from '../../src/domain/gps/geometry';
 import { createDevice } from '../support/device';
 import { trace } from '../support/traces';
 
@@ -45,13 +45,13 @@ export function kmOverAcceptedPoints(phone, shift) {
  */
 export function createScreenlessPhone(options) {
   const phone = createDevice(options);
-  const tracking = (file) => phone.require(`src/services/tracking/${file}`);
+  const tracking = () => phone.require('src/services/tracking');
 
   async function outcomeOf(call, wait = 0) {
     let outcome = 'unanswered';
     await phone.run(() => {
       call().then(
-        () => (outcome = 'saved'),
+        ({ isSaved = true }) => (outcome = isSaved ? 'saved' : 'failed'),
         () => (outcome = 'failed'),
       );
     });
@@ -62,13 +62,34 @@ export function createScreenlessPhone(options) {
   }
 
   return Object.assign(phone, {
-    entryFile: 'src/services/tracking/register',
+    entryFile: 'src/services/tracking',
     launch: () =>
       phone.run(() => {
         phone.startRuntime({ onScreen: true });
-        tracking('upkeep').followAppState();
+        tracking().followAppState();
       }),
-    start: () => outcomeOf(() => tracking('shiftControl').startShift(null, SETTINGS)),
-    stop: () => outcomeOf(() => tracking('shiftControl').stopShift(), 10_000),
+    start: () => outcomeOf(() => tracking().startShift(null, SETTINGS)),
+    stop: () => outcomeOf(() => tracking().stopShift(latestShift(phone).id), 10_000),
   });
+}
+
+export const inBatchesOf = (size, fixes) =>
+  Array.from({ length: Math.ceil(fixes.length / size) }, (_, i) =>
+    fixes.slice(i * size, (i + 1) * size),
+  );
+
+export async function send(phone, batch) {
+  phone.setClock(Math.max(Date.now(), ...batch.map(({ t }) => t)));
+  await phone.deliver(batch);
+}
+
+export async function withShift(work, options) {
+  const phone = createScreenlessPhone(options);
+  try {
+    await phone.launch();
+    await phone.start();
+    return await work(phone);
+  } finally {
+    phone.dispose();
+  }
 }

@@ -26,3 +26,14 @@ export function expectStatus(chip, cause) {
 }
 
 export const liveKm = () => parseFloat(screen.getByTestId('live-km').children.join(''));
+
+const textOf = (node) =>
+  typeof node === 'string'
+    ? node
+    : node.props['aria-hidden']
+      ? ''
+      : node.children.map(textOf).join('');
+
+export const untrackedLines = () => screen.queryAllByTestId('untracked').map(textOf);
+
+export const tripLines = () => screen.queryAllByTestId('trip').map(textOf);

@@ -8,11 +8,13 @@ import * as fc from 'fast-check';
 import { MONDAY_9AM } from '../support/device';
 import { trace } from '../support/traces';
 import {
-  createScreenlessPhone,
   expectKm,
+  inBatchesOf,
   kmOverAcceptedPoints,
   latestShift,
+  send,
   storedPoints,
+  withShift,
 } from './helpers';
 
 const LEGS = {
@@ -39,27 +41,6 @@ const routes = fc
 
 const holds = (...property) => fc.assert(fc.asyncProperty(...property), { seed: 4, numRuns: 20 });
 
-const inBatchesOf = (size, fixes) =>
-  Array.from({ length: Math.ceil(fixes.length / size) }, (_, i) =>
-    fixes.slice(i * size, (i + 1) * size),
-  );
-
-async function send(phone, batch) {
-  phone.setClock(Math.max(Date.now(), ...batch.map(({ t }) => t)));
-  await phone.deliver(batch);
-}
-
-async function withShift(work) {
-  const phone = createScreenlessPhone();
-  try {
-    await phone.launch();
-    await phone.start();
-    return await work(phone);
-  } finally {
-    phone.dispose();
-  }
-}
-
 /** Plays a whole shift, checking at each step that gpsKm is the sum over its accepted points. */
 const play = (batches, { afterBatch, afterStop = [] } = {}) =>
   withShift(async (phone) => {
@@ -72,6 +53,7 @@ const play = (batches, { afterBatch, afterStop = [] } = {}) =>
       expectSum();
       await afterBatch?.(phone, index);
     }
+    phone.gps.here = batches.flat().reduce((a, b) => (b.t > a.t ? b : a));
     expect(await phone.stop()).toBe('saved');
     for (const batch of afterStop) await send(phone, batch);
     expectSum();
@@ -103,7 +85,7 @@ test('a late batch is not lost, before Stop or after it', () =>
     async (seed, index, isAfterStop) => {
       // Each batch is a side street and back, so a straight line over a missing one would be short.
       const route = trace({ seed, startAt: MONDAY_9AM }).repeat(4, (street) =>
-        street.drive(500, { heading: 90 }).drive(500).drive(500, { heading: 270 }),
+        street.drive(500, { heading: 90 }).drive(500, { heading: 0 }).drive(500, { heading: 270 }),
       );
       const batches = inBatchesOf(18, route.fixes);
       const late = batches.splice(index, 1);
@@ -132,46 +114,3 @@ test('replay and the app agree', async () => {
     rmSync(folder, { recursive: true });
   }
 });
-
-/** Eight hours at one fix a second, with an hour of driving on winding streets. */
-const workingDay = () =>
-  trace({ startAt: Date.now(), every: 1 }).repeat(4, (day) =>
-    day
-      .repeat(30, (street, turn) => street.drive(500, { heading: turn * 70 }))
-      .stay(105 * 60, { accuracy: 20 }),
-  );
-
-test('an 8-hour shift with an hour of driving adds at most 100 KB', () =>
-  withShift(async (phone) => {
-    const before = phone.database.bytes().length;
-    const day = workingDay();
-    for (const batch of inBatchesOf(15, day.fixes)) await send(phone, batch);
-    await phone.stop();
-    expectKm(latestShift(phone), day.metres / 1000, 0.03);
-    expect(phone.database.bytes().length - before).toBeLessThanOrEqual(100_000);
-  }));
-
-test('a fix costs the same statements late in a long log, and none reads a whole table', () =>
-  withShift(async (phone) => {
-    const { database } = phone;
-    async function statementsOfADrive() {
-      const [first, ...rest] = trace({ startAt: Date.now() + 60_000, noise: 0 }).drive(5000).fixes;
-      await send(phone, [first]);
-      for (const fix of rest.slice(0, 30)) await send(phone, [fix]);
-      database.statements.length = 0;
-      for (const fix of rest.slice(30)) await send(phone, [fix]);
-      return [...database.statements];
-    }
-    const early = await statementsOfADrive();
-    for (let shifts = 0; shifts < 50; shifts += 1) {
-      await phone.stop();
-      await phone.start();
-    }
-    await send(phone, workingDay().fixes);
-    const late = await statementsOfADrive();
-
-    expect(Math.abs(late.length - early.length)).toBeLessThanOrEqual(1);
-    expect(late.filter((sql) => sql.includes('FROM trackPoints'))).toEqual([]);
-    const plans = [...new Set(late)].flatMap((sql) => database.query(`EXPLAIN QUERY PLAN ${sql}`));
-    expect(plans.filter(({ detail }) => /^SCAN (shifts|track)/.test(detail))).toEqual([]);
-  }));

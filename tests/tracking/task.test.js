@@ -1,14 +1,17 @@
 // The registered task, in runtimes where no screen is mounted.
 import { HOUR, MINUTE } from '../../src/domain/time';
 import { createPhone, openApp } from '../support/phone';
-import { EAST, SOUTH } from '../support/traces';
+import { EAST, NORTH, SOUTH } from '../support/traces';
 import { expectKm, latestShift, PLATFORMS } from './helpers';
 import { confirmStop, liveKm, onShift } from './screens';
 
 const ROLLOVER = 1024 * 7 * 24 * HOUR;
 
 const aroundTheBlock = (route) =>
-  route.drive(1000).drive(1000, { heading: EAST }).drive(1000, { heading: SOUTH });
+  route
+    .drive(1000, { heading: NORTH })
+    .drive(1000, { heading: EAST })
+    .drive(1000, { heading: SOUTH });
 
 async function withNoScreen(os) {
   const shift = await onShift({ os });
@@ -32,14 +35,14 @@ describe.each(PLATFORMS)('%s', (os) => {
     expect(liveKm()).toBeLessThanOrEqual(1.1);
   });
 
-  test('report 10: fixes dated 1024 weeks early are still measured', async () => {
+  test('fixes dated 1024 weeks early are still measured', async () => {
     const { phone, route } = await withNoScreen(os);
     const early = (fix) => ({ ...fix, t: fix.t - ROLLOVER });
     await deliverAfterwards(phone, route.next(aroundTheBlock), early);
     expectKm(latestShift(phone), 3);
   });
 
-  test('report 11: bursts that come minutes late give the same total', async () => {
+  test('bursts that come minutes late give the same total', async () => {
     const totals = [];
     for (const burst of [1, 40]) {
       const { phone, route } = await withNoScreen(os);
@@ -51,7 +54,7 @@ describe.each(PLATFORMS)('%s', (os) => {
     expect(totals[1]).toBeCloseTo(totals[0], 9);
   });
 
-  test('report 13: the drive after a 30-minute visit is counted', async () => {
+  test('the drive after a 30-minute visit is counted', async () => {
     const { phone, go } = await withNoScreen(os);
     await go((route) => aroundTheBlock(route.stay(1800, { every: 15 })));
     expectKm(latestShift(phone), 3, 0.08);
@@ -82,6 +85,7 @@ test.each(['BEGIN', 'INSERT INTO trackPoints', 'INSERT INTO tracks', 'UPDATE shi
     phone.database.failAt(new RegExp(`^${statement}`));
     await deliverAfterwards(phone, route.next(aroundTheBlock));
     phone.endRuntime();
+    expect(phone.database.isArmed()).toBe(false);
     expectKm(latestShift(phone), 3);
   },
 );
@@ -97,7 +101,11 @@ test('a kill in the middle of a batch leaves none of it', async () => {
 
 test('the task reopens a connection that Android has destroyed', async () => {
   const { phone, route } = await withNoScreen('android');
-  phone.database.failAt(/^BEGIN/, { times: 3, message: 'java.lang.NullPointerException' });
+  await deliverAfterwards(
+    phone,
+    route.next((leg) => leg.stay(10)),
+  );
+  phone.database.destroyConnection();
   await deliverAfterwards(phone, route.next(aroundTheBlock));
   expectKm(latestShift(phone), 3);
 });

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../AppText';
 import { FieldNote } from './FieldNote';
 import { useFieldLook } from './useFieldLook';
 
-export function TextField({ label, error, hint, attention, onChange, onBlur, ...input }) {
+export function TextField({ label, error, hint, attention, onChange, onFocus, onBlur, ...input }) {
   const [focused, setFocused] = useState(false);
+  const { palette } = useTheme();
   const { box, labelProps } = useFieldLook({ error, focused });
   return (
     <FieldNote {...{ error, hint, attention, focused }} testID={`field ${label}`}>
@@ -16,9 +18,13 @@ export function TextField({ label, error, hint, attention, onChange, onBlur, ...
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           autoComplete="off"
+          placeholderTextColor={palette.muted}
           style={[box, input.multiline && styles.multiline]}
           onChangeText={onChange}
-          onFocus={() => setFocused(true)}
+          onFocus={() => {
+            setFocused(true);
+            onFocus?.();
+          }}
           onBlur={() => {
             setFocused(false);
             onBlur?.();

@@ -1,29 +1,24 @@
 import { Notice } from '../../components/Notice';
 import { useGpsStatus } from '../../hooks/useGpsStatus';
+import { useLocationPrompts } from '../../hooks/useLocationPrompts';
 import { strings } from '../../i18n/strings';
-import {
-  canOpenLocationSettings,
-  openLocationSettings,
-  requestAlwaysAccess,
-  requestForegroundAccess,
-} from '../../store/locationActions';
 
 const { gps } = strings;
 
-const inSettings = canOpenLocationSettings && {
-  label: gps.openSettings,
-  onPress: openLocationSettings,
-};
-
+/** The prompt that can put each cause right. */
 const REMEDIES = {
-  undetermined: { label: gps.allow, onPress: requestForegroundAccess },
-  foregroundOnly: { label: gps.allowAlways, onPress: requestAlwaysAccess },
-  denied: inSettings,
-  approximate: inSettings,
-  off: inSettings,
+  undetermined: 'foreground',
+  foregroundOnly: 'always',
+  denied: 'settings',
+  approximate: 'settings',
+  off: 'settings',
 };
 
 export function GpsNotice({ shift }) {
   const cause = useGpsStatus(shift, 'cause');
-  return cause && <Notice text={gps.causes[cause]} action={REMEDIES[cause]} />;
+  const prompts = useLocationPrompts();
+  const prompt = REMEDIES[cause];
+  const action = prompt &&
+    prompts.offers(prompt) && { label: gps.prompts[prompt], onPress: () => prompts.ask(prompt) };
+  return cause && <Notice text={gps.causes[cause]} action={action} />;
 }

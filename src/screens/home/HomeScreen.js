@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ShiftButton } from './ShiftButton';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { activeClients, lastUsedClient } from '../../domain/clients';
 import { useStopping } from '../../hooks/useStopping';
@@ -10,6 +11,7 @@ import { selectLiveShift } from '../../store/liveSlice';
 import { selectClients } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { start } from '../../store/shiftActions';
+import { formatTime } from '../../utils/format';
 import { ClientPicker } from './ClientPicker';
 import { GpsNotice } from './GpsNotice';
 import { QuickActivities } from './QuickActivities';
@@ -57,6 +59,9 @@ export function HomeScreen({ navigation }) {
       />
       {shift ? (
         <>
+          {stopping.unsavedEnd && (
+            <Notice tone="red" text={strings.home.notStopped(formatTime(stopping.unsavedEnd))} />
+          )}
           <GpsNotice shift={shift} />
           {showsGrid && <QuickActivities startAt={shift.startAt} />}
           <StopDialogs shift={shift} stopping={stopping} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
+import { inKm } from '../../components/figures';
 import { GpsChip } from './GpsChip';
 import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
@@ -45,6 +46,11 @@ export function RunningCard({ shift, onEdit }) {
           {...cappedText}
         />
       </Row>
+      {shift.kmEdited && (
+        <AppText tone="amber" centred testID="live-gps-km" {...cappedText}>
+          {home.gpsBeside(inKm(shift.gpsKm))}
+        </AppText>
+      )}
       <LiveChip shift={shift} />
     </Card>
   );

@@ -5,6 +5,7 @@ import { AppDialog, inPortal } from '../../components/dialogs/AppDialog';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { MomentField } from '../../components/form/MomentField';
+import { quietSince as quietFrom } from '../../domain/gps/signOfLife';
 import { endError, isRunning, isTooLong, readEndForm } from '../../domain/shiftTimes';
 import { dayOf } from '../../domain/time';
 import { useClock } from '../../hooks/useClock';
@@ -22,10 +23,7 @@ const QuietDialog = inPortal(({ shift, lastPointAt, stopping, onResume }) => {
     <AppDialog title={ending.quietTitle} message={ending.quietMessage(time)}>
       {canResume && <ActionButton mode="filled" label={ending.resume} onPress={onResume} />}
       {!endError(shift.startAt, lastPointAt) && (
-        <ActionButton
-          label={ending.stopAt(time)}
-          onPress={() => stopping.stopOrNotify(lastPointAt)}
-        />
+        <ActionButton label={ending.stopAt(time)} onPress={() => stopping.stopAt(lastPointAt)} />
       )}
       <ActionButton label={ending.pick} onPress={() => stopping.ask('quiet')} />
     </AppDialog>
@@ -34,7 +32,7 @@ const QuietDialog = inPortal(({ shift, lastPointAt, stopping, onResume }) => {
 
 export function StopDialogs({ shift, stopping }) {
   const dispatch = useDispatch();
-  const quietSince = useSelector((state) => state.live.quietSince);
+  const quietSince = useSelector(({ live }) => live.track && quietFrom(live.track.life));
   const { question, ask, busy } = stopping;
   const close = () => ask(null);
 
@@ -43,7 +41,7 @@ export function StopDialogs({ shift, stopping }) {
       <ConfirmDialog
         {...home.confirmStop}
         label={home.stop}
-        onConfirm={() => stopping.stopOrNotify()}
+        onConfirm={() => stopping.stopAt()}
         onClose={close}
       />
     );

@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen';
 import { SettingRow, SwitchRow } from '../../components/SettingRow';
 import { PurchaseProgress } from '../../components/PurchaseProgress';
 import { readEraseForm } from '../../domain/forms';
+import { useLocationPrompts } from '../../hooks/useLocationPrompts';
 import { usePurchase } from '../../hooks/usePurchase';
 import { strings } from '../../i18n/strings';
-import { canOpenLocationSettings, openLocationSettings } from '../../store/locationActions';
 import { eraseLog } from '../../store/logActions';
 import { selectSettings } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
@@ -22,6 +22,7 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { isPro, diagnosticsEnabled } = useSelector(selectSettings);
   const request = usePurchase();
+  const prompts = useLocationPrompts();
   const [erasing, setErasing] = useState(false);
 
   return (
@@ -55,8 +56,8 @@ export function SettingsScreen({ navigation }) {
         <SettingRow
           icon="map-marker-outline"
           label={text.location}
-          {...(canOpenLocationSettings
-            ? { onPress: openLocationSettings }
+          {...(prompts.offers('settings')
+            ? { onPress: () => prompts.ask('settings') }
             : { hint: text.locationInBrowser })}
         />
         <SettingRow

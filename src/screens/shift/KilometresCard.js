@@ -1,48 +1,69 @@
-import { kmText } from '../../domain/decimals';
-import { withKmReset, withTypedKm } from '../../domain/shiftForm';
-import { strings } from '../../i18n/strings';
-import { formatTimeFrom } from '../../utils/format';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
-import { NUMERIC, TextField } from '../../components/form/TextField';
+import { inKm } from '../../components/figures';
 import { Notice } from '../../components/Notice';
 import { ValueRow } from '../../components/ValueRow';
+import { kmSum, kmText } from '../../domain/decimals';
+import { typedKmOf, withKmReset, withTripChoices, withTypedKm } from '../../domain/shiftForm';
+import { isFarFromGps } from '../../domain/shiftKm';
+import { isRunning } from '../../domain/shiftTimes';
+import { strings } from '../../i18n/strings';
+import { KmField } from './KmField';
+import { TripList } from './TripList';
 
 const text = strings.shift;
-const inKm = (km) => strings.figures.inKm(kmText(km));
 
-/** `gps` is the measurement for the form's times, and `savedGpsKm` the one for the saved times. */
-export function KilometresCard({ form, gps, savedGpsKm }) {
+function changeNote({ startAt, endAt }, shift, gpsKm) {
+  const isRetimed = startAt !== shift.startAt || endAt !== shift.endAt;
+  if (isRunning(shift) || inKm(gpsKm) === inKm(shift.gpsKm)) return undefined;
+  return (isRetimed ? text.retimed : text.remeasured)(inKm(shift.gpsKm));
+}
+
+/** `gps` is the measurement for the form's times and switches, and `km` the figure to be saved. */
+export function KilometresCard({ form, gps, km, shift, setBack }) {
   const { values, setValues } = form;
-  const timeOf = (time) => formatTimeFrom(values.startAt, time);
-  const retimed = inKm(gps.km) !== inKm(savedGpsKm);
+  const type = (figure) => setValues(withTypedKm(values, figure, Date.now() + setBack));
+  const typed = typedKmOf(values);
+  const isSettled = typed !== undefined && !isRunning(values);
+  const since = isSettled && values.kmTypedAt !== null ? gps.kmSince(values.kmTypedAt) : 0;
+  const hasSince = kmText(since) !== kmText(0);
+  const isReset = values.km === null && values.tripChoices.length === 0 && km === kmText(gps.gpsKm);
+
   return (
     <Card title={strings.figures.km}>
-      <TextField
-        label={text.km}
-        {...NUMERIC}
-        {...form.field('km')}
-        value={values.km ?? kmText(gps.km)}
-        onChange={(km) => setValues(withTypedKm(values, km, gps.km))}
-      />
+      <KmField {...{ form, km }} onType={type} />
+      {hasSince && (
+        <ActionButton
+          mode="filled"
+          icon="plus"
+          label={text.addSince(inKm(since))}
+          onPress={() => type(kmSum(typed, since))}
+        />
+      )}
+      {isSettled && !hasSince && isFarFromGps(Number(typed), gps) && (
+        <Notice text={text.farFromGps(inKm(gps.gpsKm))} />
+      )}
       <ValueRow
         testID="gps-km"
         tone={gps.measured ? 'amber' : 'muted'}
         label={text.gpsKm}
-        detail={retimed ? text.retimed(inKm(savedGpsKm)) : undefined}
-        value={gps.measured ? inKm(gps.km) : text.notMeasured}
+        detail={gps.measured ? changeNote(values, shift, gps.gpsKm) : undefined}
+        value={gps.measured ? inKm(gps.gpsKm) : text.notMeasured}
       />
-      {gps.gaps.map(({ from, to }) => (
-        <Notice key={from} text={text.gap(timeOf(from), timeOf(to))} />
-      ))}
       {gps.measured && (
         <ActionButton
           icon="restore"
           label={text.resetKm}
-          disabled={values.km === null}
+          disabled={isReset}
           onPress={() => setValues(withKmReset(values))}
         />
       )}
+      <TripList
+        trips={gps.trips}
+        untracked={gps.untracked}
+        startAt={values.startAt}
+        onChange={(change) => setValues((now) => withTripChoices(now, change(now.tripChoices)))}
+      />
     </Card>
   );
 }

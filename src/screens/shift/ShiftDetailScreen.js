@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
 import { lastUsedClient } from '../../domain/clients';
+import { newTrack } from '../../domain/gps/track';
 import { newManualShift } from '../../domain/newShift';
 import { useShiftRecord } from '../../hooks/useShiftRecord';
 import { strings } from '../../i18n/strings';
@@ -14,11 +15,10 @@ import { ShiftEditor } from './ShiftEditor';
 function NewShift({ onBack }) {
   const client = lastUsedClient(useSelector(selectClients));
   const settings = useSelector(selectSettings);
-  const [record] = useState(() => ({
-    shift: newManualShift({ id: newId(), client, settings, now: Date.now() }),
-    activities: [],
-    points: [],
-  }));
+  const [record] = useState(() => {
+    const shift = newManualShift({ id: newId(), client, settings, now: Date.now() });
+    return { shift, activities: [], track: newTrack(shift) };
+  });
   return <ShiftEditor isNew {...{ record, onBack }} />;
 }
 

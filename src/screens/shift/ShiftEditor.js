@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
@@ -15,8 +15,9 @@ import { ActivitiesCard } from './ActivitiesCard';
 import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
 import { KilometresCard } from './KilometresCard';
 import { cappedText } from '../../constants/theme';
-import { measurementAt } from '../../domain/shiftDistance';
+import { measureShift } from '../../domain/gps/measurement';
 import { formOfShift, hasZeroRate, payOfForm, readShiftForm } from '../../domain/shiftForm';
+import { figuresFor } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
 import { useClock } from '../../hooks/useClock';
@@ -38,9 +39,18 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const [opened] = useState(record);
   const shift = record.shift ?? opened.shift;
 
+  const track = record.track ?? opened.track;
+  const measure = ({ startAt, endAt, tripChoices }) =>
+    measureShift({ ...shift, startAt, endAt: endAt ?? shift.endAt, tripChoices }, track);
+
   const form = useForm({
     initialValues: formOfShift(opened.shift, opened.activities),
-    read: (values) => readShiftForm(values, opened.shift.startAt, Date.now()),
+    read: (values) =>
+      readShiftForm(values, {
+        savedStartAt: opened.shift.startAt,
+        shownKm: figuresFor(shift, values, measure(values)).km,
+        now: Date.now() + track.life.setBack,
+      }),
     save: async (edits) => {
       await dispatch(saveShift(opened.shift, edits));
       dispatch(noticeShown(text.saved));
@@ -48,12 +58,12 @@ export function ShiftEditor({ record, isNew, onBack }) {
   });
   const { startAt, endAt } = form.values;
   const running = isRunning(form.values);
-  const gps = useMemo(
-    () => measurementAt(shift, record.points, { startAt, endAt }),
-    [shift, record.points, startAt, endAt],
+  const gps = measure(form.values);
+  const figures = figuresFor(shift, form.values, gps);
+  const payUntil = useClock(
+    (now) => endAt ?? shift.endAt ?? startOfClockMinute(now + track.life.setBack),
   );
-  const payUntil = useClock((now) => endAt ?? startOfClockMinute(now));
-  const pay = payOfForm(form.values, { gpsKm: gps.km, payUntil, roundingMinutes });
+  const pay = payOfForm(form.values, { shownKm: figures.km, payUntil, roundingMinutes });
 
   async function remove() {
     if (await dispatch(orNotify(removeShift(shift.id)))) form.setStatus('done');
@@ -78,7 +88,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
       }
     >
       <TimeCard {...{ form, pay, isNew }} shift={opened.shift} />
-      <KilometresCard {...{ form, gps }} savedGpsKm={shift.gpsKm} />
+      <KilometresCard {...{ form, gps, shift }} km={figures.km} setBack={track.life.setBack} />
       <Card title={text.ratesCard}>
         <Row wraps>
           <Share>

@@ -19,7 +19,8 @@ function describe(shift, roundingMinutes, money) {
     return { details, value: strings.shifts.running, tone: 'blue', outlined: true };
   }
   const pay = payFor(shift, roundingMinutes);
-  const details = [`${day} · ${formatTimeSpan(shift)}`, hoursAndKmOf(pay)];
+  const figures = shift.kmEdited ? strings.shifts.typed(hoursAndKmOf(pay)) : hoursAndKmOf(pay);
+  const details = [`${day} · ${formatTimeSpan(shift)}`, figures];
   return { details, value: money.amount(pay.cents), tone: 'green' };
 }
 

@@ -80,12 +80,13 @@ export const gps = {
 
   /**
    * For a phone that was locked before the start could be sent. Android then refuses the foreground
-   * service, and gives a task without one only a few fixes an hour.
+   * service, and gives a task without one only a few fixes an hour. Resolves to whether it did so.
    */
   async startUnseen() {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK)) return;
+    if (await Location.hasStartedLocationUpdatesAsync(TASK)) return false;
     const { foregroundService, deferredUpdatesInterval, ...options } = TASK_OPTIONS;
     await Location.startLocationUpdatesAsync(TASK, options);
+    return isAndroid;
   },
 
   // Rejects where nothing was started.

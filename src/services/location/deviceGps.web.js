@@ -43,7 +43,9 @@ export const gps = {
     watchId = navigator.geolocation.watchPosition((place) => onLocations([place]), null, OPTIONS);
   },
 
-  startUnseen: () => watchId === null && gps.startBackground(),
+  startUnseen() {
+    if (watchId === null) gps.startBackground();
+  },
 
   stopBackground: stop,
 

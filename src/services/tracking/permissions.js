@@ -1,18 +1,19 @@
 import { gps } from '../location';
-import { alignTracking, refreshAccess } from './alignment';
+import { alignTracking } from './alignment';
+import { refreshAccess } from './gpsSwitch';
 import { trackingStatus } from './status';
+
+const PROMPTS = {
+  foreground: () => gps.requestForeground(),
+  always: () => gps.requestAlways(),
+  settings: () => gps.openSettings(trackingStatus().access),
+};
 
 export const canOpenLocationSettings = gps.openSettings !== null;
 
 /** Returns the access there is afterwards. A prompt that fails counts as an answer of no. */
-async function after(prompt) {
-  await prompt().catch(() => {});
+export async function requestAccess(prompt) {
+  await PROMPTS[prompt]().catch(() => {});
   alignTracking({ restart: true });
   return refreshAccess().catch(() => 'denied');
 }
-
-export const requestForegroundAccess = () => after(gps.requestForeground);
-
-export const requestAlwaysAccess = () => after(gps.requestAlways);
-
-export const openLocationSettings = () => after(() => gps.openSettings(trackingStatus().access));

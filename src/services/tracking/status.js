@@ -1,5 +1,4 @@
-import { NO_SIGNAL } from '../../domain/gpsStatus';
-import { quietSince } from '../../domain/signOfLife';
+import { NO_SIGNAL } from '../../domain/gps/status';
 
 // What tracking tells whoever is looking. Nobody is, when the phone runs only the background task.
 
@@ -8,6 +7,8 @@ export const FRESH_STATUS = {
   saveFailed: false,
   paused: false,
   signal: NO_SIGNAL,
+  /** The end that the worker confirmed, while it cannot be saved. */
+  unsavedEnd: null,
 };
 
 let status = { access: null, ...FRESH_STATUS };
@@ -15,22 +16,19 @@ const watchers = new Set();
 
 export const trackingStatus = () => status;
 
-/** A watcher has `onStatus(status)`, `onDistance(shift)`, `onQuiet(since)` and `onLogChanged()`. */
+/** A watcher may have `onStatus(status)`, `onTrack({ shift, track })` and `onLogChanged()`. */
 export function watchTracking(watcher) {
   watchers.add(watcher);
-  watcher.onStatus(status);
+  watcher.onStatus?.(status);
   return () => watchers.delete(watcher);
 }
 
 export function updateStatus(changes) {
   if (Object.entries(changes).every(([key, value]) => status[key] === value)) return;
   status = { ...status, ...changes };
-  watchers.forEach((watcher) => watcher.onStatus(status));
+  watchers.forEach((watcher) => watcher.onStatus?.(status));
 }
 
-export const announceDistance = (shift) => watchers.forEach((watcher) => watcher.onDistance(shift));
+export const announceTrack = (live) => watchers.forEach((watcher) => watcher.onTrack?.(live));
 
-export const announceLife = (life) =>
-  watchers.forEach((watcher) => watcher.onQuiet(quietSince(life)));
-
-export const announceLogChanged = () => watchers.forEach((watcher) => watcher.onLogChanged());
+export const announceLogChanged = () => watchers.forEach((watcher) => watcher.onLogChanged?.());

@@ -1,6 +1,8 @@
+// What two fixes say about each other: how far, how fast, and whether error explains it.
+
 const EARTH_RADIUS_M = 6371008.8;
 
-/** Fixes less accurate than this are rejected. */
+/** No point is accepted that is less accurate than this. */
 const MAX_ACCURACY_M = 50;
 /** No point is accepted that implies more than 200 km/h. */
 const MAX_SPEED_MPS = 200 / 3.6;
@@ -17,16 +19,26 @@ const PREMISES_M = 70;
 const DRIFT_PER_ACCURACY = 1.25;
 
 /** Phones that save power report every 30 to 60 s, which still follows the road. */
-const SILENCE_S = 75;
+export const SILENCE_S = 75;
+/** Over a shorter time, pace is mostly noise. */
+const MIN_PACE_S = 2;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const isWithin = (value, limit) => Number.isFinite(value) && Math.abs(value) <= limit;
 
 /** Phones report a missing position as 0,0 and a missing accuracy as null, 0 or -1. */
-export function isUsableFix({ lat, lon, accuracy }) {
+export function isValidFix({ t, lat, lon, accuracy }) {
   const hasPosition = isWithin(lat, 90) && isWithin(lon, 180) && (lat !== 0 || lon !== 0);
-  return hasPosition && accuracy > 0 && isWithin(accuracy, MAX_ACCURACY_M);
+  return hasPosition && Number.isFinite(t) && Number.isFinite(accuracy) && accuracy > 0;
 }
+
+/** A rough fix is never measured, but it does show about where the phone was. */
+export const isRough = (fix) => fix.accuracy > MAX_ACCURACY_M;
+
+export const isUsableFix = (fix) => isValidFix(fix) && !isRough(fix);
+
+/** A receiver's error never repeats to the last digit, so the phone is replaying an old position. */
+export const isRepeat = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
 /** Haversine distance. */
 export function metresBetween(a, b) {
@@ -37,6 +49,10 @@ export function metresBetween(a, b) {
 }
 
 export const secondsBetween = (a, b) => (b.t - a.t) / 1000;
+
+/** In metres a second. */
+export const paceBetween = (a, b) =>
+  metresBetween(a, b) / Math.max(MIN_PACE_S, secondsBetween(a, b));
 
 export const isTooFast = (a, b) => metresBetween(a, b) > MAX_SPEED_MPS * secondsBetween(a, b);
 

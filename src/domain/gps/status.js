@@ -1,7 +1,7 @@
-import { CLOCK_SKEW } from './fixes';
-import { isUsableFix } from './meter';
-import { isTooLong } from './shiftTimes';
-import { MINUTE } from './time';
+import { isUsableFix } from './geometry';
+import { isTooLong } from '../shiftTimes';
+import { MINUTE } from '../time';
+import { canTrack } from './plan';
 
 /** Longer than the slowest cadence of a working phone, 30 s, plus Android's batching. */
 const FRESH = MINUTE;
@@ -11,22 +11,19 @@ const MISDATED_IN_A_ROW = 3;
 
 export const NO_SIGNAL = { usableAt: null, inaccurateAt: null, misdated: 0 };
 
-export const canTrack = (access) => access === 'always' || access === 'foreground';
-
-/** What a batch says about the signal. `kept` are those of its fixes that reached the meter. */
-export function signalAfter(signal, fixes, kept, now) {
-  const current = kept.filter(({ t }) => now - t <= CLOCK_SKEW);
-  if (current.some(isUsableFix)) return { ...NO_SIGNAL, usableAt: now };
-  if (current.length > 0) return { ...signal, inaccurateAt: now, misdated: 0 };
-  return { ...signal, misdated: signal.misdated + fixes.length - kept.length };
+/** What a delivery of `count` fixes says about the signal. `fresh` are the shift's, and recent. */
+export function signalAfter(signal, { count, taken, fresh }, now) {
+  if (fresh.some(isUsableFix)) return { ...NO_SIGNAL, usableAt: now };
+  if (fresh.length > 0) return { ...signal, inaccurateAt: now, misdated: 0 };
+  return { ...signal, misdated: signal.misdated + count - taken };
 }
 
 /** The chip, and the cause to explain. Only a usable fix that really arrived gives "tracking". */
-export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, shift, now) {
+export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, startAt, now) {
   const isFresh = (at) => at !== null && Math.abs(now - at) <= FRESH;
   const foregroundOnly = access === 'foreground' ? 'foregroundOnly' : null;
 
-  if (isTooLong(shift.startAt, now)) return { chip: 'paused', cause: 'tooLong' };
+  if (isTooLong(startAt, now)) return { chip: 'paused', cause: 'tooLong' };
   if (access !== null && !canTrack(access)) return { chip: 'noPermission', cause: access };
   if (startFailed) return { chip: 'paused', cause: 'startFailed' };
   if (saveFailed) return { chip: 'paused', cause: 'saveFailed' };

@@ -1,4 +1,4 @@
-// Tells travel from drift among trusted points, and adds up the travel.
+// Tells travel from drift among trusted points.
 import {
   driftMetres,
   isElsewhere,
@@ -8,7 +8,7 @@ import {
   metresBetween,
   secondsBetween,
   stepMetres,
-} from './fix';
+} from './geometry';
 
 /** After this long without progress the worker has stopped, and must clear the drift to leave. */
 const STOPPED_S = 120;
@@ -21,13 +21,13 @@ const DETOUR_ACCURACY_M = 12;
 const DETOUR_S = 150;
 
 /**
- * `anchor` is the last accepted point, or the starting place until the first departure. `trail`
- * holds later points, which count if a departure follows.
+ * `anchor` is the last accepted point, or the starting place until `hasMoved`. `trail` holds later
+ * points, which count if a departure follows.
  */
-export const newOdometer = (anchor = null) => ({ metres: 0, anchor, trail: [] });
+export const newOdometer = (anchor) => ({ anchor, hasMoved: false, trail: [] });
 
-export const isUnderWay = ({ metres, anchor }, point) =>
-  metres > 0 && secondsBetween(anchor, point) <= STOPPED_S;
+const isUnderWay = ({ hasMoved, anchor }, point) =>
+  hasMoved && secondsBetween(anchor, point) <= STOPPED_S;
 
 function hasLeft(odometer, point) {
   const { anchor } = odometer;
@@ -38,7 +38,7 @@ function hasLeft(odometer, point) {
 }
 
 /** True while one point says that the worker has left and a second has yet to agree. */
-export const isLeaving = (odometer) =>
+const isLeaving = (odometer) =>
   odometer.trail.length > 0 && hasLeft(odometer, lastOf(odometer.trail));
 
 function trailTo({ anchor, trail }, point) {
@@ -52,19 +52,23 @@ function trailTo({ anchor, trail }, point) {
 }
 
 function credit(odometer, path) {
-  let { metres, anchor } = odometer;
-  const accepted = [];
+  let { anchor, hasMoved } = odometer;
+  const steps = [];
   for (const point of path) {
     if (!isStepApart(anchor, point) || isTooFast(anchor, point)) continue;
-    if (metres === 0) accepted.push(anchor);
-    accepted.push(point);
-    metres += metresBetween(anchor, point);
+    // After a stay, a step begins when the worker was last seen there.
+    const setOffAt = isUnderWay({ hasMoved, anchor }, point) ? anchor.t : point.previousAt;
+    steps.push({ start: anchor, end: point, setOffAt });
     anchor = point;
+    hasMoved = true;
   }
-  return { odometer: { metres, anchor, trail: [] }, accepted };
+  return { odometer: { anchor, hasMoved, trail: [] }, steps };
 }
 
-/** Returns the next odometer and the points that it accepted, which may include earlier ones. */
+/**
+ * Returns the next odometer, and the steps between the points that it accepted, which may include
+ * earlier ones. `point.previousAt` is the time of the trusted point before it.
+ */
 export function advance(odometer, point) {
   const { anchor, trail } = odometer;
   const path = [...trailTo(odometer, point), point];
@@ -74,12 +78,12 @@ export function advance(odometer, point) {
       trail.length > 0 && metresBetween(anchor, lastOf(trail)) >= driftMetres(anchor, point) / 2;
     if (wasHalfway || isUnderWay(odometer, point)) return credit(odometer, path);
   }
-  return { odometer: { ...odometer, trail: path }, accepted: [] };
+  return { odometer: { ...odometer, trail: path }, steps: [] };
 }
 
-/** Credits a departure, or a last stretch, that Stop cut short. */
+/** Credits a departure, or a last stretch, that no later point will confirm. */
 export function closeOdometer(odometer) {
   const { trail } = odometer;
   const isMoving = trail.length > 0 && (isLeaving(odometer) || isUnderWay(odometer, lastOf(trail)));
-  return isMoving ? credit(odometer, trail) : { odometer, accepted: [] };
+  return isMoving ? credit(odometer, trail) : { odometer, steps: [] };
 }

@@ -1,0 +1,91 @@
+// Judges whether the worker could have got from the end of one run to the start of another.
+import {
+  driftMetres,
+  isElsewhere,
+  isTooFast,
+  lastOf,
+  metresBetween,
+  noiseMetres,
+  paceBetween,
+  secondsBetween,
+  SILENCE_S,
+} from './geometry';
+import { secondsAt, travels } from './runs';
+
+/** Slower than this is standing about. */
+const MOVING_MPS = 0.7;
+/** A car gains town speed briskly, then more only as the road allows. */
+const BRISK_MPS2 = 3;
+const TOWN_MPS = 10;
+const OPEN_ROAD_MPS2 = 0.5;
+/** From one standstill to another, a trip takes this long plus its distance at this pace. */
+const DOOR_TO_DOOR_S = 30;
+const DOOR_TO_DOOR_MPS = 45;
+/** A receiver that has lain still can take this long to notice that it is moving. */
+const WAKING_S = 60;
+/** A phone on the move that is silent for no longer than this is still on the same journey. */
+const DROPOUT_S = 150;
+/** Rough fixes understate their error by up to this factor. */
+const ROUGH_MARGIN = 2;
+
+/** Only a run that travels has a pace. A still one's is noise. */
+function paceOnArrival(run) {
+  const [first, , third] = run.points;
+  return travels(run) ? paceBetween(first, third) : 0;
+}
+
+/** A place that is only glimpsed on the move is no standstill, so the pace carries through it. */
+export function withPaceFrom(from, run) {
+  if (!from) return { ...run, pace: secondsAt(run) === 0 ? MOVING_MPS : 0 };
+  const isPassed = (run.until - from.until) / 1000 <= SILENCE_S;
+  return { ...run, pace: isPassed ? from.pace : 0 };
+}
+
+const paceOfLink = (from, to) => Math.max(from.pace ?? 0, paceOnArrival(to));
+
+function reachAt(pace, seconds) {
+  const gain = Math.min((BRISK_MPS2 * seconds) / 2, TOWN_MPS + (OPEN_ROAD_MPS2 * seconds) / 2);
+  return (pace + gain) * seconds;
+}
+
+/** A rough fix that fits the old place and not the new one shows that the phone had not left. */
+function lastSighting(from, to) {
+  const [left, reached] = [lastOf(from.points), to.points[0]];
+  const { rough } = to;
+  if (!rough || rough.t < left.t || travels(to)) return left;
+  const fits = (point) =>
+    metresBetween(rough, point) <= ROUGH_MARGIN * rough.accuracy + driftMetres(point, point);
+  return fits(left) && !fits(reached) ? rough : left;
+}
+
+/**
+ * `from.pace` is set where that run ended on the move. `skipped` are the runs between the two,
+ * taken to be false: time spent at those is no time in which to travel, so waiting proves nothing.
+ */
+export function isPossible(from, to, skipped) {
+  const [left, reached] = [lastOf(from.points), to.points[0]];
+  if (!isElsewhere(left, reached)) return true;
+  const metres = metresBetween(left, reached);
+  const pace = paceOfLink(from, to);
+  if (pace >= MOVING_MPS) {
+    const hasRested = !from.pace && secondsAt(from) >= WAKING_S;
+    const lag = hasRested ? pace * WAKING_S : 0;
+    const reach = reachAt(pace, secondsBetween(left, reached)) + noiseMetres(left, reached) + lag;
+    return metres <= reach && (hasRested || !isTooFast(left, reached));
+  }
+  const misplaced = travels(to) ? [] : skipped;
+  const unseen = misplaced.reduce(
+    (seconds, run) => seconds - secondsAt(run),
+    secondsBetween(lastSighting(from, to), reached),
+  );
+  return unseen > SILENCE_S && metres <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
+}
+
+/** True where the phone was seen to make the link, or to be on its way just before or after. */
+export function isWitnessed(from, to) {
+  const [left, reached] = [lastOf(from.points), to.points[0]];
+  const isBrief = secondsBetween(left, reached) <= DROPOUT_S;
+  const pace = paceOfLink(from, to);
+  const isNear = metresBetween(left, reached) <= pace * DROPOUT_S;
+  return !isElsewhere(left, reached) || (pace >= MOVING_MPS && (isBrief || isNear));
+}

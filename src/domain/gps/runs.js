@@ -1,0 +1,67 @@
+// Cuts points into runs that hang together. A run is `{ points, until, rough }`: its first and its
+// newest points, how long the phone went on claiming to be there, and the rough fix before it.
+import {
+  isElsewhere,
+  isStepApart,
+  isTooFast,
+  lastOf,
+  metresBetween,
+  noiseMetres,
+  paceBetween,
+  secondsBetween,
+} from './geometry';
+
+/** A step may be this much faster than the one before without raising doubt. */
+const PACE_MARGIN = 1.5;
+/** Room to start walking, or to speed up, between two points. */
+const SLACK_M = 15;
+/** After a longer silence the last pace reaches far enough to cover a false position. */
+const PACE_MEMORY_S = 40;
+/** Of two steps in a row on one journey, neither is this many times as fast as the other. */
+const PACE_RATIO = 3;
+/** Older points of a still run cannot be part of a departure from it. */
+const KEPT_S = 300;
+
+export const newRun = (point, rough) => ({ points: [point], until: point.t, rough });
+
+export const secondsAt = ({ points, until }) => (until - points[0].t) / 1000;
+
+/** Whether `point` carries on from the last of `points`, at about their pace. */
+export function follows(points, point) {
+  const [last, before] = [lastOf(points), points[points.length - 2]];
+  const seconds = secondsBetween(last, point);
+  const pace = before && seconds <= PACE_MEMORY_S ? paceBetween(before, last) : 0;
+  const reach = noiseMetres(last, point) + SLACK_M + PACE_MARGIN * pace * seconds;
+  return (
+    metresBetween(last, point) <= reach && !(isTooFast(last, point) && isElsewhere(last, point))
+  );
+}
+
+/** Three points that no single pace joined are still one journey, if they go on steadily. */
+function isOnward(a, b, c) {
+  const paces = [paceBetween(a, b), paceBetween(b, c)];
+  const isSteady = Math.max(...paces) <= PACE_RATIO * Math.min(...paces);
+  const isFurther = metresBetween(a, c) > Math.max(metresBetween(a, b), metresBetween(b, c));
+  return isSteady && isFurther && !isTooFast(a, b) && !isTooFast(b, c);
+}
+
+function extend(run, point) {
+  const isKept = (old, i) => i === 0 || secondsBetween(old, point) <= KEPT_S;
+  const older = run.points.slice(0, -2).filter(isKept);
+  return { ...run, points: [...older, ...run.points.slice(-2), point], until: point.t };
+}
+
+/** Adds a point to the newest run, or begins another with it. */
+export function addToRuns(runs, point, rough) {
+  const last = lastOf(runs);
+  if (last && follows(last.points, point)) return [...runs.slice(0, -1), extend(last, point)];
+  const lone = runs.slice(-2).flatMap(({ points }) => (points.length === 1 ? points : []));
+  if (lone.length < 2 || !isOnward(...lone, point)) return [...runs, newRun(point, rough)];
+  return [...runs.slice(0, -2), extend(extend(runs[runs.length - 2], lone[1]), point)];
+}
+
+/** A false position stays where it is. Only a real phone moves off step by step. */
+export function travels({ points }) {
+  const steps = points.filter((point, i) => i > 0 && isStepApart(points[i - 1], point));
+  return steps.length >= 2 && isElsewhere(points[0], lastOf(points));
+}

@@ -1,0 +1,94 @@
+// A track is what is stored of a shift's tracking, besides its points:
+//   meter      the summary of the points (meter.js)
+//   clock      how to date its fixes (clock.js)
+//   untracked  when it was not tracking, and why (untracked.js)
+//   stoppedAt  the moment of Stop, whatever end the shift was given, or null
+//   life       its signs of life (signOfLife.js)
+import { LONGEST_SHIFT } from '../shiftTimes';
+import { MINUTE, SECOND } from '../time';
+import { AHEAD, newClock, onClock, setClock } from './clock';
+import { sortFixes } from './delivery';
+import { byTime, isUsableFix, lastOf } from './geometry';
+import { newMeter } from './meter';
+import { afterFix, newLife, shiftTime } from './signOfLife';
+import { afterBacklog, afterRevival } from './untracked';
+
+/** How long after Stop its final fix may be taken, and how long before. */
+export const FINAL_FIX_WINDOW = 10 * SECOND;
+const FINAL_FIX_AGE = SECOND;
+
+/** Fixes that the meter has no use for are still noted this often, as signs of life. */
+const PULSE = MINUTE;
+
+export const newTrack = (shift) => ({
+  meter: newMeter(),
+  clock: newClock(),
+  untracked: [],
+  stoppedAt: null,
+  life: newLife(shift.createdAt),
+});
+
+const isFinalFix = ({ stoppedAt }, fix) =>
+  stoppedAt !== null && isUsableFix(fix) && fix.t >= stoppedAt - FINAL_FIX_AGE;
+
+export const finalPointOf = (track) =>
+  track.meter.thinner.recent.find((point) => isFinalFix(track, point));
+
+/**
+ * Dates fixes by the shift's clock, and sorts its own into the `current` and the `late`. Tracking
+ * began at `createdAt`, whatever the start was later corrected to, so fixes from before the tap are
+ * `earlier`: a cached one, or the last shift's.
+ */
+export function claimFixes(shift, track, fixes, now) {
+  const stopped = track.stoppedAt === null ? Infinity : track.stoppedAt + FINAL_FIX_WINDOW;
+  const last = Math.min(
+    finalPointOf(track)?.t ?? stopped,
+    shift.startAt + LONGEST_SHIFT,
+    now + AHEAD,
+  );
+  const dated = fixes.map((fix) => onClock(track.clock, fix)).filter(({ t }) => t <= last);
+  const sorted = sortFixes(track.meter, dated, now);
+  const isOwn = ({ t }) => t >= shift.createdAt;
+  const current = sorted.current.filter(isOwn);
+  const finalAt = current.findIndex((fix) => isFinalFix(track, fix));
+  return {
+    current: finalAt < 0 ? current : current.slice(0, finalAt + 1),
+    finalFix: current[finalAt],
+    late: sorted.late.filter(isOwn),
+    earlier: [...sorted.late, ...sorted.current]
+      .filter((fix) => !isOwn(fix))
+      .map((fix) => onClock({ offset: -track.clock.offset }, fix)),
+    /** Invalid fixes too are signs of life. */
+    signs: dated.filter(isOwn).sort(byTime),
+  };
+}
+
+/** Sets the active shift's clock by `deliveries`, each `{ fixes, at }`. Returns the fixes to use. */
+export function afterDeliveries(shift, track, deliveries) {
+  const now = shiftTime(track.life, lastOf(deliveries).at);
+  const lag = deliveries
+    .flatMap(({ fixes, at }) => fixes.map(({ t }) => shiftTime(track.life, at) - t))
+    .reduce((a, b) => Math.min(a, b));
+  const isOutside = ({ t }) => t > now + AHEAD || t < shift.createdAt;
+  const delivered = deliveries.flatMap((delivery) => delivery.fixes);
+  const { clock, fixes } = setClock(track.clock, { fixes: delivered, lag, now }, isOutside);
+  return { track: { ...track, clock }, fixes, now };
+}
+
+/** Notes signs of life, given in order. `isRevival` is for the first since the app began. */
+export function afterSigns(track, signs, now, isRevival) {
+  if (signs.length === 0) return track;
+  const { untracked, life } = track;
+  const spans = isRevival ? afterRevival(untracked, life.aliveAt, signs[0].t) : untracked;
+  return {
+    ...track,
+    untracked: afterBacklog(spans, signs),
+    life: signs.reduce((soFar, { t }) => afterFix(soFar, t, now), life),
+  };
+}
+
+/** False where a delivery changed nothing that a restart would miss. */
+export const isWorthSaving = (before, after) =>
+  ['meter', 'clock', 'untracked'].some((part) => before[part] !== after[part]) ||
+  ['setBack', 'quietFrom'].some((part) => before.life[part] !== after.life[part]) ||
+  after.life.lastFixAt - before.life.lastFixAt >= PULSE;

@@ -1,0 +1,38 @@
+// The spans in which the app knew that it was not tracking: `{ from, to, cause }`, oldest first,
+// with `to` null while one lasts. The causes are noPermission, off, paused, ended and heldBack.
+import { MINUTE } from '../time';
+import { lastOf } from './geometry';
+
+/** A working phone can be silent this long indoors. */
+const QUIET = 5 * MINUTE;
+
+/** The app learns of these only when it next looks, so they date from the last fix. */
+const NOTICED_LATE = ['off', 'noPermission'];
+
+export const openCause = (spans) => (lastOf(spans)?.to === null ? lastOf(spans).cause : null);
+
+/** Ends the open span and begins one for `cause`, if any. Unchanged spans keep their identity. */
+export function withCause(spans, cause, now, lastFixAt) {
+  if (cause === openCause(spans)) return spans;
+  const closed = spans.map((span) => ({ ...span, to: span.to ?? now }));
+  if (!cause) return closed;
+  const since = NOTICED_LATE.includes(cause) ? lastFixAt : now;
+  return [...closed, { from: Math.max(since, lastOf(closed)?.to ?? since), to: null, cause }];
+}
+
+/** For the first sign of life since the app was last ended. */
+export function afterRevival(spans, aliveAt, at) {
+  if (openCause(spans) || at - aliveAt <= QUIET) return spans;
+  const last = lastOf(spans);
+  const goesOn = last?.cause === 'ended' && aliveAt - last.to <= MINUTE;
+  const span = { from: goesOn ? last.from : aliveAt, to: at, cause: 'ended' };
+  return [...(goesOn ? spans.slice(0, -1) : spans), span];
+}
+
+/** A backlog that the phone held on to shows that it went on tracking. `fixes` are in order. */
+export function afterBacklog(spans, fixes) {
+  const last = lastOf(spans);
+  if (last?.cause !== 'ended' || !fixes.some(({ t }) => t > last.from && t < last.to)) return spans;
+  const from = fixes.reduce((end, { t }) => (t > end && t - end <= QUIET ? t : end), last.from);
+  return [...spans.slice(0, -1), ...(last.to - from > QUIET ? [{ ...last, from }] : [])];
+}

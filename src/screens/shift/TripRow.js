@@ -1,0 +1,101 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Fill } from '../../components/Row';
+import { DrawnSwitch } from '../../components/SettingRow';
+import { Touchable } from '../../components/Touchable';
+import { space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { formatTimeFrom } from '../../utils/format';
+
+const text = strings.trips;
+
+const ICONS = { vehicle: 'car-outline', foot: 'walk', unconfirmed: 'help-circle-outline' };
+
+/** A shorter straight line is not worth a word. */
+const NOTABLE_M = 200;
+
+const roughKm = (metres) => strings.figures.inKm((metres / 1000).toFixed(1));
+
+function timesOf({ from, to }, startAt) {
+  const start = formatTimeFrom(startAt, from);
+  return to === Infinity ? strings.home.since(start) : `${start}–${formatTimeFrom(from, to)}`;
+}
+
+function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
+  const Frame = props.onPress ? Touchable : View;
+  const borderColor = useTheme().palette.divider;
+  return (
+    <Frame style={[styles.line, { borderColor }]} {...props}>
+      <Icon name={icon} tone={isOn ? 'blue' : 'muted'} />
+      <Fill>
+        <AppText variant="strong" tone={isOn ? 'text' : 'muted'}>
+          {times}
+        </AppText>
+        <AppText tone="muted">{children}</AppText>
+        {caption && (
+          <AppText variant="caption" tone="muted">
+            {caption}
+          </AppText>
+        )}
+      </Fill>
+      {trailing}
+    </Frame>
+  );
+}
+
+function Trip({ trip, startAt, onSwitch }) {
+  const { mode, metres, straightMetres, reason, isOn } = trip;
+  const times = timesOf(trip, startAt);
+  const straight = straightMetres >= NOTABLE_M ? text.straight(roughKm(straightMetres)) : undefined;
+  const caption = text.reasons[reason] ?? straight;
+  return (
+    <Line
+      testID="trip"
+      role="switch"
+      aria-checked={isOn}
+      label={[times, text.modes[mode], roughKm(metres)].join(' · ')}
+      accessibilityHint={caption}
+      icon={ICONS[mode]}
+      {...{ isOn, times, caption }}
+      trailing={<DrawnSwitch value={isOn} />}
+      onPress={() => onSwitch(trip)}
+    >
+      {`${text.modes[mode]} · `}
+      <AppText variant="strong" tone={isOn ? 'amber' : 'muted'}>
+        {roughKm(metres)}
+      </AppText>
+    </Line>
+  );
+}
+
+// Each fix measures every trip afresh, so rows are compared by value. `onSwitch` holds no state.
+export const TripRow = memo(Trip, (a, b) => isEqual(a.trip, b.trip) && a.startAt === b.startAt);
+
+export function UntrackedRow({ span, startAt }) {
+  return (
+    <Line
+      testID="untracked"
+      accessible
+      icon="crosshairs-off"
+      times={timesOf(span, startAt)}
+      caption={text.causes[span.cause]}
+    >
+      {text.untracked}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,70 @@
+// Reads and writes the active shift's track, and keeps the shift's kilometres in step with it.
+import { inTransaction, withDb } from '../../db/connection';
+import { savePoints } from '../../db/points';
+import { getActiveShift, updateShift } from '../../db/shifts';
+import { readTrack, saveTrack } from '../../db/tracks';
+import { measureShift } from '../../domain/gps/measurement';
+import { afterClockCheck, shiftTime } from '../../domain/gps/signOfLife';
+import { measuredFigures } from '../../domain/shiftKm';
+import { announceTrack } from './status';
+
+/** The shift time at a reading of the monotonic clock, which cannot be set back. */
+let lastReading = null;
+
+function checkClock(shift, life) {
+  const ticks = performance.now();
+  const notBefore = lastReading?.id === shift.id ? lastReading.time + ticks - lastReading.ticks : 0;
+  const checked = afterClockCheck(life, Date.now(), notBefore);
+  lastReading = { id: shift.id, ticks, time: shiftTime(checked, Date.now()) };
+  return checked;
+}
+
+/**
+ * Returns null, or a record `{ shift, stored, track, pointChanges }`: the track as it is stored and
+ * as it stands now, and what has yet to be written to its points.
+ */
+export async function readActive(db) {
+  const shift = await getActiveShift(db);
+  if (!shift) return null;
+  const { track, rebuilt } = await readTrack(db, shift);
+  return {
+    shift,
+    stored: track,
+    track: { ...track, life: checkClock(shift, track.life) },
+    pointChanges: rebuilt ? [rebuilt] : [],
+  };
+}
+
+/** Writes a record, with any `changes` to its shift. Belongs inside a transaction. */
+export async function saveRecord(db, { shift, track, pointChanges }, changes = {}) {
+  for (const change of pointChanges) await savePoints(db, shift.id, change);
+  await saveTrack(db, shift.id, track);
+  const changed = { ...shift, ...changes };
+  const fields = { ...changes, ...measuredFigures(changed, measureShift(changed, track)) };
+  if (Object.keys(fields).some((name) => fields[name] !== shift[name])) {
+    await updateShift(db, shift.id, fields);
+  }
+  return { shift: { ...shift, ...fields }, track };
+}
+
+/** Saves `change(track, shift, now)`, where `now` is the shift time, if it gives another track. */
+export async function changeActiveTrack(change) {
+  const live = await withDb(async (db) => {
+    const record = await readActive(db);
+    if (!record) return null;
+    const now = shiftTime(record.track.life, Date.now());
+    const track = change(record.track, record.shift, now);
+    if (track === record.track && track.life === record.stored.life) return null;
+    return inTransaction(db, () => saveRecord(db, { ...record, track }));
+  });
+  if (live) announceTrack(live);
+}
+
+let hasShownLife = false;
+
+/** True until this runtime first reaches the log. Any silence before then was the app's absence. */
+export const isRevival = () => !hasShownLife;
+
+export function noteShownLife() {
+  hasShownLife = true;
+}

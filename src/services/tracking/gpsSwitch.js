@@ -1,0 +1,77 @@
+// Carries out a plan's mode on the phone, whose calls can hang, refuse, or succeed and do nothing.
+import { AppState } from 'react-native';
+
+import { MINUTE, SECOND } from '../../domain/time';
+import { sleep, withTimeout } from '../../utils/async';
+import { gps } from '../location';
+import { updateStatus } from './status';
+
+/** Just after a permission dialog, Android can still count the app as off screen. */
+const START_RETRY_DELAY = 500;
+
+/** A call that the phone never answers must not hold up every later one. */
+const PHONE_TIMEOUT = 5 * SECOND;
+
+/** A start can succeed and deliver nothing, so it is sent again after this much silence. */
+const RESTART_AFTER = MINUTE;
+
+/** The `mode` that was last started, and when it was last `heardAt`. */
+let started = null;
+
+const answerTo = (call) => withTimeout(call, PHONE_TIMEOUT);
+
+// iOS is "inactive" under its own dialogs and Control Centre, while the app is still in view.
+export const isOnScreen = () => AppState.currentState !== 'background';
+
+export const isStarted = () => started !== null;
+
+export function noteHeard() {
+  if (started) started.heardAt = Date.now();
+}
+
+export async function refreshAccess() {
+  const access = await answerTo(gps.readAccess());
+  updateStatus({ access });
+  return access;
+}
+
+// Where this fails, the full start still follows once the app is back on screen.
+async function startUnseen(onHeldBack) {
+  if (await answerTo(gps.startUnseen()).catch(() => false)) await onHeldBack();
+}
+
+async function start(mode, onHeldBack) {
+  const attempt = async () => {
+    if (isOnScreen()) await (mode === 'task' ? gps.startBackground() : gps.startWatch());
+  };
+  const afterRefusal = async () => {
+    // The phone may have just been locked, and then the wait lasts until it is unlocked.
+    if (mode === 'task') await startUnseen(onHeldBack);
+    await sleep(START_RETRY_DELAY);
+    await attempt();
+  };
+  started = await answerTo(attempt().catch(afterRefusal)).then(
+    () => ({ mode, heardAt: Date.now() }),
+    () => null,
+  );
+  updateStatus({ startFailed: !started });
+}
+
+/**
+ * `restart` sends the start again although it succeeded, since the phone can drop it silently.
+ * `onHeldBack` is awaited where the phone refuses it, or allows only a few fixes an hour.
+ */
+export async function switchGps(mode, { restart, onHeldBack } = {}) {
+  if (mode !== 'watch') gps.stopWatch();
+  // A task that would not stop asks for another alignment with its next fix.
+  if (mode === 'watch' || mode === 'off') await answerTo(gps.stopBackground()).catch(() => {});
+
+  if (mode !== 'task' && mode !== 'watch') {
+    started = null;
+    if (mode === 'unseen') await startUnseen(onHeldBack);
+    return;
+  }
+  const isLive = started?.mode === mode && Math.abs(Date.now() - started.heardAt) <= RESTART_AFTER;
+  if (restart || !isLive) await start(mode, onHeldBack);
+  if (!started) await onHeldBack();
+}

@@ -1,0 +1,86 @@
+// Runs the meter over delivered fixes. It reads first, and writes only where something changed.
+import { inTransaction } from '../../db/connection';
+import { listPoints, listPointsAround } from '../../db/points';
+import { listLastStoppedShifts } from '../../db/shifts';
+import { readTrack } from '../../db/tracks';
+import { isUsableFix, lastOf } from '../../domain/gps/geometry';
+import { addFixes, addLatePoints } from '../../domain/gps/meter';
+import { REMEMBERED, thinLate } from '../../domain/gps/thinning';
+import { afterDeliveries, afterSigns, claimFixes, isWorthSaving } from '../../domain/gps/track';
+import { isRevival, readActive, saveRecord } from './activeTrack';
+
+const withMeter = (record, { meter, ...change }, earlierChanges = record.pointChanges) => ({
+  ...record,
+  track: { ...record.track, meter },
+  pointChanges: [...earlierChanges, change],
+});
+
+/** Most late fixes add nothing, and their neighbours show that without a read of the whole shift. */
+async function withLateFixes(db, record, late) {
+  if (late.length === 0) return record;
+  const { shift, track } = record;
+  const span = { from: late[0].t, to: lastOf(late).t };
+  const points = thinLate(await listPointsAround(db, shift.id, span, REMEMBERED), late);
+  if (points.length === 0) return record;
+  const stored = await listPoints(db, shift.id);
+  return withMeter(record, addLatePoints(track.meter, stored, points, track.untracked), []);
+}
+
+export function withCurrentFixes(record, current, finalFix) {
+  const { meter, untracked } = record.track;
+  const added = addFixes(meter, current, untracked, finalFix);
+  return added.meter === meter ? record : withMeter(record, added);
+}
+
+const withClaim = async (db, record, { late, current, finalFix }) =>
+  withCurrentFixes(await withLateFixes(db, record, late), current, finalFix);
+
+async function measureActive(db, record, deliveries) {
+  const { track, fixes, now } = afterDeliveries(record.shift, record.track, deliveries);
+  const claim = claimFixes(record.shift, track, fixes, now);
+  const signed = { ...record, track: afterSigns(track, claim.signs, now, isRevival()) };
+  return { ...claim, now, record: await withClaim(db, signed, claim) };
+}
+
+/** Android can deliver a batch after Stop, even during the next shift. */
+async function measureStopped(db, fixes, now) {
+  const records = [];
+  for (const shift of fixes.length > 0 ? await listLastStoppedShifts(db) : []) {
+    const { track, rebuilt } = await readTrack(db, shift);
+    // A shift that an older meter measured keeps its kilometres.
+    if (rebuilt) continue;
+    const claim = claimFixes(shift, track, fixes, now + track.life.setBack);
+    const record = await withClaim(db, { shift, track, pointChanges: [] }, claim);
+    if (record.pointChanges.length > 0) records.push(record);
+  }
+  return records;
+}
+
+/**
+ * Gives each fix to the shift that its time falls in. Returns the active `shift`, the `signs` that
+ * were its own and the `newest` usable one, the shift time `now`, what was `saved` for it, and whether a past shift changed.
+ */
+export async function recordDeliveries(db, deliveries) {
+  const before = await readActive(db);
+  const active = before && (await measureActive(db, before, deliveries));
+  const others = active ? active.earlier : deliveries.flatMap(({ fixes }) => fixes);
+  const past = await measureStopped(db, others, lastOf(deliveries).at);
+  const isDue = active && isWorthSaving(before.stored, active.record.track);
+
+  let saved = null;
+  if (isDue || past.length > 0) {
+    await inTransaction(db, async () => {
+      for (const record of past) await saveRecord(db, record);
+      if (isDue) saved = await saveRecord(db, active.record);
+    });
+  }
+  return {
+    shift: before?.shift ?? null,
+    heardBefore: before?.stored.life.lastFixAt,
+    newest: active?.current.findLast(isUsableFix),
+    signs: active?.signs ?? [],
+    now: active?.now ?? lastOf(deliveries).at,
+    saved,
+    pastChanged: past.length > 0,
+  };
+}

@@ -1,0 +1,28 @@
+import { withDb } from '../../db/connection';
+import { insertShift } from '../../db/shifts';
+import { newShift } from '../../domain/newShift';
+import { oneAtATime } from '../../utils/async';
+import { newId } from '../../utils/newId';
+import { logEvent } from '../diagnostics';
+import { alignTracking } from './alignment';
+import { forgetLastFix } from './inbox';
+import { requestAccess } from './permissions';
+import { announceLogChanged, FRESH_STATUS, trackingStatus, updateStatus } from './status';
+
+async function beginTracking() {
+  forgetLastFix();
+  updateStatus(FRESH_STATUS);
+  await alignTracking({ restart: true });
+  // Onboarding was skipped, or a permission given for one time has lapsed.
+  if (trackingStatus().access === 'undetermined') await requestAccess('foreground');
+}
+
+/** Resolves as soon as the shift is saved: location never delays or fails a start. */
+export const startShift = oneAtATime(async (client, settings) => {
+  const shift = newShift({ id: newId(), client, settings, now: Date.now() });
+  await withDb((db) => insertShift(db, shift));
+  beginTracking();
+  announceLogChanged();
+  logEvent('shift_started', { withClient: Boolean(client) });
+  return { ...shift, clientName: client?.name ?? null };
+});

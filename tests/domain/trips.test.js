@@ -1,0 +1,58 @@
+import { measure } from '../support/meter';
+import { EAST, NORTH, SOUTH, trace } from '../support/traces';
+
+const STAY = 600;
+
+test.each([
+  ['a stay ends a trip', ['vehicle', 'vehicle'], (t) => t.drive(3000).stay(STAY).drive(3000)],
+  ['red lights do not', ['vehicle'], (t) => t.repeat(6, () => t.drive(700).stay(100))],
+  [
+    'a traffic jam is part of the drive',
+    ['vehicle'],
+    (t) =>
+      t
+        .drive(2000)
+        .repeat(25, () => t.drive(40, { kmh: 8, heading: NORTH }).stay(50))
+        .drive(2000),
+  ],
+  [
+    'so is parking',
+    ['vehicle'],
+    (t) => t.drive(120, { kmh: 7 }).drive(3000).drive(150, { kmh: 7 }),
+  ],
+  ['a walk is on foot', ['foot'], (t) => t.walk(1500)],
+  [
+    'a walk straight from the car is its own trip',
+    ['vehicle', 'foot'],
+    (t) => t.drive(3000).walk(800),
+  ],
+  [
+    'a walk back to the car is not traffic',
+    ['vehicle', 'foot', 'vehicle'],
+    (t) => t.drive(3000).walk(500).walk(500, { heading: SOUTH }).drive(3000),
+  ],
+  [
+    'nor is a walk to the station',
+    ['vehicle', 'foot', 'vehicle'],
+    (t) => t.drive(3000).walk(900, { heading: EAST }).drive(9000),
+  ],
+  [
+    'a silent trip is a vehicle’s',
+    ['vehicle'],
+    (t) => t.stay(60).drive(3000, { silent: true }).stay(7200, { silent: true }).stay(60),
+  ],
+])('%s', (_, modes, draw) => {
+  for (const every of [1, 5, 30]) {
+    const { trips } = measure(draw(trace({ every }).stay(60)).stay(STAY).fixes);
+    expect(trips.map(({ mode }) => mode)).toEqual(modes);
+  }
+});
+
+test('a trip has the times of its travel, not of the stays around it', () => {
+  const day = trace().stay(3600);
+  const from = day.now;
+  const to = day.drive(9000).now;
+  const [trip] = measure(day.stay(3600).fixes).trips;
+  expect(Math.abs(trip.from - from)).toBeLessThan(60_000);
+  expect(Math.abs(trip.to - to)).toBeLessThan(60_000);
+});

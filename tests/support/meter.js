@@ -1,0 +1,48 @@
+// Runs the meter over drawn traces, with an array in place of the database.
+import { sortFixes } from '../../src/domain/gps/delivery';
+import { byTime } from '../../src/domain/gps/geometry';
+import { measureShift } from '../../src/domain/gps/measurement';
+import { addFixes, addLatePoints, newMeter } from '../../src/domain/gps/meter';
+import { thinLate } from '../../src/domain/gps/thinning';
+
+export function expectNear(metres, truth, share = 0.02) {
+  expect(metres).toBeGreaterThanOrEqual(truth * (1 - share));
+  expect(metres).toBeLessThanOrEqual(truth * (1 + share));
+}
+
+/** Delivers batches, each as its newest fix is taken, with a restart from JSON after each. */
+export function deliver(batches, shift = {}, { isStopped } = {}) {
+  const { untracked = [], points: stored = [] } = shift;
+  const rows = new Map(stored.map((point) => [point.t, { ...point }]));
+  const inOrder = () => [...rows.values()].sort(byTime);
+  let meter = shift.meter ?? newMeter();
+
+  function save({ points, accept, reject, ...changed }) {
+    for (const point of points) rows.set(point.t, { ...point, accepted: false });
+    for (const t of accept) rows.get(t).accepted = true;
+    for (const t of reject) rows.get(t).accepted = false;
+    meter = JSON.parse(JSON.stringify(changed.meter));
+  }
+
+  for (const batch of batches) {
+    const now = batch.reduce((newest, { t }) => Math.max(newest, t), meter.thinner.seen?.t ?? 0);
+    const { current, late } = sortFixes(meter, batch, now);
+    const filling = late.length > 0 ? thinLate(inOrder(), late) : [];
+    if (filling.length > 0) save(addLatePoints(meter, inOrder(), filling, untracked));
+    save(addFixes(meter, current, untracked, isStopped && current.at(-1)));
+  }
+  return { meter, untracked, points: inOrder() };
+}
+
+/** What a shift that `deliver` returned measures, between any `times`. */
+export function reading({ meter, untracked = [] }, times) {
+  const shift = { createdAt: 0, startAt: 0, endAt: null, tripChoices: [], ...times };
+  const measurement = measureShift(shift, { meter, untracked, stoppedAt: null });
+  return { ...measurement, metres: measurement.gpsKm * 1000 };
+}
+
+/** A whole shift, whose last fix is the final one. */
+export function measure(fixes, untracked) {
+  const shift = deliver([fixes], { untracked }, { isStopped: true });
+  return { ...reading(shift), ...shift };
+}
