@@ -2,23 +2,26 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 
 import { CrashBoundary } from './src/components/CrashBoundary';
-import { FailureView } from './src/components/FailureView';
+import { BehindDialogs } from './src/components/dialogs/BehindDialogs';
+import { TapShield } from './src/components/TapShield';
 import { FONT_FILES } from './src/constants/fonts';
 import { useAppTheme } from './src/hooks/useAppTheme';
 import { useBackgroundWork } from './src/hooks/useBackgroundWork';
 import { RootStack } from './src/navigation/RootStack';
 import { NoticeBar } from './src/screens/NoticeBar';
 import { OnboardingScreen } from './src/screens/OnboardingScreen';
+import { RecoveryScreen } from './src/screens/RecoveryScreen';
 import { logCrash } from './src/services/diagnostics';
 import { store } from './src/store';
 import { openLog } from './src/store/logActions';
+import { selectIsSetUp } from './src/store/logSlice';
 
 function BackgroundWork() {
   useBackgroundWork();
@@ -26,28 +29,32 @@ function BackgroundWork() {
 }
 
 /** The navigators are drawn while the database opens, which shortens the launch. */
-function Shell({ isOpen }) {
-  const theme = useAppTheme();
-  const onboarded = useSelector((state) => state.log.onboarded);
+function Pages() {
+  const isOpen = useSelector((state) => state.log.isOpen);
+  const failure = useSelector((state) => state.log.failure);
+  const edition = useSelector((state) => state.log.edition);
+  const isSetUp = useSelector(selectIsSetUp);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperProvider theme={theme}>
-          {onboarded ? <RootStack /> : isOpen && <OnboardingScreen />}
-          {isOpen && <BackgroundWork />}
-          <NoticeBar />
-        </PaperProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <>
+      {/* Damage hides the screens and their dialogs, and keeps whatever was being typed. */}
+      <View key={edition} style={failure ? styles.hidden : styles.shown}>
+        <Portal.Host>
+          <BehindDialogs>{isSetUp ? <RootStack /> : isOpen && <OnboardingScreen />}</BehindDialogs>
+        </Portal.Host>
+        {isOpen && !failure && <BackgroundWork />}
+      </View>
+      {failure && <RecoveryScreen reason={failure} />}
+    </>
   );
 }
 
 function Launch() {
   const dispatch = useDispatch();
-  const phase = useSelector((state) => state.log.phase);
+  const theme = useAppTheme();
+  const isSettled = useSelector(({ log }) => log.isOpen || log.failure !== null);
   // The system's font will do where ours cannot be loaded.
   const fontsSettled = useFonts(FONT_FILES).some(Boolean);
-  const ready = fontsSettled && phase !== 'opening';
+  const ready = fontsSettled && isSettled;
 
   useEffect(() => {
     dispatch(openLog());
@@ -57,12 +64,18 @@ function Launch() {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  // A browser's SQLite worker cannot open again once it has failed.
-  const retry = () => (Platform.OS === 'web' ? window.location.reload() : dispatch(openLog()));
-
   if (!fontsSettled) return null;
-  if (phase === 'opening' || phase === 'open') return <Shell isOpen={phase === 'open'} />;
-  return <FailureView reason={phase} onRetry={retry} />;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={theme}>
+          <Pages />
+          <NoticeBar />
+        </PaperProvider>
+        <TapShield />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }
 
 function onCrash(error) {
@@ -80,3 +93,5 @@ export function App() {
     </CrashBoundary>
   );
 }
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

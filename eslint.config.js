@@ -46,7 +46,7 @@ module.exports = defineConfig([
   },
   {
     files: ['*.config.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { 'no-console': 'off' },
   },
 ]);

@@ -19,7 +19,7 @@ describe('iOS', () => {
     expect(plist.UIBackgroundModes).toEqual(['location']);
   });
 
-  test('the purpose strings are for location, and say when it is used', () => {
+  test('the purpose strings say when location is used, and that motion is not', () => {
     const { NSLocalNetworkUsageDescription: devLauncher, ...purposes } = Object.fromEntries(
       Object.entries(plist).filter(([key]) => key.endsWith('UsageDescription')),
     );
@@ -27,6 +27,8 @@ describe('iOS', () => {
     expect(purposes).toEqual({
       NSLocationWhenInUseUsageDescription: purpose,
       NSLocationAlwaysAndWhenInUseUsageDescription: purpose,
+      // expo-location links CoreMotion, so Apple refuses an upload without this.
+      NSMotionUsageDescription: expect.stringMatching(/does not use motion/),
     });
     // The dev launcher strips this from release builds, as long as it is its own wording.
     expect(devLauncher).toContain('Expo Dev Launcher');

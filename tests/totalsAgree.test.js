@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { HOUR, MINUTE, weekOf } from '../src/domain/time';
+import { weekOf } from '../src/domain/calendar';
+import { HOUR, MINUTE } from '../src/domain/time';
 import { timesheetCsv } from '../src/domain/timesheet';
 import { summariseWeek } from '../src/domain/totals';
+import { wallOf } from '../src/domain/zones';
 import { storeShifts } from './screens/steps';
 import { createPhone } from './support/phone';
 
@@ -35,11 +37,8 @@ const shiftsAround = (time) =>
     { minLength: 20, maxLength: 40 },
   );
 
-afterEach(() => setTimeZone('Australia/Sydney'));
-
 test.each(Object.entries(CLOCK_CHANGES))('the summary equals its CSV in %s', async (zone, days) => {
-  setTimeZone(zone);
-  const phone = createPhone();
+  const phone = createPhone({ locale: { timeZone: zone } });
   phone.startRuntime();
   const { withDb } = phone.require('src/db/connection');
   const { listCompletedShifts, listTimesheetShifts } = phone.require('src/db/shifts');
@@ -48,14 +47,14 @@ test.each(Object.entries(CLOCK_CHANGES))('the summary equals its CSV in %s', asy
   const localDate = new Intl.DateTimeFormat('en-CA', { timeZone: zone }).format;
 
   const cases = fc.constantFrom(...days).chain((day) => {
-    const time = new Date(`${day}T12:00`).getTime();
+    const time = Date.parse(day);
     return fc.tuple(fc.constant(time), shiftsAround(time), fc.nat(6), fc.constantFrom(0, 6, 15));
   });
   await fc.assert(
     fc.asyncProperty(cases, async ([time, shifts, weekStartDay, rounding]) => {
       phone.database.query('DELETE FROM shifts');
       await storeShifts(phone, shifts);
-      const week = weekOf(time, weekStartDay);
+      const week = weekOf(wallOf(time, zone), weekStartDay);
       const inWeek = await withDb((db) => listCompletedShifts(db, week));
       const { total, byDay, byClient } = summariseWeek(inWeek, week, rounding);
       const csv = timesheetCsv(await withDb((db) => listTimesheetShifts(db, week)), rounding);
@@ -72,8 +71,8 @@ test.each(Object.entries(CLOCK_CHANGES))('the summary equals its CSV in %s', asy
       for (const parts of [byDay, byClient]) {
         expect(sum(parts.map(({ cents }) => cents))).toBe(total.cents);
       }
-      expect(new Date(week.from).getDay()).toBe(weekStartDay);
-      const dates = byDay.map(({ day }) => localDate(day));
+      expect(new Date(week.from).getUTCDay()).toBe(weekStartDay);
+      const dates = byDay.map(({ day }) => new Date(day).toISOString().slice(0, 10));
       const starts = shifts.map(({ startAt }) => localDate(startAt));
       expect(rows.map(({ date }) => date)).toEqual(starts.filter((d) => dates.includes(d)).sort());
     }),

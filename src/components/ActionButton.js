@@ -7,7 +7,15 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** Unlike Paper's button, its label wraps in large text. `mode` is filled, outlined or text. */
-export function ActionButton({ label, icon, mode = 'outlined', tone = 'blue', style, ...props }) {
+export function ActionButton({
+  label,
+  icon,
+  mode = 'outlined',
+  tone = 'blue',
+  style,
+  textProps,
+  ...props
+}) {
   const { palette } = useTheme();
   const ink = mode === 'filled' ? 'onAccent' : tone;
   const look = {
@@ -22,7 +30,7 @@ export function ActionButton({ label, icon, mode = 'outlined', tone = 'blue', st
       {...props}
     >
       {icon && <Icon name={icon} tone={ink} size={20} />}
-      <AppText variant="strong" tone={ink} centred style={styles.label}>
+      <AppText variant="strong" tone={ink} centred style={styles.label} {...textProps}>
         {label}
       </AppText>
     </Touchable>

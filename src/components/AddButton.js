@@ -1,13 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, shadow, space } from '../constants/theme';
+import { radius } from '../constants/theme';
 import { IconAction } from './IconAction';
 
-const SIZE = 56;
-
-export const ADD_BUTTON_ROOM = SIZE + 2 * space.md;
-
+/** Sits in a screen's header, where it covers no row. */
 export function AddButton(props) {
   const backgroundColor = useTheme().palette.blue;
   return (
@@ -20,14 +17,4 @@ export function AddButton(props) {
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    width: SIZE,
-    height: SIZE,
-    borderRadius: radius.pill,
-    ...shadow.raised,
-  },
-});
+const styles = StyleSheet.create({ button: { borderRadius: radius.pill } });

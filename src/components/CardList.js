@@ -1,7 +1,6 @@
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../constants/theme';
-import { ADD_BUTTON_ROOM } from './AddButton';
 
 // A browser reports a hidden screen's rows as empty, and its list as scrolled to the top. The list
 // is not told, or it would lose its place.
@@ -21,7 +20,7 @@ function renderScroller({ onScroll, ...props }) {
   return <ScrollView {...props} onScroll={onScrollIfShown} />;
 }
 
-/** Draws only the rows near the screen. Its last row scrolls clear of the add button. */
+/** Draws only the rows near the screen. */
 export function CardList(props) {
   return (
     <FlatList
@@ -37,5 +36,5 @@ export function CardList(props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: ADD_BUTTON_ROOM },
+  content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
 });

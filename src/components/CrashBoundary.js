@@ -15,6 +15,6 @@ export class CrashBoundary extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    return <FailureView reason="crash" onRetry={() => this.setState({ crashed: false })} />;
+    return <FailureView onRetry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -4,9 +4,9 @@ import { column, paletteFor, radius, space, TARGET } from '../constants/theme';
 import { strings } from '../i18n/strings';
 
 /** Uses no provider, font or icon, since any of them may be what failed. */
-export function FailureView({ reason, onRetry }) {
+export function FailureView({ onRetry }) {
   const palette = paletteFor(useColorScheme());
-  const { title, message } = strings.failures[reason];
+  const { title, message } = strings.failures.crash;
   return (
     <ScrollView style={{ backgroundColor: palette.page }} contentContainerStyle={styles.page}>
       <Text role="heading" style={[styles.title, { color: palette.text }]}>

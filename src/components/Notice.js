@@ -6,12 +6,14 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Fill, Row } from './Row';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS = { blue: 'information-outline', amber: 'alert-outline', red: 'alert-circle-outline' };
 
 /** `action` is `{ label, onPress }`. */
 export function Notice({ text, tone = 'amber', action }) {
   const backgroundColor = useTheme().palette.tint[tone];
+  useAnnouncement(tone !== 'blue' && text);
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Row>

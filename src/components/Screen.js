@@ -9,9 +9,9 @@ import { FadeIn } from './FadeIn';
 import { IconAction } from './IconAction';
 import { ScrollArea } from './ScrollArea';
 
-function Header({ title, onBack }) {
+function Header({ title, onBack, action }) {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, action && styles.withAction]}>
       <View style={styles.slot}>
         {onBack && (
           <IconAction icon="arrow-left" tone="text" label={strings.common.back} onPress={onBack} />
@@ -20,7 +20,7 @@ function Header({ title, onBack }) {
       <AppText variant="title" role="heading" aria-level={1} centred style={styles.fill}>
         {title}
       </AppText>
-      <View style={styles.slot} />
+      <View style={styles.slot}>{action}</View>
     </View>
   );
 }
@@ -29,16 +29,16 @@ function Header({ title, onBack }) {
  * A page of cards. `footer` stays above the keyboard. With `scrolls` off, the children bring their
  * own list.
  */
-export function Screen({ title, onBack, footer, scrolls = true, children }) {
+export function Screen({ title, onBack, action, footer, isTab, scrolls = true, children }) {
   const { palette } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   // On a tab, the tab bar already keeps clear of the home bar.
-  const paddingBottom = footer || onBack ? bottom : 0;
+  const paddingBottom = (footer || onBack) && !isTab ? bottom : 0;
   return (
     <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
         <View style={{ height: top }} />
-        {title && <Header title={title} onBack={onBack} />}
+        {title && <Header {...{ title, onBack, action }} />}
         {scrolls ? (
           <ScrollArea>
             <FadeIn style={[styles.cards, title && styles.underHeader]}>{children}</FadeIn>
@@ -55,6 +55,7 @@ export function Screen({ title, onBack, footer, scrolls = true, children }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  withAction: { paddingHorizontal: space.md },
   slot: { width: TARGET, minHeight: TARGET },
   cards: { padding: space.md, gap: space.md },
   underHeader: { paddingTop: space.xs },

@@ -2,9 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { TARGET } from '../constants/theme';
+import { shielded } from './TapShield';
 
-/** Everything that can be tapped: big enough for a thumb, and visibly pressed. */
-export function Touchable({ style, label, role = 'button', shrinks, ...props }) {
+/**
+ * Everything that can be tapped: big enough for a thumb, visibly pressed, and safe from a double tap
+ * unless it `repeats`.
+ */
+export function Touchable({ style, label, role = 'button', shrinks, repeats, onPress, ...props }) {
   const moves = useTheme().animation.scale > 0 && shrinks;
   return (
     <Pressable
@@ -16,6 +20,7 @@ export function Touchable({ style, label, role = 'button', shrinks, ...props }) 
         pressed && styles.pressed,
         pressed && moves && styles.shrunk,
       ]}
+      onPress={repeats ? onPress : shielded(onPress)}
       {...props}
     />
   );

@@ -3,7 +3,10 @@ import { strings } from '../i18n/strings';
 // The choices that more than one screen offers.
 
 export const clientOptions = (clients) => [
-  ...clients.map(({ id, name }) => ({ value: id, label: name })),
+  ...clients.map(({ id, name, archived }) => ({
+    value: id,
+    label: archived ? strings.clients.markArchived(name) : name,
+  })),
   { value: null, label: strings.noClient },
 ];
 

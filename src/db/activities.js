@@ -31,3 +31,6 @@ export async function replaceActivities(db, shiftId, activities) {
   await db.runAsync('DELETE FROM activityLogs WHERE shiftId = ?', [shiftId]);
   await insertActivities(db, shiftId, activities);
 }
+
+export const deleteActivity = (db, id) =>
+  db.runAsync('DELETE FROM activityLogs WHERE id = ?', [id]);

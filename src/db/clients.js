@@ -1,12 +1,16 @@
 import { sortClients } from '../domain/clients';
 import { insertRows, updateRow, withBooleans } from './rows';
 
-/** `lastShiftAt` is null for a client with no shifts. */
-export async function listClients(db) {
-  const rows = await db.getAllAsync(`
-    SELECT *, (SELECT max(startAt) FROM shifts WHERE clientId = clients.id) AS lastShiftAt
-    FROM clients`);
-  return sortClients(rows.map(withBooleans('archived')));
+/** `lastShiftAt` is the start of the client's latest shift that has begun by `now`, or null. */
+export async function listClients(db, now) {
+  const rows = await db.getAllAsync(
+    `SELECT *,
+       EXISTS (SELECT 1 FROM shifts WHERE clientId = clients.id) AS hasShifts,
+       (SELECT max(startAt) FROM shifts WHERE clientId = clients.id AND startAt <= ?) AS lastShiftAt
+     FROM clients`,
+    [now],
+  );
+  return sortClients(rows.map(withBooleans('archived', 'hasShifts')));
 }
 
 export const insertClient = (db, client) => insertRows(db, 'clients', [client]);

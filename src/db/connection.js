@@ -1,18 +1,20 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DATABASE_NAME } from '../constants/build';
 import { createQueue } from '../utils/async';
+import { phoneZone } from '../utils/phoneZone';
 import { insertDefaults } from './defaults';
-import { migrationsAfter, SCHEMA_VERSION } from './migrations';
+import { LogError, mentions, passesCheck, showsDamage } from './failures';
+import { onboarded } from './flags';
+import { adoptNextFile, beginNextFile, logFileName } from './logFile';
+import { migrate, SCHEMA_VERSION, versionOf } from './migrations';
 
 // One connection serves the screens and the background task, and every read and write waits its
 // turn: expo-sqlite lets other statements join an open transaction.
 
-export class NewerDatabaseError extends Error {}
-
 const inTurn = createQueue();
 let connection = null;
 let rollbackOwed = false;
+let onDamage = null;
 
 async function rollBack(db) {
   if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
@@ -36,21 +38,25 @@ export async function inTransaction(db, work) {
 
 async function prepare(db) {
   await db.execAsync('PRAGMA busy_timeout = 3000');
-  const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
-  if (version > SCHEMA_VERSION) throw new NewerDatabaseError();
+  const version = await versionOf(db);
+  if (version > SCHEMA_VERSION) throw new LogError('newer');
+  // An empty file where a log has been is no new log.
+  if (version === 0 && (await onboarded.isSet())) throw new LogError('damaged');
   await db.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
   if (version === SCHEMA_VERSION) return;
   await inTransaction(db, async () => {
-    await db.execAsync(migrationsAfter(version));
+    await migrate(db, version, SCHEMA_VERSION, phoneZone());
     if (version === 0) await insertDefaults(db);
   });
 }
 
+// A shared native connection is destroyed on Android as soon as any of its holders is collected.
+const openFile = (name) => openDatabaseAsync(name, { useNewConnection: true });
+
 async function open() {
-  // A shared native connection is destroyed on Android as soon as any of its holders is collected.
-  const db = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  const db = await openFile(logFileName());
   try {
     await prepare(db);
     return db;
@@ -66,16 +72,47 @@ async function onConnection(work) {
   return work(connection);
 }
 
+function reconnecting(work) {
+  return onConnection(work).catch((error) => {
+    // This is how Android reports a native connection that is gone.
+    if (!mentions(error, /NullPointerException/)) throw error;
+    connection = null;
+    return onConnection(work);
+  });
+}
+
 /** Runs reads, or a single write. */
 export const withDb = (work) =>
   inTurn(() =>
-    onConnection(work).catch((error) => {
-      // This is how Android reports a native connection that is gone.
-      if (!String(error?.message).includes('NullPointerException')) throw error;
-      connection = null;
-      return onConnection(work);
+    reconnecting(work).catch(async (error) => {
+      if (await showsDamage(error, connection)) onDamage?.();
+      throw error;
     }),
   );
 
 /** Runs writes that are kept all together or not at all. */
 export const withTransaction = (work) => withDb((db) => inTransaction(db, work));
+
+/** `listener` hears of damage wherever it is met. */
+export function reportDamageTo(listener) {
+  onDamage = listener;
+}
+
+export const isLogSound = () => withDb((db) => passesCheck(db, 'quick_check')).catch(() => false);
+
+/**
+ * Has `fill(next, old)` build a new log beside a damaged one, which is null if it will not open. The
+ * new one takes its place only once it is whole, and the damaged file is kept.
+ */
+export const replaceLogFile = (fill) =>
+  inTurn(async () => {
+    const old = connection ?? (await openFile(logFileName()).catch(() => null));
+    connection = null;
+    try {
+      const next = await openFile(await beginNextFile());
+      await fill(next, old).finally(() => next.closeAsync());
+    } finally {
+      await old?.closeAsync().catch(() => {});
+    }
+    await adoptNextFile();
+  });

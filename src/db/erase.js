@@ -5,6 +5,7 @@ import { getSettings } from './settings';
 export async function deleteEverything(db) {
   const { isPro, proCheckedAt, diagnosticsEnabled } = await getSettings(db);
   await db.execAsync(`
+    DELETE FROM drafts;
     DELETE FROM trackPoints; DELETE FROM tracks; DELETE FROM activityLogs; DELETE FROM shifts;
     DELETE FROM clients; DELETE FROM activityTypes; DELETE FROM settings`);
   await insertDefaults(db, { isPro, proCheckedAt, diagnosticsEnabled });

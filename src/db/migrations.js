@@ -84,6 +84,7 @@ const MIGRATIONS = [
   CREATE INDEX activityLogsByShift ON activityLogs (shiftId, at);
   `,
   `
+  ALTER TABLE shifts ADD COLUMN zone TEXT NOT NULL DEFAULT '';
   ALTER TABLE shifts ADD COLUMN tripChoices TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE shifts ADD COLUMN kmTypedAt INTEGER;
 
@@ -93,10 +94,27 @@ const MIGRATIONS = [
   -- Version 1 stored a picked end as the moment of Stop, which came no sooner than the last fix.
   UPDATE tracks SET stoppedAt = max(stoppedAt, coalesce(lastFixAt, 0) - 10000);
   CREATE INDEX tracksByStop ON tracks (stoppedAt);
+
+  ALTER TABLE settings ADD COLUMN backedUpAt INTEGER;
+  ALTER TABLE settings ADD COLUMN isSetUp INTEGER NOT NULL DEFAULT 0;
+  UPDATE settings SET isSetUp = 1
+  WHERE (defaultKmRate, weekStartDay, currency, roundingMinutes) != ('0.00', 1, 'AUD', 0)
+    OR EXISTS (SELECT 1 FROM shifts) OR EXISTS (SELECT 1 FROM clients);
+
+  CREATE TABLE drafts (
+    name TEXT PRIMARY KEY NOT NULL,
+    shiftId TEXT REFERENCES shifts (id) ON DELETE CASCADE,
+    changes TEXT NOT NULL
+  );
   `,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-export const migrationsAfter = (version) =>
-  `${MIGRATIONS.slice(version).join('\n')}; PRAGMA user_version = ${SCHEMA_VERSION};`;
+export const versionOf = async (db) => (await db.getFirstAsync('PRAGMA user_version')).user_version;
+
+/** Takes a log from one version to another. `zone` is given to shifts that were stored without one. */
+export async function migrate(db, from, to, zone) {
+  await db.execAsync(`${MIGRATIONS.slice(from, to).join('\n')}; PRAGMA user_version = ${to};`);
+  if (from < 2 && to >= 2) await db.runAsync('UPDATE shifts SET zone = ?', [zone]);
+}

@@ -1,6 +1,6 @@
 import { updateRow, withBooleans } from './rows';
 
-const toSettings = withBooleans('diagnosticsEnabled', 'isPro');
+const toSettings = withBooleans('diagnosticsEnabled', 'isPro', 'isSetUp');
 
 export const getSettings = async (db) =>
   toSettings(await db.getFirstAsync('SELECT * FROM settings'));

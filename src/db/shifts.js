@@ -1,5 +1,7 @@
+import { isWithin } from '../domain/calendar';
 import { LONGEST_SHIFT } from '../domain/shiftTimes';
 import { MINUTE } from '../domain/time';
+import { FURTHEST_OFFSET, wallStartOf } from '../domain/zones';
 import { insertRows, updateRow } from './rows';
 
 const toShift = (row) =>
@@ -41,12 +43,18 @@ export async function listShiftsNear(db, { from, to }) {
   return active ? [...near, active] : near;
 }
 
-/** The completed shifts that start in a range, oldest first. */
-export const listCompletedShifts = (db, { from, to }) =>
-  all(db, "WHERE startAt >= ? AND startAt < ? AND status = 'completed' ORDER BY startAt, id", [
-    from,
-    to,
-  ]);
+/** The moments at which a range of wall times can lie, in any zone. */
+const anywhere = ({ from, to }) => [from - FURTHEST_OFFSET, to + FURTHEST_OFFSET];
+
+/** The completed shifts that start in a range of wall times, each by its own clock, oldest first. */
+export async function listCompletedShifts(db, range) {
+  const near = await all(
+    db,
+    "WHERE startAt >= ? AND startAt < ? AND status = 'completed' ORDER BY startAt, id",
+    anywhere(range),
+  );
+  return near.filter((shift) => isWithin(wallStartOf(shift), range));
+}
 
 /** The same shifts, each with the labels of its activities in order. */
 export async function listTimesheetShifts(db, range) {
@@ -57,7 +65,7 @@ export async function listTimesheetShifts(db, range) {
      JOIN activityLogs ON shiftId = shifts.id
      JOIN activityTypes ON activityTypes.id = activityTypeId
      WHERE startAt >= ? AND startAt < ? ORDER BY at, activityLogs.rowid`,
-    [range.from, range.to],
+    anywhere(range),
   );
   for (const { shiftId, label } of activities) labels.get(shiftId)?.push(label);
   return shifts.map((shift) => ({ ...shift, activityLabels: labels.get(shift.id) }));

@@ -1,23 +1,15 @@
-// "đ" and its like are letters of their own, which normalising does not split.
-const PLAIN_LETTERS = { đ: 'd', ø: 'o', ł: 'l', ß: 'ss', '’': "'" };
-
-const searchable = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[đøłß’]/g, (letter) => PLAIN_LETTERS[letter]);
+import { comparable } from './names';
 
 /** Finds every word of the query, in any order, ignoring case and accents. */
 export function searchClients(clients, query) {
-  const words = searchable(query).split(/\s+/);
-  return clients.filter(({ name }) => words.every((word) => searchable(name).includes(word)));
+  const words = comparable(query).split(/\s+/);
+  return clients.filter(({ name }) => words.every((word) => comparable(name).includes(word)));
 }
 
 /** Active clients first, then by name. */
 export const sortClients = (clients) =>
   clients
-    .map((client) => ({ client, key: `${Number(client.archived)}${searchable(client.name)}` }))
+    .map((client) => ({ client, key: `${Number(client.archived)}${comparable(client.name)}` }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ client }) => client);
 
@@ -29,3 +21,7 @@ export const lastUsedClient = (clients) =>
     (last, client) => (!last || client.lastShiftAt > last.lastShiftAt ? client : last),
     null,
   );
+
+/** An empty choice means all clients. Null among the ids means shifts without one. */
+export const ofClients = (shifts, clientIds) =>
+  shifts.filter(({ clientId }) => clientIds.length === 0 || clientIds.includes(clientId));

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { strings } from '../i18n/strings';
 import { kmText, rateText } from './decimals';
 import { MOST_KM } from './limits';
+import { comparable } from './names';
 import { readTypedNumber, UNITS } from './typedNumber';
 
 // Each field's rule, declared once. A field takes the typed text and gives the value to store.
@@ -33,7 +34,6 @@ export const kmField = numberField({ unit: UNITS.km, max: MOST_KM, store: kmText
 export const breakField = numberField({
   unit: UNITS.minutes,
   max: 24 * 60,
-  places: 0,
   store: (value) => value.toNumber(),
   ifBlank: 0,
 });
@@ -41,11 +41,16 @@ export const breakField = numberField({
 // Counted in characters, so that an emoji is not two.
 export const textField = (max) =>
   z.string().refine(
-    (text) => [...text].length <= max,
+    (text) => text.length <= max || [...text].length <= max,
     (text) => ({ message: errors.tooLong(max, [...text].length) }),
   );
 
-export const nameField = (max) => z.string().trim().min(1, errors.blankName).pipe(textField(max));
+export const nameField = (max) =>
+  z
+    .string()
+    .trim()
+    .refine((name) => comparable(name) !== '', errors.blankName)
+    .pipe(textField(max));
 
 /** Returns `data` to store when every field is right, and `errors` by field name. */
 export function readForm(schema, values) {

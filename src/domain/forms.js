@@ -1,10 +1,11 @@
 import { z } from 'zod/v3';
 
 import { strings } from '../i18n/strings';
+import { dayOf } from './calendar';
 import { currencyFor, isCurrency } from './currency';
 import { nameField, optionalRateField, rateField, readForm, textField } from './fields';
+import { FORMULA, isAmong } from './names';
 import { ROUNDING_CHOICES } from './pay';
-import { dayOf } from './time';
 
 const reader = (schema) => (values) => readForm(schema, values);
 
@@ -46,7 +47,14 @@ export const readSettingsForm = reader(
     .partial(),
 );
 
-export const readActivityTypeForm = reader(z.object({ label: nameField(40) }));
+/** `otherLabels` are those of the other activities. The CSV joins labels with semicolons. */
+export function readActivityTypeForm(values, otherLabels) {
+  const label = nameField(40)
+    .refine((name) => !isAmong(name, otherLabels), strings.errors.repeatedActivity)
+    .refine((name) => !name.includes(';'), strings.errors.semicolon)
+    .refine((name) => !FORMULA.test(name), strings.errors.formula);
+  return readForm(z.object({ label }), values);
+}
 
 export const readActivityForm = reader(
   z.object({

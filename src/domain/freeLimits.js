@@ -1,4 +1,4 @@
-import { weekOf } from './time';
+import { weekOf } from './calendar';
 
 export const FREE_CLIENTS = 3;
 
@@ -9,13 +9,13 @@ const BEYOND_FREE = {
     const becomesActive = !archived && !active.some((client) => client.id === id);
     return becomesActive && active.length >= FREE_CLIENTS;
   },
-  export: ({ settings }, { from, to }, now) => {
-    const week = weekOf(now, settings.weekStartDay);
+  export: ({ settings }, { from, to }, today) => {
+    const week = weekOf(today, settings.weekStartDay);
     return from < week.from || to > week.to;
   },
   activities: () => true,
 };
 
-/** `subject` is the client to save or the range to export. */
-export const needsPro = (log, limit, subject, now) =>
-  !log.settings.isPro && BEYOND_FREE[limit](log, subject, now);
+/** `subject` is the client to save or the range to export, and `today` a wall time. */
+export const needsPro = (log, limit, subject, today) =>
+  !log.settings.isPro && BEYOND_FREE[limit](log, subject, today);

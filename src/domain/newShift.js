@@ -1,13 +1,14 @@
-import { startOfHour } from 'date-fns/startOfHour';
-
+import { dayOf } from './calendar';
 import { ratesFor } from './pay';
 import { HOUR } from './time';
+import { wallOf } from './zones';
 
-export function newShift({ id, client, settings, now }) {
+export function newShift({ id, client, settings, now, zone }) {
   return {
     id,
     clientId: client?.id ?? null,
     status: 'active',
+    zone,
     startAt: now,
     endAt: null,
     breakMinutes: 0,
@@ -23,8 +24,9 @@ export function newShift({ id, client, settings, now }) {
   };
 }
 
-/** A shift entered by hand is offered as the last whole hour. */
+/** A shift entered by hand is offered as the last whole hour that lies within one day. */
 export function newManualShift(details) {
-  const endAt = startOfHour(details.now).getTime();
+  const wall = wallOf(details.now, details.zone);
+  const endAt = details.now - (wall % HOUR) - (wall - dayOf(wall) < HOUR ? HOUR : 0);
   return { ...newShift(details), status: 'completed', startAt: endAt - HOUR, endAt };
 }

@@ -1,18 +1,25 @@
 import { z } from 'zod/v3';
 
 import { strings } from '../i18n/strings';
+import { placeInside } from './activityTimes';
+import { dayOf } from './calendar';
 import { rateText } from './decimals';
-import { breakField, kmField, rateField, readForm } from './fields';
+import { breakField, kmField, rateField, readForm, textField } from './fields';
+import { MOST_NOTES } from './limits';
 import { payFor, ratesFor } from './pay';
 import { endError, isRunning, runningStartError } from './shiftTimes';
-import { clockMinutesBetween, dayOf, withPicked } from './time';
+import { clockMinutesBetween } from './time';
+import { wallOf, withWall } from './zones';
 
-const schema = z.object({
+const FIGURES = z.object({
   breakMinutes: breakField,
   hourlyRate: rateField,
   kmRate: rateField,
   km: kmField,
 });
+
+/** Longer notes that are stored already stay whole, but cannot grow. */
+const WITH_NOTES = FIGURES.extend({ notes: textField(MOST_NOTES) });
 
 /**
  * `km` is null while it follows the trips, so that an open form has no old figure to write back.
@@ -44,11 +51,28 @@ export const withClient = (values, client, settings) => ({
   ...rateFields(ratesFor(client, settings)),
 });
 
+/** Sets `times`, and brings along the activities that a change of date would leave behind. */
+export function withTimes(values, times, zone) {
+  const next = { ...values, ...times };
+  if (isRunning(next) || endError(next.startAt, next.endAt, zone)) return next;
+  const activities = next.activities.map((one) => ({
+    ...one,
+    at: placeInside(one.at, next, zone),
+  }));
+  return { ...next, activities: activities.sort((a, b) => a.at - b.at) };
+}
+
 /** For a new shift, where picking the day it was worked should not leave the end behind. */
-export function withStartAndEndDay(values, startAt) {
-  const sameDay = dayOf(values.startAt) === dayOf(values.endAt);
-  const endAt = sameDay ? withPicked(values.endAt, 'date', new Date(startAt)) : values.endAt;
-  return { ...values, startAt, endAt };
+export function withStartAndEndDay(values, startAt, zone) {
+  const wall = (time) => wallOf(time, zone);
+  const moved = dayOf(wall(startAt)) - dayOf(wall(values.startAt));
+  const isOvernightByMistake = values.endAt <= values.startAt && moved < 0;
+  const endAt = withWall(
+    values.endAt,
+    zone,
+    wall(values.endAt) + (isOvernightByMistake ? 0 : moved),
+  );
+  return withTimes(values, { startAt, endAt }, zone);
 }
 
 export const withTypedKm = (values, km, now) => ({
@@ -70,15 +94,13 @@ export const withKmReset = (values) => withTripChoices(values, []);
 /** The typed figure as it would be saved, or undefined where there is none that can be read. */
 export const typedKmOf = ({ km }) => kmField.safeParse(km).data;
 
-function timeErrors(values, savedStartAt, now) {
+function timeErrors(values, { savedStartAt, zone, now }) {
   const { startAt, endAt } = values;
-  if (isRunning(values)) {
-    const message = startAt !== savedStartAt && runningStartError(startAt, now);
-    return message ? { startAt: message } : {};
-  }
-  const message = endError(startAt, endAt);
-  if (message) return { endAt: message };
-  const length = clockMinutesBetween(startAt, endAt);
+  const errors = isRunning(values)
+    ? { startAt: startAt !== savedStartAt && runningStartError(startAt, now) }
+    : { endAt: endError(startAt, endAt, zone) };
+  if (errors.startAt || errors.endAt) return errors;
+  const length = Math.max(0, clockMinutesBetween(startAt, endAt ?? now));
   const breakMinutes = breakField.safeParse(values.breakMinutes).data;
   return breakMinutes > length ? { breakMinutes: strings.errors.breakTooLong(length) } : {};
 }
@@ -87,18 +109,21 @@ function timeErrors(values, savedStartAt, now) {
  * `shownKm` is the shift's km where none is typed. In `data`, `km` is null unless the worker's own
  * figure is to be paid.
  */
-export function readShiftForm(values, { savedStartAt, shownKm, now }) {
+export function readShiftForm(values, { shownKm, savedNotes, ...times }) {
+  const schema = values.notes.length <= savedNotes.length ? FIGURES : WITH_NOTES;
   const form = readForm(schema, { ...values, km: values.km ?? shownKm });
-  const errors = { ...form.errors, ...timeErrors(values, savedStartAt, now) };
+  const errors = { ...form.errors, ...timeErrors(values, times) };
   if (Object.keys(errors).length > 0) return { errors };
   return { errors, data: { ...values, ...form.data, km: values.km && form.data.km } };
 }
 
-export const hasZeroRate = ({ hourlyRate }) => rateField.safeParse(hourlyRate).data === '0.00';
+const isZero = (rate) => rateField.safeParse(rate).data === '0.00';
 
-/** The pay for what is typed so far, or null while a field cannot be read. */
-export function payOfForm(values, { shownKm, payUntil, roundingMinutes }) {
-  const { data } = readShiftForm(values, { savedStartAt: values.startAt, shownKm, now: payUntil });
-  if (!data) return null;
-  return payFor({ ...data, endAt: payUntil, km: data.km ?? shownKm }, roundingMinutes);
-}
+export const zeroRatesOf = ({ hourlyRate, kmRate }) => [
+  ...(isZero(hourlyRate) ? ['hourlyRate'] : []),
+  ...(isZero(kmRate) ? ['kmRate'] : []),
+];
+
+/** The pay for a form's clean `data`. `payUntil` is its end, or the present while it runs. */
+export const payOfForm = (data, { shownKm, payUntil, roundingMinutes }) =>
+  payFor({ ...data, endAt: payUntil, km: data.km ?? shownKm }, roundingMinutes);

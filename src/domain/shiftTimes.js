@@ -1,18 +1,27 @@
 import { strings } from '../i18n/strings';
-import { clockMinutesBetween, HOUR, MINUTE } from './time';
+import { dayOf } from './calendar';
+import { clockMinutesBetween, DAY, HOUR, MINUTE } from './time';
+import { wallOf } from './zones';
 
 const { errors } = strings;
 
 export const LONGEST_SHIFT = 24 * HOUR;
+
+/** A longer shift is a sleepover, or a forgotten Stop. */
+const USUAL_SHIFT = 12 * HOUR;
+const SLIP = 3 * MINUTE;
+const OLD = 300 * DAY;
 
 export const isRunning = (shift) => shift.endAt === null;
 
 export const isTooLong = (startAt, endAt) =>
   clockMinutesBetween(startAt, endAt) * MINUTE > LONGEST_SHIFT;
 
-export function endError(startAt, endAt) {
-  if (endAt <= startAt) return errors.endBeforeStart;
-  return isTooLong(startAt, endAt) ? errors.shiftTooLong : undefined;
+export function endError(startAt, endAt, zone) {
+  if (isTooLong(startAt, endAt)) return errors.endTooLate;
+  if (endAt > startAt) return undefined;
+  const isDayBefore = dayOf(wallOf(endAt, zone)) < dayOf(wallOf(startAt, zone));
+  return isDayBefore ? errors.endDateBeforeStart : errors.endBeforeStart;
 }
 
 export function runningStartError(startAt, now) {
@@ -30,9 +39,28 @@ export function reasonToAskForEnd({ startAt }, setBack, now) {
   return setBack > 0 || now < startAt ? 'clockSetBack' : null;
 }
 
+/** What Stop asks: "confirm", or why it asks when the shift ended. */
+export const stopQuestion = (shift, setBack, now) =>
+  reasonToAskForEnd(shift, setBack, now) ??
+  (now - shift.startAt > USUAL_SHIFT ? 'long' : 'confirm');
+
+/** A Start that was probably tapped by mistake. */
+export const isSlip = (shift, activities, now) =>
+  now - shift.createdAt <= SLIP &&
+  shift.startAt === shift.createdAt &&
+  activities.length === 0 &&
+  shift.notes === '' &&
+  !shift.kmEdited;
+
+/** Times that can be saved, but are seldom meant. */
+export function doubtAboutTimes({ startAt, endAt }, now) {
+  if (endAt !== null && clockMinutesBetween(now, endAt) > 0) return 'future';
+  return now - startAt > OLD ? 'old' : null;
+}
+
 /** Reads the answer to "When did the shift end?". A clock that was set back has no say in it. */
-export function readEndForm({ endAt }, { startAt }, now, reason) {
+export function readEndForm({ endAt }, { startAt, zone }, now, reason) {
   const inFuture = endAt > now && reason !== 'clockSetBack';
-  const message = endError(startAt, endAt) ?? (inFuture && errors.endInFuture);
+  const message = endError(startAt, endAt, zone) ?? (inFuture && errors.endInFuture);
   return message ? { errors: { endAt: message } } : { errors: {}, data: { endAt } };
 }

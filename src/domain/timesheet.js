@@ -1,31 +1,31 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import { strings } from '../i18n/strings';
+import { isoDay, isoTime } from './calendar';
 import { hoursText, hundredthsText, rateText } from './decimals';
+import { FORMULA } from './names';
 import { payFor } from './pay';
-import { lastDayOf } from './time';
+import { wallOf, wallStartOf } from './zones';
 
-const day = (time) => lightFormat(time, 'yyyy-MM-dd');
-const moment = (time) => lightFormat(time, 'yyyy-MM-dd HH:mm');
+const moment = (wall) => `${isoDay(wall)} ${isoTime(wall)}`;
+
+/** The form refuses such names, but a log may hold older ones. A spreadsheet may split at ";". */
+const inList = (label) => `${FORMULA.test(label) ? "'" : ''}${label.replaceAll(';', ',')}`;
 
 const COLUMNS = {
-  date: (shift) => day(shift.startAt),
+  date: (shift) => isoDay(wallStartOf(shift)),
   client: (shift) => shift.clientName ?? strings.noClient,
-  start: (shift) => moment(shift.startAt),
-  end: (shift) => moment(shift.endAt),
+  start: (shift) => moment(wallStartOf(shift)),
+  end: (shift) => moment(wallOf(shift.endAt, shift.zone)),
   break_min: (shift) => shift.breakMinutes,
   hours: (shift, pay) => hoursText(pay.minutes, 4),
   hourly_rate: (shift) => rateText(shift.hourlyRate),
   km: (shift, pay) => hundredthsText(pay.kmHundredths),
   km_rate: (shift) => rateText(shift.kmRate),
   earnings: (shift, pay) => hundredthsText(pay.cents),
-  activities: (shift) => shift.activityLabels.join(';'),
+  activities: (shift) => shift.activityLabels.map(inList).join(';'),
   notes: (shift) => shift.notes,
 };
-
-/** Some spreadsheets skip leading spaces before they look for a formula. */
-const FORMULA = /^\s*[=+\-@]|^[\t\r]/;
 
 /** Excel needs this mark to read the file as UTF-8. */
 const BOM = '\ufeff';
@@ -38,10 +38,3 @@ export function timesheetCsv(shifts, roundingMinutes) {
   });
   return `${BOM}${Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA })}\r\n`;
 }
-
-export const timesheetName = (range) =>
-  `timesheet-${day(range.from)}-to-${day(lastDayOf(range))}.csv`;
-
-/** An empty choice means all clients. Null among the ids means shifts without one. */
-export const ofClients = (shifts, clientIds) =>
-  shifts.filter(({ clientId }) => clientIds.length === 0 || clientIds.includes(clientId));

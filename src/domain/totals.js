@@ -1,5 +1,6 @@
+import { dayOf, daysOfWeek } from './calendar';
 import { payFor } from './pay';
-import { dayOf, daysOfWeek } from './time';
+import { wallStartOf } from './zones';
 
 const NOTHING = { shifts: 0, minutes: 0, kmHundredths: 0, hourCents: 0, kmCents: 0, cents: 0 };
 
@@ -20,13 +21,14 @@ export function summariseWeek(shifts, week, roundingMinutes) {
   const totalWhere = (test) => totalOf(shifts.filter(test), roundingMinutes);
   const clientNames = new Map(shifts.map((shift) => [shift.clientId, shift.clientName]));
   return {
+    completed: shifts,
     total: totalOf(shifts, roundingMinutes),
     byClient: [...clientNames]
       .map(([id, name]) => ({ id, name, ...totalWhere((shift) => shift.clientId === id) }))
       .sort((a, b) => b.cents - a.cents),
     byDay: daysOfWeek(week).map((day) => ({
       day,
-      ...totalWhere((shift) => dayOf(shift.startAt) === day),
+      ...totalWhere((shift) => dayOf(wallStartOf(shift)) === day),
     })),
   };
 }

@@ -13,6 +13,9 @@ const THOUSANDS_OR_DECIMALS = /^-?[1-9]\d{0,2},\d{3}$/;
 const GROUPED = /^-?[1-9]\d{0,2}(?:(?:,\d{3})+\.|(?:\.\d{3})+,)\d*$/;
 const PLAIN = /^-?(?:\d+[.,]?\d*|[.,]\d+)$/;
 const CENTS = / ?(?:c|¢|cents?)$/;
+const DOLLARS = /[$€£¥]/;
+/** Fewer cents than this, with decimals, are dollars with a stray "c". */
+const FEWEST_CENTS = 10;
 
 /** Reads a number as people type it. Returns `{ value }`, a Big, or `{ problem }`. */
 export function readTypedNumber(text, unit) {
@@ -28,5 +31,10 @@ export function readTypedNumber(text, unit) {
   if (!PLAIN.test(digits)) return { problem: 'notANumber' };
 
   const value = Big(digits.replace(',', '.'));
+  const hasPoint = /[.,]/.test(digits);
+  if (unit === UNITS.minutes && hasPoint) return { problem: 'hoursOrMinutes' };
+  if (inCents && (DOLLARS.test(typed) || (hasPoint && value.lt(FEWEST_CENTS)))) {
+    return { problem: 'dollarsOrCents' };
+  }
   return { value: inCents ? value.div(100) : value };
 }

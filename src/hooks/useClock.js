@@ -1,20 +1,27 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { SECOND } from '../domain/time';
+import { dayOf } from '../domain/calendar';
+import { SECOND, startOfClockMinute } from '../domain/time';
+import { wallOf } from '../domain/zones';
+import { phoneZone } from '../utils/phoneZone';
 
 const listeners = new Set();
 let now = Date.now();
+let zone = phoneZone();
 let stopTicking = null;
 
-function tick() {
+function tick(mayHaveTravelled) {
+  if (mayHaveTravelled || startOfClockMinute(now) !== startOfClockMinute(Date.now())) {
+    zone = phoneZone();
+  }
   now = Date.now();
   listeners.forEach((listener) => listener());
 }
 
 function startTicking() {
-  const timer = setInterval(() => AppState.currentState === 'background' || tick(), SECOND);
-  const appState = AppState.addEventListener('change', tick);
+  const timer = setInterval(() => AppState.currentState === 'background' || tick(false), SECOND);
+  const appState = AppState.addEventListener('change', () => tick(true));
   return () => {
     clearInterval(timer);
     appState.remove();
@@ -31,5 +38,8 @@ function subscribe(listener) {
   };
 }
 
-/** Redraws only when `select(now)`, a plain value, changes. */
-export const useClock = (select) => useSyncExternalStore(subscribe, () => select(now));
+/** Redraws only when `select(now, zone)`, a plain value, changes. */
+export const useClock = (select) => useSyncExternalStore(subscribe, () => select(now, zone));
+
+/** The wall time at which the phone's day began. */
+export const useToday = () => useClock((time, here) => dayOf(wallOf(time, here)));

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { listCompletedShifts } from '../db/shifts';
-import { ofClients } from '../domain/timesheet';
+import { ofClients } from '../domain/clients';
 import { totalOf } from '../domain/totals';
 import { useQuery } from './useQuery';
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
 import { needsPro } from '../domain/freeLimits';
+import { useToday } from './useClock';
 
 /**
  * Returns `allowed(limit, subject)`. Where a free limit stands in the way it opens the paywall, and
@@ -10,9 +11,10 @@ import { needsPro } from '../domain/freeLimits';
 export function useProGate() {
   const navigation = useNavigation();
   const store = useStore();
+  const today = useToday();
 
   return async (limit, subject) => {
-    const blocked = () => needsPro(store.getState().log, limit, subject, Date.now());
+    const blocked = () => needsPro(store.getState().log, limit, subject, today);
     if (!blocked()) return true;
     await new Promise((resolve) => {
       const unsubscribe = navigation.addListener('focus', () => resolve(unsubscribe()));

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { strings } from '../i18n/strings';
-import { isTestPurchase } from '../services/billing';
+import { canSellPro, getProPrice, isTestPurchase } from '../services/billing';
 import { noticeShown } from '../store/noticeSlice';
 import { purchasePro, restorePurchase } from '../store/proActions';
 
@@ -13,22 +13,28 @@ export function usePurchase() {
   const dispatch = useDispatch();
   const [{ waiting, problem }, setState] = useState({ waiting: false, problem: null });
 
-  async function ask(request, ifFree) {
+  async function ask(request, free) {
     setState({ waiting: true, problem: null });
-    try {
-      const isPro = await dispatch(request());
-      if (isPro) dispatch(noticeShown(pro.unlocked));
-      setState({ waiting: false, problem: isPro ? null : ifFree });
-    } catch {
-      setState({ waiting: false, problem: pro.unreachable });
-    }
+    const outcome = await dispatch(request()).catch(() => 'unreachable');
+    if (outcome === 'purchased') dispatch(noticeShown(pro.unlocked));
+    setState({ waiting: false, problem: { ...pro.problems, free }[outcome] ?? null });
   }
 
   return {
+    canSell: canSellPro(),
     isTest: isTestPurchase,
     waiting,
     problem,
     buy: () => ask(purchasePro, pro.notBought),
     restore: () => ask(restorePurchase, pro.nothingToRestore),
   };
+}
+
+/** Null until the store has given one. Its own sheet shows the price in any case. */
+export function useProPrice() {
+  const [price, setPrice] = useState(null);
+  useEffect(() => {
+    getProPrice().then(setPrice, () => {});
+  }, []);
+  return price;
 }

@@ -1,34 +1,45 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { isRunning, reasonToAskForEnd } from '../domain/shiftTimes';
+import { isRunning, stopQuestion } from '../domain/shiftTimes';
 import { selectSetBack } from '../store/liveSlice';
 import { stop } from '../store/shiftActions';
 
-/** The steps of Stop. `question` is null, "confirm", or the reason for asking for the end time. */
+/**
+ * The steps of Stop. `question` is null, "confirm", or the reason for asking when the shift ended,
+ * and `isPicking` is set once the worker has chosen to give the end themselves.
+ */
 export function useStopping(shift, onStopped) {
   const dispatch = useDispatch();
   const setBack = useSelector(selectSetBack);
   const unsavedEnd = useSelector((state) => state.live.gps.unsavedEnd);
   const [asked, setAsked] = useState(null);
-  const [busy, setBusy] = useState(false);
+  const [busyWith, setBusyWith] = useState(null);
   // A question left open when its shift ended must not greet the next one.
-  const question = shift && asked?.shiftId === shift.id ? asked.question : null;
-  const ask = (next) => setAsked({ shiftId: shift.id, question: next });
+  const { question = null, isPicking } = shift && asked?.shiftId === shift.id ? asked : {};
+  const ask = (next, more) => setAsked({ shiftId: shift.id, question: next, ...more });
+
+  // By way of an effect, so that `onStopped` knows what the worker is doing after the wait.
+  const [stoppedId, setStoppedId] = useState(null);
+  const reportStopped = useEffectEvent(onStopped);
+  useEffect(() => {
+    if (stoppedId) reportStopped(stoppedId);
+  }, [stoppedId]);
 
   async function stopAt(pickedEnd) {
-    setBusy(true);
+    ask(null);
+    setBusyWith(shift.id);
     const { isSaved, askForEnd } = await dispatch(stop(shift.id, pickedEnd));
-    setBusy(false);
+    setBusyWith(null);
     if (askForEnd) ask(askForEnd);
-    if (isSaved) onStopped(shift.id);
+    if (isSaved) setStoppedId(shift.id);
   }
 
   // A shift that has its end already was confirmed, but could not be saved.
   const begin = () =>
     isRunning(shift) && unsavedEnd === null
-      ? ask(reasonToAskForEnd(shift, setBack, Date.now() + setBack) ?? 'confirm')
+      ? ask(stopQuestion(shift, setBack, Date.now() + setBack))
       : stopAt();
 
-  return { question, ask, busy, unsavedEnd, begin, stopAt };
+  return { question, isPicking, busy: busyWith === shift?.id, unsavedEnd, ask, begin, stopAt };
 }

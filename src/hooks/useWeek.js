@@ -2,22 +2,23 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { listCompletedShifts } from '../db/shifts';
-import { dayOf, daysAfter, weekOf } from '../domain/time';
+import { weekOf } from '../domain/calendar';
+import { DAY } from '../domain/time';
 import { summariseWeek } from '../domain/totals';
-import { useClock } from './useClock';
+import { useToday } from './useClock';
 import { useQuery } from './useQuery';
 
 /** The summary of the week `offset` weeks from this one. */
 export function useWeek(offset = 0) {
   const weekStartDay = useSelector((state) => state.log.settings.weekStartDay);
   const roundingMinutes = useSelector((state) => state.log.settings.roundingMinutes);
-  const today = useClock(dayOf);
+  const today = useToday();
   const week = useMemo(
-    () => weekOf(daysAfter(today, 7 * offset), weekStartDay),
+    () => weekOf(today + 7 * offset * DAY, weekStartDay),
     [today, offset, weekStartDay],
   );
   const query = useQuery([week, roundingMinutes], async (db) =>
     summariseWeek(await listCompletedShifts(db, week), week, roundingMinutes),
   );
-  return { query, week, today, summary: query.failed ? undefined : query.data };
+  return { query, week, today, roundingMinutes, summary: query.failed ? undefined : query.data };
 }

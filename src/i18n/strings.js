@@ -1,3 +1,5 @@
+const counted = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
+
 export const strings = {
   appName: 'Shift Log',
   noClient: 'No client',
@@ -8,6 +10,7 @@ export const strings = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
     notes: 'Notes',
@@ -56,9 +59,17 @@ export const strings = {
     checkFields: 'Not saved. Check the marked fields.',
     chooseActivity: 'Choose an activity.',
     currency: 'Enter a three-letter currency code, such as AUD.',
-    decimals: (places) =>
-      places === 0 ? 'Enter whole minutes.' : `Use at most ${places} decimal places.`,
+    decimals: (places) => `Use at most ${places} decimal places.`,
+    dollarsOrCents: 'That could mean dollars or cents. Type it like 0.99, or like 99c.',
+    flooded: (max) => `That is too much text to add. No field takes over ${max} characters.`,
+    formula: 'A name cannot begin with =, +, - or @, which a spreadsheet would run.',
+    hoursOrMinutes:
+      'That could mean hours or minutes. Enter whole minutes, such as 60 for an hour.',
+    repeatedActivity: 'Another activity has this name.',
+    semicolon: 'A name cannot have a semicolon, which separates activities in the timesheet.',
     endBeforeStart: 'The end must be after the start. For an overnight shift, change the end date.',
+    endDateBeforeStart: 'The end date is before the start date. Change the end date.',
+    endTooLate: 'A shift can last at most 24 hours. Check the end date.',
     endInFuture: 'The end cannot be in the future.',
     notANumber: 'Enter a plain number, with digits only and a dot for decimals.',
     notLoaded: 'This could not be loaded. Your log is unchanged.',
@@ -80,6 +91,11 @@ export const strings = {
       title: 'Your log could not be opened',
       message:
         'Nothing has been changed or deleted. Check that there is free storage, then try again. Do not uninstall the app: that would delete your log.',
+    },
+    damaged: {
+      title: 'Your log is damaged',
+      message:
+        'Part of its file cannot be read. You can keep what is readable, or restore a backup. The damaged file is kept either way.',
     },
     newer: {
       title: 'Update the app',
@@ -109,17 +125,16 @@ export const strings = {
         'It stays on this device. There is no account.',
         'Without it, shifts still record time and you can type the kilometres.',
       ],
-      allow: 'Allow location',
     },
     always: {
       title: 'Keep counting in your pocket',
-      message: 'Choose “Always” or “Allow all the time” on the next screen.',
+      message:
+        'This app collects location to count your kilometres during a shift, even when the app is closed or not in use. The phone calls this “Always” or “All the time”.',
       points: [
         'Kilometres keep counting while the phone is locked or another app is open.',
         'Without it, counting pauses whenever you leave this app.',
         'Location still stops when the shift stops.',
       ],
-      allow: 'Allow all the time',
     },
     setup: {
       title: 'Set up your timesheet',
@@ -149,6 +164,10 @@ export const strings = {
     notStopped: (time) =>
       `The shift ended at ${time}, but could not be saved. Free some storage, and keep the app open.`,
     confirmStop: { title: 'Stop this shift?', message: 'You can correct its details afterwards.' },
+    discard: 'Discard: started by mistake',
+    today: 'Today',
+    draft: 'A shift has changes that were not saved.',
+    openDraft: 'Open it',
   },
 
   gps: {
@@ -159,22 +178,23 @@ export const strings = {
       weak: 'Weak signal',
     },
     causes: {
-      undetermined: 'Location is not allowed yet. Allow it, or type the km afterwards.',
-      denied: 'Location is not allowed. Allow it in settings, or type the km afterwards.',
-      approximate: 'Location is only approximate. Turn on precise location in settings.',
-      off: 'Location is switched off. Turn it on in settings.',
-      foregroundOnly: 'Km pause while this app is in the background. Allow location all the time.',
+      none: 'Kilometres are being counted.',
+      undetermined: 'Location is not allowed yet.',
+      denied: 'Location is not allowed.',
+      approximate: 'Location is only approximate.',
+      off: 'Location is switched off.',
+      foregroundOnly: 'Km pause while this app is in the background.',
       tooLong: 'This shift is over 24 hours old. Tap Stop and say when it ended.',
       startFailed: 'GPS did not start. Keep the app open while it tries again.',
       saveFailed: 'Km cannot be saved just now. Free some storage.',
-      wrongDate: 'GPS and this device disagree on the time. Set the date and time to automatic.',
+      wrongDate: 'GPS has another time than this device. Set the clock to automatic.',
       searching: 'Looking for GPS. It is quickest outdoors.',
-      inaccurate: 'GPS is too rough to count, as is usual indoors. It picks up outside.',
-      silent: 'No GPS for a while, as is usual indoors. Outside, check your battery saver.',
+      inaccurate: 'This is usual indoors. GPS picks up outside.',
+      silent: 'This is usual indoors. Outside, check your battery saver.',
     },
     prompts: {
-      foreground: 'Allow location',
-      always: 'Allow all the time',
+      foreground: 'Set up location',
+      always: 'Keep counting',
       settings: 'Open settings',
     },
     notificationTitle: 'Shift running',
@@ -184,21 +204,33 @@ export const strings = {
   ending: {
     title: 'When did the shift end?',
     reasons: {
+      long: (start) => `It started ${start}, more than 12 hours ago.`,
       tooLong: (start) => `It started ${start}, more than 24 hours ago.`,
       clockSetBack: (start) => `It started ${start}, and the clock has been set back since.`,
-      quiet: (start) => `It started ${start}.`,
+      quiet: (start) =>
+        `It started ${start}, and tracking went quiet. The phone may have closed the app.`,
     },
     quietTitle: 'Is this shift still going?',
-    quietMessage: (time) => `Tracking went quiet at ${time}. The phone may have closed the app.`,
     resume: 'Resume shift',
-    stopAt: (time) => `Stop at ${time}`,
+    stopNow: (length) => `Stop now, after ${length}`,
+    offers: {
+      oldClock: (time) => `${time}, which is now by the clock it started on`,
+      lastSign: (time) => `${time}, the last sign of the shift`,
+      lastActivity: (time) => `${time}, your last activity`,
+      lastSetOff: (time) => `${time}, when you last set off`,
+      setOff: (time) => `${time}, when you set off`,
+    },
     pick: 'Pick the end time',
   },
 
   activities: {
     title: 'Activities',
     quickTitle: 'Log an activity',
-    quickHint: 'Tap to log it now. Hold to add a note.',
+    quickHint: 'Hold to add a note',
+    undo: 'Undo',
+    undoNamed: (label) => `Undo ${label}`,
+    announced: (label) => `${label} logged`,
+    outside: 'Outside the shift’s times',
     logged: (time, times) => (times === 1 ? `Logged ${time}` : `Logged ${time} (×${times})`),
     loggedTitle: 'Logged this shift',
     none: 'No activities logged.',
@@ -232,13 +264,23 @@ export const strings = {
     notMeasured: 'Not measured',
     retimed: (km) => `For the new times. It was ${km}.`,
     resetKm: 'Reset km to GPS value',
-    remeasured: (km) => `Measured again. It was ${km}, which stays until you change the km.`,
+    remeasured: (km) => `Measured again by this version. It was ${km}.`,
     typedWhileRunning:
       'Typed km stay as they are while GPS goes on. After Stop you can add the rest.',
     addSince: (km) => `Add the ${km} measured since`,
     farFromGps: (km) =>
       `GPS measured ${km} for the whole shift. Check this figure before you save.`,
-    zeroRate: 'The hourly rate is 0, so these hours earn nothing.',
+    zeroRates: {
+      hourlyRate: 'The hourly rate is 0, so these hours earn nothing.',
+      kmRate: 'The km rate is 0, so kilometres earn nothing.',
+    },
+    doubts: {
+      future: 'This shift ends in the future. Check its dates.',
+      old: 'This shift is from long ago. Check the year.',
+    },
+    endedEarlier: 'Ended earlier?',
+    restored: 'Your unsaved changes have been brought back.',
+    gone: 'This shift has been deleted.',
     overlap: (client, times) => `This overlaps another shift: ${client}, ${times}.`,
     earningsSoFar: 'Earnings so far',
     saved: 'Shift saved',
@@ -277,8 +319,11 @@ export const strings = {
 
   shifts: {
     add: 'Add a shift',
-    empty: 'No shifts yet',
-    emptyHint: 'Start one on Home, or add one you have already worked.',
+    empty: {
+      title: 'No shifts yet',
+      message: 'Start one on Home, or add one you have already worked.',
+    },
+    emptyFilter: { title: 'No shifts for this client', message: 'Add one, or show all clients.' },
     filter: 'Show shifts of',
     running: 'Running',
     typed: (figures) => `${figures} (typed)`,
@@ -292,6 +337,7 @@ export const strings = {
     noMatch: 'No client matches',
     noMatchHint: 'Check the spelling, or try part of the name.',
     archived: 'Archived',
+    markArchived: (name) => `${name} (archived)`,
   },
 
   client: {
@@ -311,6 +357,8 @@ export const strings = {
       archivedMessage: 'A client with shifts cannot be deleted, only archived.',
     },
     archive: 'Archive',
+    archived: 'Client archived',
+    repeatedName: 'Another client has this name. Timesheets will not tell them apart.',
   },
 
   summary: {
@@ -319,10 +367,11 @@ export const strings = {
     weekName: (offset) =>
       ({ '-1': 'Last week', 0: 'This week', 1: 'Next week' })[offset] ??
       (offset < 0 ? `${-offset} weeks ago` : `In ${offset} weeks`),
+    thisWeek: 'Back to this week',
     byClient: 'By client',
     byDay: 'By day',
     empty: 'No completed shifts in this week.',
-    runningLeftOut: 'The running shift is counted once it stops.',
+    runningLeftOut: 'The running shift is left out until it stops.',
   },
 
   export: {
@@ -338,6 +387,7 @@ export const strings = {
     rows: 'Rows',
     empty: 'There are no completed shifts in this range.',
     needsPro: 'Exporting beyond the current week needs Pro.',
+    freeUntil: (day) => `On the free plan, this week can be exported until the end of ${day}.`,
     action: 'Export CSV',
     failed: 'The file could not be exported. Check that there is free storage, then try again.',
   },
@@ -358,12 +408,55 @@ export const strings = {
     diagnostics: 'Share diagnostics',
     diagnosticsHint: 'Crash and usage counts. Never places, names or notes.',
     location: 'Location settings',
+    privacyPolicy: 'Privacy policy',
     locationInBrowser: 'Change these in your browser’s site settings.',
     erase: 'Delete all data',
     eraseMessage:
       'This deletes every shift, client and setting on this device, and cannot be undone. Pro and your diagnostics choice stay.',
     eraseField: 'Type DELETE to confirm',
+    eraseUnfinished: 'Your log is empty. Its last traces will be removed at the next launch.',
     eraseFailed: 'Not everything could be deleted. Try again.',
+  },
+
+  backup: {
+    card: 'Backup',
+    save: 'Save a backup',
+    lastSaved: (time) => `Last saved ${time}`,
+    neverSaved: 'Never saved',
+    warning:
+      'The file holds your whole log, with client notes and the locations of your shifts. It is not encrypted, so keep it somewhere private.',
+    notSaved: 'The backup could not be saved. Check that there is free storage, then try again.',
+    restore: 'Restore from a backup',
+    confirmRestore: 'Restore this backup?',
+    contents: (shifts, clients, lastDay) =>
+      `${counted(clients, 'client')} and ${counted(shifts, 'shift')}${lastDay ? `, the last on ${lastDay}` : ''}`,
+    holds: (contents, day) => `The file${day ? `, saved ${day},` : ''} holds ${contents}.`,
+    replaces: (contents) => `It replaces your settings and all that is here now: ${contents}.`,
+    replacesDamaged: 'It replaces the log that cannot be read, whose file is kept.',
+    replace: 'Restore',
+    restored: 'Backup restored',
+    notRestored: 'Nothing was changed. Check that there is free storage, then try again.',
+    refused: 'This file cannot be restored',
+    refusals: {
+      foreign: 'It is not a backup from this app. Your log is unchanged.',
+      damaged: 'It is damaged or incomplete. Your log is unchanged.',
+      newer: 'It was saved by a newer version. Update the app first. Your log is unchanged.',
+      unreadable: 'It could not be read. Check that there is free storage. Your log is unchanged.',
+    },
+  },
+
+  recovery: {
+    repair: 'Keep what can be read',
+    confirm: {
+      title: 'Keep what can be read?',
+      message:
+        'Everything readable is copied to a new log. The damaged file stays on this device until you delete all data.',
+    },
+    go: 'Repair',
+    repaired: (shifts) => `${counted(shifts, 'shift')} kept. Check your recent weeks.`,
+    notRepaired: 'Nothing was changed. Check that there is free storage, then try again.',
+    lostClient: 'Client (name lost)',
+    lostActivity: 'Activity (name lost)',
   },
 
   quickActivities: {
@@ -391,12 +484,22 @@ export const strings = {
       none: () => 'One purchase lifts every limit.',
     },
     benefits: ['Unlimited clients', 'Exports of any date range', 'Custom activities'],
-    neverLocked: 'What you have logged is never locked, with or without Pro.',
+    neverLocked:
+      'Without Pro you can always read, edit and back up every shift. Only a timesheet for another week than this one needs Pro.',
     testPurchase: 'This is a test purchase. No money is charged.',
     buy: 'Buy Pro',
+    buyFor: (price) => `Buy Pro for ${price}`,
+    cannotSell: 'This build of the app cannot sell Pro.',
     restore: 'Restore purchase',
     waiting: 'Waiting for the store',
-    unreachable: 'The store could not be reached. Your plan is unchanged. Try again.',
+    problems: {
+      unreachable:
+        'The store could not be reached. Try again. If you have just paid, Pro unlocks as soon as it answers.',
+      pending:
+        'Your purchase is waiting for approval or payment. Pro unlocks at the first launch after that.',
+      unsaved:
+        'You own Pro, but that could not be saved. Free some storage, then tap Restore purchase.',
+    },
     notBought: 'The purchase was not completed.',
     nothingToRestore: 'The store has no Pro purchase for this account.',
     unlocked: 'Pro is unlocked',

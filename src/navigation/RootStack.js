@@ -7,6 +7,7 @@ import { strings } from '../i18n/strings';
 import { ClientEditScreen } from '../screens/ClientEditScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { QuickActivitiesScreen } from '../screens/QuickActivitiesScreen';
 import { ShiftDetailScreen } from '../screens/shift/ShiftDetailScreen';
 import { Tabs } from './Tabs';
@@ -34,6 +35,7 @@ export function RootStack() {
         <Stack.Screen name="ClientEdit" component={ClientEditScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="QuickActivities" component={QuickActivitiesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </NavigationContainer>

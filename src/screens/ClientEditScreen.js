@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -9,22 +10,24 @@ import { FormFooter } from '../components/form/FormFooter';
 import { LeaveGuard } from '../components/form/LeaveGuard';
 import { NUMERIC, TextField } from '../components/form/TextField';
 import { useForm } from '../components/form/useForm';
+import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SwitchRow } from '../components/SettingRow';
 import { formOfClient, readClientForm } from '../domain/forms';
+import { isAmong } from '../domain/names';
 import { useMoney } from '../hooks/useMoney';
 import { useProGate } from '../hooks/useProGate';
 import { strings } from '../i18n/strings';
 import { removeClient, saveClient } from '../store/clientActions';
 import { selectClients, selectSettings } from '../store/logSlice';
-import { orNotify } from '../store/noticeSlice';
+import { noticeShown, orNotify } from '../store/noticeSlice';
 
 const text = strings.client;
 
 function DeleteDialog({ client, onDelete, onArchive, onClose }) {
   const { title, message, archivedMessage } = text.refuseDelete;
   let props = { ...text.confirmDelete, label: strings.common.delete, onConfirm: onDelete };
-  if (client.lastShiftAt !== null) {
+  if (client.hasShifts) {
     props = client.archived
       ? { title, message: archivedMessage, cancelLabel: strings.common.close }
       : { title, message, label: text.archive, tone: 'blue', onConfirm: onArchive };
@@ -48,15 +51,23 @@ export function ClientEditScreen({ navigation, route }) {
       dispatch(saveClient(client?.id, fields)),
   });
 
+  const otherNames = clients.filter(({ id }) => id !== client?.id).map(({ name }) => name);
+
   async function remove() {
     if (await dispatch(orNotify(removeClient(client.id)))) form.setStatus('done');
   }
 
   async function archive() {
     if (!(await dispatch(orNotify(saveClient(client.id, { archived: true }))))) return;
-    // Anything else that was typed stays open, to be saved or discarded.
-    if (form.dirty) form.setFieldValue('archived', true);
-    else form.setStatus('done');
+    dispatch(noticeShown(text.archived));
+    // The archiving is saved. Only what else was typed stays open, to be saved or discarded.
+    const [saved, typed] = [form.initialValues, form.values].map((values) => ({
+      ...values,
+      archived: true,
+    }));
+    if (isEqual(saved, typed)) return form.setStatus('done');
+    form.resetForm({ values: saved });
+    form.setValues(typed);
   }
 
   return (
@@ -76,6 +87,9 @@ export function ClientEditScreen({ navigation, route }) {
           autoCorrect={false}
           {...form.field('name')}
         />
+        {!form.isSubmitting && !form.done && isAmong(form.values.name, otherNames) && (
+          <Notice text={text.repeatedName} />
+        )}
         <TextField
           label={strings.shift.hourlyRate}
           hint={client && text.ratesHint}

@@ -39,12 +39,21 @@ export function ClientsScreen({ navigation }) {
     (clientId) => navigation.navigate('ClientEdit', { clientId }),
     [navigation],
   );
+  function add() {
+    // An old search would hide the new client.
+    setSearch('');
+    open();
+  }
   const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
     <ClientRow {...{ id, name, hourlyRate, archived, money }} onOpen={open} />
   );
 
   return (
-    <Screen title={strings.tabs.Clients} scrolls={false}>
+    <Screen
+      title={strings.tabs.Clients}
+      scrolls={false}
+      action={<AddButton label={text.add} onPress={add} />}
+    >
       {hasClients && (
         <View style={styles.search}>
           <TextField label={text.search} autoCorrect={false} value={search} onChange={setSearch} />
@@ -62,7 +71,6 @@ export function ClientsScreen({ navigation }) {
           )
         }
       />
-      <AddButton label={text.add} onPress={() => navigation.navigate('ClientEdit')} />
     </Screen>
   );
 }

@@ -8,22 +8,24 @@ import { hoursOf, kmOf } from '../components/figures';
 import { FieldNote } from '../components/form/FieldNote';
 import { MomentBox } from '../components/form/MomentBox';
 import { PickerBox } from '../components/form/PickerBox';
+import { formatDay } from '../components/format';
 import { LoadFailure } from '../components/LoadFailure';
 import { Notice } from '../components/Notice';
 import { clientOptions } from '../components/options';
 import { Row, Share } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { ValueRow } from '../components/ValueRow';
+import { lastDayOf, rangeOfDays, weekOf } from '../domain/calendar';
 import { dayRangeError } from '../domain/forms';
 import { needsPro } from '../domain/freeLimits';
-import { dayOf, lastDayOf, rangeOfDays } from '../domain/time';
-import { useClock } from '../hooks/useClock';
+import { useToday } from '../hooks/useClock';
 import { useExportPreview } from '../hooks/useExportPreview';
 import { useMoney } from '../hooks/useMoney';
 import { useProGate } from '../hooks/useProGate';
+import { useRunsWithin } from '../hooks/useRunsWithin';
 import { strings } from '../i18n/strings';
 import { exportTimesheet } from '../store/exportActions';
-import { selectClients } from '../store/logSlice';
+import { selectClients, selectSettings } from '../store/logSlice';
 
 const { export: text, figures } = strings;
 
@@ -76,7 +78,9 @@ export function ExportScreen({ navigation, route }) {
   const error = dayRangeError(firstDay, lastDay);
   const preview = useExportPreview(range, clientIds);
   const total = !error && !preview.failed && preview.data;
-  const today = useClock(dayOf);
+  const today = useToday();
+  const { isPro, weekStartDay } = useSelector(selectSettings);
+  const isRunning = useRunsWithin(range, clientIds);
   const beyondFree = useSelector((state) => needsPro(state.log, 'export', range, today));
 
   async function exportCsv() {
@@ -131,7 +135,17 @@ export function ExportScreen({ navigation, route }) {
         <ClientsField value={clientIds} onChange={setClientIds} />
         <ValueRow label={text.format} value={text.csv} />
       </Card>
-      {beyondFree && <Notice tone="blue" text={text.needsPro} />}
+      {!isPro && (
+        <Notice
+          tone="blue"
+          text={
+            beyondFree
+              ? text.needsPro
+              : text.freeUntil(formatDay(lastDayOf(weekOf(today, weekStartDay))))
+          }
+        />
+      )}
+      {isRunning && <Notice text={strings.summary.runningLeftOut} />}
       <LoadFailure query={preview} />
       {total && <Preview total={total} />}
     </Screen>

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../components/AppText';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { radius, shadow, space } from '../constants/theme';
 import { noticeCleared } from '../store/noticeSlice';
 
@@ -20,9 +21,9 @@ export function NoticeBar() {
   const backgroundColor = useTheme().palette.text;
   const bottom = useSafeAreaInsets().bottom + LIFT;
 
+  useAnnouncement(notice);
   useEffect(() => {
     if (!notice) return undefined;
-    AccessibilityInfo.announceForAccessibility(notice);
     const timer = setTimeout(() => dispatch(noticeCleared()), readingTime(notice));
     return () => clearTimeout(timer);
   }, [notice, dispatch]);

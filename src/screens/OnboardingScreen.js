@@ -14,13 +14,14 @@ import { useForm } from '../components/form/useForm';
 import { WEEK_START_OPTIONS } from '../components/options';
 import { Screen } from '../components/Screen';
 import { firstSettings, readSettingsForm } from '../domain/forms';
-import { useLocationPrompts } from '../hooks/useLocationPrompts';
+import { MAY_DECLINE_FIRST, useLocationPrompts } from '../hooks/useLocationPrompts';
 import { strings } from '../i18n/strings';
 import { finishOnboarding } from '../store/settingsActions';
+import { Restore } from './Restore';
 
 const text = strings.onboarding;
 
-function PermissionStep({ icon, words: { title, message, points, allow }, prompt, onDone }) {
+function PermissionStep({ icon, words: { title, message, points }, prompt, onDone }) {
   const prompts = useLocationPrompts();
   const ask = () => prompts.ask(prompt).then(onDone);
 
@@ -29,13 +30,23 @@ function PermissionStep({ icon, words: { title, message, points, allow }, prompt
       title={strings.appName}
       footer={
         <>
-          <ActionButton mode="filled" label={allow} disabled={prompts.isAsking} onPress={ask} />
-          <ActionButton mode="text" label={text.skip} onPress={() => onDone()} />
+          <ActionButton
+            mode="filled"
+            label={strings.common.continue}
+            disabled={prompts.isAsking}
+            onPress={ask}
+          />
+          {MAY_DECLINE_FIRST && (
+            <ActionButton mode="text" label={text.skip} onPress={() => onDone()} />
+          )}
         </>
       }
     >
       <Banner {...{ icon, title, message }} />
       <CheckList items={points} />
+      {prompt === 'foreground' && (
+        <Restore>{(button) => <ActionButton mode="text" {...button} />}</Restore>
+      )}
     </Screen>
   );
 }
@@ -60,6 +71,7 @@ function SetupStep() {
         />
         <TextField {...CURRENCY_FIELD} {...form.field('currency')} />
       </Card>
+      <Restore>{(button) => <ActionButton mode="text" {...button} />}</Restore>
     </Screen>
   );
 }

@@ -69,6 +69,7 @@ export function QuickActivitiesScreen({ navigation }) {
     if (await allowed('activities')) setNaming(type);
   }
 
+  const otherLabels = types.filter(({ id }) => id !== naming?.id).map(({ label }) => label);
   const saveName = ({ label }) =>
     dispatch(naming.id ? saveActivityType(naming.id, { label }) : addActivityType(label));
 
@@ -99,7 +100,7 @@ export function QuickActivitiesScreen({ navigation }) {
           title={naming.id ? text.rename : text.add}
           field={{ label: text.name, hint: naming.id && text.renameHint }}
           initialValues={{ label: naming.label }}
-          read={readActivityTypeForm}
+          read={(values) => readActivityTypeForm(values, otherLabels)}
           save={saveName}
           onClose={() => setNaming(null)}
         />

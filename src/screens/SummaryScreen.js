@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { ActionButton } from '../components/ActionButton';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Figure } from '../components/Figure';
 import { hoursAndKmOf, hoursOf, kmOf } from '../components/figures';
+import { formatDay, formatRange } from '../components/format';
 import { IconAction } from '../components/IconAction';
 import { LoadFailure } from '../components/LoadFailure';
 import { Fill, Row, Share } from '../components/Row';
@@ -14,9 +14,10 @@ import { Screen } from '../components/Screen';
 import { ValueRow } from '../components/ValueRow';
 import { space } from '../constants/theme';
 import { useMoney } from '../hooks/useMoney';
+import { useRunsWithin } from '../hooks/useRunsWithin';
 import { useWeek } from '../hooks/useWeek';
 import { strings } from '../i18n/strings';
-import { formatDay, formatRange } from '../utils/format';
+import { announce } from '../utils/announce';
 
 const { summary: text, figures } = strings;
 
@@ -67,8 +68,7 @@ function Totals({ summary: { total, byClient, byDay } }) {
 }
 
 function RunningNote({ week }) {
-  const runningSince = useSelector((state) => state.live.shift?.startAt);
-  if (!(runningSince >= week.from && runningSince < week.to)) return null;
+  if (!useRunsWithin(week)) return null;
   return (
     <AppText tone="muted" centred>
       {text.runningLeftOut}
@@ -80,14 +80,40 @@ export function SummaryScreen({ navigation }) {
   const [offset, setOffset] = useState(0);
   const { query, week, summary } = useWeek(offset);
 
+  function show(next) {
+    setOffset(next);
+    announce(text.weekName(next));
+  }
+
   return (
-    <Screen title={strings.tabs.Summary}>
+    <Screen
+      title={strings.tabs.Summary}
+      isTab
+      footer={
+        <Row wraps>
+          {offset !== 0 && (
+            <Share>
+              <ActionButton label={text.thisWeek} onPress={() => show(0)} />
+            </Share>
+          )}
+          <Share>
+            <ActionButton
+              mode="filled"
+              icon="export-variant"
+              label={strings.export.title}
+              onPress={() => navigation.navigate('Export', { range: week })}
+            />
+          </Share>
+        </Row>
+      }
+    >
       <Card tint="blue" style={styles.period}>
         <Row>
           <IconAction
             icon="chevron-left"
+            repeats
             label={text.previous}
-            onPress={() => setOffset(offset - 1)}
+            onPress={() => show(offset - 1)}
           />
           <Fill>
             <AppText variant="section" tone="blue" centred>
@@ -99,18 +125,14 @@ export function SummaryScreen({ navigation }) {
           </Fill>
           <IconAction
             icon="chevron-right"
+            repeats
             label={text.next}
-            onPress={() => setOffset(offset + 1)}
+            onPress={() => show(offset + 1)}
           />
         </Row>
       </Card>
-      {summary ? <Totals summary={summary} /> : <LoadFailure query={query} />}
       <RunningNote week={week} />
-      <ActionButton
-        icon="export-variant"
-        label={strings.export.title}
-        onPress={() => navigation.navigate('Export', { range: week })}
-      />
+      {summary ? <Totals summary={summary} /> : <LoadFailure query={query} />}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ const HEAD_START = 200;
  * way to any tap, so that it is ready when it is wanted.
  */
 export function TabPage({ children }) {
-  const isOpen = useSelector((state) => state.log.phase === 'open');
+  const isOpen = useSelector((state) => state.log.isOpen);
   const focused = useIsFocused();
   const [wanted, setWanted] = useState(false);
   if (focused && !wanted) setWanted(true);

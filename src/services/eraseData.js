@@ -1,20 +1,24 @@
 import { withDb, withTransaction } from '../db/connection';
 import { deleteEverything, scrubFiles } from '../db/erase';
-import { deleteCsvFiles } from './csvFiles';
-import { onboarded } from './flags';
-import { alignTracking, forgetUnsavedFixes, withGpsOff } from './tracking';
+import { onboarded } from '../db/flags';
+import { deleteDamagedFiles } from '../db/logFile';
+import { deleteSharedFiles } from './sharedFiles';
+import { forgetUnsavedFixes, withGpsOff } from './tracking';
 
-export async function eraseAllData() {
-  try {
-    await withGpsOff(async () => {
-      await withTransaction(deleteEverything);
-      forgetUnsavedFixes();
-      await onboarded.clear();
-      deleteCsvFiles();
-      await withDb(scrubFiles);
-    });
-  } finally {
-    // Where the erase failed, a running shift gets its GPS back.
-    alignTracking();
-  }
+/**
+ * Removes the traces of an emptied log. The flag goes last, so a log that is not set up under a flag
+ * that is set shows that this was cut short.
+ */
+export async function finishErasing() {
+  deleteSharedFiles();
+  await deleteDamagedFiles();
+  await withDb(scrubFiles);
+  await onboarded.clear();
 }
+
+export const eraseAllData = () =>
+  withGpsOff(async () => {
+    await withTransaction(deleteEverything);
+    forgetUnsavedFixes();
+    await finishErasing();
+  });

@@ -1,6 +1,8 @@
 import { replaceActivities } from '../db/activities';
+import { deleteDraft } from '../db/drafts';
 import { getShift, insertShift, updateShift } from '../db/shifts';
 import { readTrack } from '../db/tracks';
+import { draftName } from '../domain/drafts';
 import { measureShift } from '../domain/gps/measurement';
 import { figuresFor } from '../domain/shiftKm';
 
@@ -19,4 +21,5 @@ export async function saveShiftEdits(db, opened, form, now) {
   if (stored) await updateShift(db, opened.id, edits);
   else await insertShift(db, { ...opened, ...edits });
   await replaceActivities(db, opened.id, activities);
+  await deleteDraft(db, draftName(stored?.id));
 }

@@ -1,13 +1,18 @@
 import { withDb } from '../db/connection';
 import { listTimesheetShifts } from '../db/shifts';
-import { ofClients, timesheetCsv, timesheetName } from '../domain/timesheet';
-import { shareCsv } from '../services/csvFiles';
+import { ofClients } from '../domain/clients';
+import { timesheetName } from '../domain/fileNames';
+import { timesheetCsv } from '../domain/timesheet';
+import { strings } from '../i18n/strings';
 import { logEvent } from '../services/diagnostics';
+import { shareCsv } from '../services/sharedFiles';
 import { selectSettings } from './logSlice';
 
 export const exportTimesheet = (range, clientIds) => async (_, getState) => {
   const shifts = ofClients(await withDb((db) => listTimesheetShifts(db, range)), clientIds);
   const csv = timesheetCsv(shifts, selectSettings(getState()).roundingMinutes);
-  await shareCsv(timesheetName(range), csv);
+  const clientName =
+    clientIds.length === 1 ? (shifts[0]?.clientName ?? strings.noClient) : undefined;
+  await shareCsv(timesheetName(range, clientName), csv);
   logEvent('timesheet_exported');
 };

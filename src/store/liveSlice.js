@@ -19,6 +19,9 @@ const slice = createSlice({
     activityLogged(live, { payload: activity }) {
       live.activities.push(activity);
     },
+    activityUndone(live, { payload: id }) {
+      live.activities = live.activities.filter((activity) => activity.id !== id);
+    },
     gpsChanged(live, { payload: gps }) {
       live.gps = gps;
     },
@@ -30,7 +33,8 @@ const slice = createSlice({
     }),
 });
 
-export const { shiftStarted, trackChanged, activityLogged, gpsChanged } = slice.actions;
+export const { shiftStarted, trackChanged, activityLogged, activityUndone, gpsChanged } =
+  slice.actions;
 export const liveReducer = slice.reducer;
 
 export const selectLiveShift = (state) => state.live.shift;

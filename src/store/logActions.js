@@ -1,22 +1,27 @@
 import { listActivities, listActivityTypes } from '../db/activities';
 import { listClients } from '../db/clients';
-import { NewerDatabaseError, withDb, withTransaction } from '../db/connection';
+import { reportDamageTo, withDb, withTransaction } from '../db/connection';
+import { listDrafts } from '../db/drafts';
+import { mentions } from '../db/failures';
+import { onboarded } from '../db/flags';
 import { getSettings } from '../db/settings';
 import { getActiveShift } from '../db/shifts';
+import { strings } from '../i18n/strings';
 import { enableDiagnostics, logEvent } from '../services/diagnostics';
-import { eraseAllData } from '../services/eraseData';
-import { onboarded } from '../services/flags';
-import { logLoaded, onboardedChanged, opened, openFailed } from './logSlice';
+import { eraseAllData, finishErasing } from '../services/eraseData';
+import { flagRead, logFailed, logLoaded, opened, selectSettings } from './logSlice';
+import { noticeShown } from './noticeSlice';
 
 async function readLog(db) {
-  const shift = await getActiveShift(db);
-  return {
-    shift,
-    activities: shift ? await listActivities(db, shift.id) : [],
-    settings: await getSettings(db),
-    clients: await listClients(db),
-    activityTypes: await listActivityTypes(db),
-  };
+  const [shift, settings, clients, activityTypes, drafts] = await Promise.all([
+    getActiveShift(db),
+    getSettings(db),
+    listClients(db, Date.now()),
+    listActivityTypes(db),
+    listDrafts(db),
+  ]);
+  const activities = shift ? await listActivities(db, shift.id) : [];
+  return { shift, activities, settings, clients, activityTypes, drafts };
 }
 
 const showLog = (log) => (dispatch) => {
@@ -35,27 +40,42 @@ export const changeLog = (write) => async (dispatch) => {
   dispatch(showLog(log));
 };
 
-function reasonFor(error) {
-  if (error instanceof NewerDatabaseError) return 'newer';
-  return String(error?.message).includes('NoModificationAllowedError') ? 'otherTab' : 'unreadable';
+const reasonFor = (error) =>
+  error.reason ?? (mentions(error, /NoModificationAllowedError/) ? 'otherTab' : 'unreadable');
+
+/** The flag only lets a launch draw the tabs early, and tell a lost log from a new one. */
+export async function alignFlag(isSetUp) {
+  const isFlagged = await onboarded.isSet();
+  if (isSetUp && !isFlagged) await onboarded.set();
+  if (isFlagged && !isSetUp) await finishErasing();
 }
 
 export const openLog = () => async (dispatch) => {
+  reportDamageTo(() => dispatch(logFailed('damaged')));
+  onboarded.isSet().then(
+    (isSet) => dispatch(flagRead(isSet)),
+    () => {},
+  );
   try {
-    const flagRead = onboarded.isSet().then((isSet) => dispatch(onboardedChanged(isSet)));
-    await Promise.all([flagRead, dispatch(reloadLog())]);
+    const log = await withDb(readLog);
+    dispatch(showLog(log));
     dispatch(opened());
     logEvent('app_opened');
+    alignFlag(log.settings.isSetUp).catch(() => {});
   } catch (error) {
-    dispatch(openFailed(reasonFor(error)));
+    dispatch(logFailed(reasonFor(error)));
   }
 };
 
-export const eraseLog = () => async (dispatch) => {
+export const eraseLog = () => async (dispatch, getState) => {
   try {
     await eraseAllData();
-  } finally {
+  } catch (error) {
     await dispatch(reloadLog());
+    // An emptied log goes to onboarding, which takes away the dialog that would say so.
+    if (!selectSettings(getState()).isSetUp)
+      dispatch(noticeShown(strings.settings.eraseUnfinished));
+    throw error;
   }
-  dispatch(onboardedChanged(false));
+  await dispatch(reloadLog());
 };

@@ -6,26 +6,34 @@ import isEqual from 'fast-deep-equal';
 const slice = createSlice({
   name: 'log',
   initialState: {
-    phase: 'opening',
-    onboarded: false,
+    isOpen: false,
+    /** Why the log cannot be used, if it cannot. */
+    failure: null,
+    /** Counts restores, after which no screen may keep what it held. */
+    edition: 0,
+    isFlagged: false,
     settings: null,
     clients: [],
     activityTypes: [],
+    drafts: [],
     revision: 0,
   },
   reducers: {
-    onboardedChanged(log, { payload: onboarded }) {
-      log.onboarded = onboarded;
+    flagRead(log, { payload: isFlagged }) {
+      log.isFlagged = isFlagged;
     },
     opened(log) {
-      log.phase = 'open';
+      Object.assign(log, { isOpen: true, failure: null });
     },
-    openFailed(log, { payload: reason }) {
-      log.phase = reason;
+    logFailed(log, { payload: reason }) {
+      if (log.failure !== 'damaged') log.failure = reason;
+    },
+    logReplaced(log) {
+      log.edition += 1;
     },
     logLoaded(log, { payload }) {
       // A table that is unchanged keeps its identity, so that its screens are not drawn again.
-      for (const table of ['settings', 'clients', 'activityTypes']) {
+      for (const table of ['settings', 'clients', 'activityTypes', 'drafts']) {
         if (!isEqual(original(log)[table], payload[table])) log[table] = payload[table];
       }
       log.revision += 1;
@@ -33,9 +41,11 @@ const slice = createSlice({
   },
 });
 
-export const { logLoaded, onboardedChanged, opened, openFailed } = slice.actions;
+export const { flagRead, logFailed, logLoaded, logReplaced, opened } = slice.actions;
 export const logReducer = slice.reducer;
 
 export const selectSettings = (state) => state.log.settings;
 export const selectClients = (state) => state.log.clients;
 export const selectActivityTypes = (state) => state.log.activityTypes;
+export const selectDrafts = (state) => state.log.drafts;
+export const selectIsSetUp = ({ log }) => log.settings?.isSetUp ?? log.isFlagged;

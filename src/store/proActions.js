@@ -1,26 +1,35 @@
-import { SECOND } from '../domain/time';
-import { buyPro, getProStatus, restorePro } from '../services/billing';
+import { withDb } from '../db/connection';
+import { updateSettings } from '../db/settings';
+import { askBilling } from '../services/billing';
 import { logEvent } from '../services/diagnostics';
-import { withTimeout } from '../utils/async';
+import { selectSettings } from './logSlice';
 import { saveSettings } from './settingsActions';
 
-const BILLING_TIMEOUT = 15 * SECOND;
+let purchasesSeen = 0;
 
-/**
- * Resolves to whether Pro is owned. A failure keeps the last known status, and an answer that
- * comes after the timeout is still saved: a worker can spend longer in the store's own sheet.
- */
-const askBilling = (request) => (dispatch, getState) => {
-  const saved = request().then(async (status) => {
-    if (status !== 'purchased' && status !== 'free') throw new Error('Unknown store answer');
+/** Saves the store's answer, and resolves to it, or to "unsaved" for a purchase that was not. */
+const askAndSave = (request) => (dispatch, getState) => {
+  const purchasesBefore = purchasesSeen;
+  return askBilling(request, async (status) => {
     const isPro = status === 'purchased';
-    if (isPro && !getState().log.settings.isPro) logEvent('pro_unlocked');
-    await dispatch(saveSettings({ isPro, proCheckedAt: Date.now() }));
-    return isPro;
+    // An answer to a question that was asked before a purchase knows nothing of it.
+    if (!isPro && (status === 'pending' || purchasesSeen > purchasesBefore)) return status;
+    if (isPro) purchasesSeen += 1;
+    const proCheckedAt = Date.now();
+    if (isPro === selectSettings(getState()).isPro) {
+      await withDb((db) => updateSettings(db, { proCheckedAt })).catch(() => {});
+      return status;
+    }
+    try {
+      await dispatch(saveSettings({ isPro, proCheckedAt }));
+    } catch {
+      return isPro ? 'unsaved' : status;
+    }
+    if (isPro) logEvent('pro_unlocked');
+    return status;
   });
-  return withTimeout(saved, BILLING_TIMEOUT);
 };
 
-export const checkPro = () => askBilling(getProStatus);
-export const purchasePro = () => askBilling(buyPro);
-export const restorePurchase = () => askBilling(restorePro);
+export const checkPro = () => askAndSave('getProStatus');
+export const purchasePro = () => askAndSave('buyPro');
+export const restorePurchase = () => askAndSave('restorePro');

@@ -1,16 +1,15 @@
 import { insertActivityType, listActivityTypes, updateActivityType } from '../db/activities';
 import { updateSettings } from '../db/settings';
-import { onboarded } from '../services/flags';
 import { newId } from '../utils/newId';
-import { changeLog } from './logActions';
-import { onboardedChanged } from './logSlice';
+import { alignFlag, changeLog } from './logActions';
 
 export const saveSettings = (changes) => changeLog((db) => updateSettings(db, changes));
 
 export const finishOnboarding = (settings) => async (dispatch) => {
-  await dispatch(saveSettings(settings));
-  await onboarded.set();
-  dispatch(onboardedChanged(true));
+  // Both are tried again at the next launch.
+  await alignFlag(false).catch(() => {});
+  await dispatch(saveSettings({ ...settings, isSetUp: true }));
+  await alignFlag(true).catch(() => {});
 };
 
 export const addActivityType = (label) => changeLog((db) => insertActivityType(db, newId(), label));

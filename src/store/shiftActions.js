@@ -1,5 +1,6 @@
-import { insertActivities } from '../db/activities';
+import { deleteActivity, insertActivities } from '../db/activities';
 import { withDb } from '../db/connection';
+import { deleteDraft, saveDraft } from '../db/drafts';
 import { deleteShift } from '../db/shifts';
 import { saveShiftEdits } from '../services/shiftEditing';
 import {
@@ -9,8 +10,7 @@ import {
   startShift,
   stopShift,
 } from '../services/tracking';
-import { newId } from '../utils/newId';
-import { activityLogged, selectLiveShift, shiftStarted } from './liveSlice';
+import { activityLogged, activityUndone, selectLiveShift, shiftStarted } from './liveSlice';
 import { changeLog } from './logActions';
 import { selectSettings } from './logSlice';
 
@@ -23,12 +23,23 @@ export const stop = (shiftId, pickedEnd) => () => stopShift(shiftId, pickedEnd);
 
 export const resume = () => resumeQuietShift;
 
-export const logActivity = (fields) => async (dispatch, getState) => {
-  const activity = { id: newId(), ...fields };
-  await withDb((db) => insertActivities(db, selectLiveShift(getState()).id, [activity]));
+/** The shift may have finished while the activity's note was being typed. */
+export const logActivity = (shiftId, activity) => async (dispatch, getState) => {
+  const insert = (db) => insertActivities(db, shiftId, [activity]);
+  if (selectLiveShift(getState())?.id !== shiftId) return dispatch(changeLog(insert));
+  await withDb(insert);
   dispatch(activityLogged(activity));
   noteUse();
 };
+
+export const undoActivity = (id) => async (dispatch) => {
+  await withDb((db) => deleteActivity(db, id));
+  dispatch(activityUndone(id));
+};
+
+export const keepDraft = (draft) => () => withDb((db) => saveDraft(db, draft));
+
+export const dropDraft = (name) => changeLog((db) => deleteDraft(db, name));
 
 // Deleting a running shift, or correcting its start, can change whether GPS should be on.
 const changeShift = (write) => async (dispatch) => {

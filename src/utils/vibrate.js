@@ -1,3 +1,4 @@
-import { Vibration } from 'react-native';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
-export const vibrate = () => Vibration.vibrate(100);
+/** A light tap. iOS would turn a timed vibration into its full alert buzz. */
+export const vibrate = () => impactAsync(ImpactFeedbackStyle.Light).catch(() => {});

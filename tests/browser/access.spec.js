@@ -45,7 +45,7 @@ for (const [colorScheme, width, height, textScale] of [
     test('every screen passes axe, fits and has 48-point targets', async ({ worker, page }) => {
       test.slow();
       if (textScale > 1) await setTextScale(page, textScale);
-      await tour(worker, async (screen) => {
+      await tour(worker, test.info().outputPath('log.db'), async (screen) => {
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         const grave = violations
           .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -55,6 +55,11 @@ for (const [colorScheme, width, height, textScale] of [
         if (screen.startsWith('running-')) {
           await expect(worker.button('Stop shift')).toBeInViewport({ ratio: 1 });
         }
+        if (screen === 'running-searching' && textScale === 1) {
+          await expect(worker.text('Hold to add a note')).toBeInViewport({ ratio: 1 });
+        }
+        if (screen === 'summary')
+          await expect(worker.button('Export')).toBeInViewport({ ratio: 1 });
       });
     });
   });

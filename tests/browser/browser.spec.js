@@ -60,6 +60,9 @@ test.describe('on a touch screen', () => {
     await expect(last).not.toBeInViewport();
     await drag({ x: 160, y: 450 }, { x: 0, y: -350 });
     await expect(last).toBeInViewport();
+    // The add button is above the list, so it can cover no row.
+    const add = await worker.button('Add a shift').boundingBox();
+    expect(add.y + add.height).toBeLessThanOrEqual(56);
     await expect(worker.button('Save')).toBeHidden();
   });
 });
@@ -153,7 +156,7 @@ test('Delete all data leaves no marked text in the stored files', async ({ worke
   await worker.tap('Delete all data');
   await worker.fill({ 'Type DELETE to confirm': 'DELETE' });
   await worker.confirm('Delete');
-  await expect(worker.button('Allow location')).toBeVisible();
+  await expect(worker.button('Continue')).toBeVisible();
   expect(await page.evaluate(() => window.fakeGps.isOn())).toBe(false);
   expect(await holdsMark()).toBe(false);
 });

@@ -26,6 +26,7 @@ test.each([
   ['rate', '67,56 €', '67.56'],
   ['rate', '67.56\u00a0AUD', '67.56'],
   ['rate', '99c/km', '0.99'],
+  ['rate', '88.5c', '0.885'],
   ['rate', '0,985', '0.985'],
   ['rate', '10000', '10000.00'],
   ['override', '  ', null],
@@ -54,6 +55,10 @@ test.each([
   ['rate', '10000.01', /0 to 10000/],
   ['rate', '0.12345', /4 decimal places/],
   ['break', '0.5', /whole minutes/],
+  ['break', '1.00', /hours or minutes/],
+  ['rate', '0.99c', /dollars or cents/],
+  ['rate', '$0.99c', /dollars or cents/],
+  ['rate', '$99c', /dollars or cents/],
   ['break', '1:30', /plain number/],
 ])('the %s field refuses case %#', (field, typed, message) => {
   expect(FIELDS[field].safeParse(typed).error.issues[0].message).toMatch(message);
@@ -74,7 +79,9 @@ test('a name is trimmed, and its 80 characters may be emoji', () => {
   const read = (name) => readClientForm({ ...formOfClient(), hourlyRate: '1', name });
   expect(read(` ${'😀'.repeat(80)} `).data.name).toBe('😀'.repeat(80));
   expect(read('a'.repeat(81)).errors.name).toMatch('at most 80 characters. This has 81');
-  expect(read('  ').errors.name).toBe('Enter a name.');
+  for (const unseen of ['  ', '\u200b\u2060', '\u3164', '\u2800\ufe0f']) {
+    expect(read(unseen).errors.name).toBe('Enter a name.');
+  }
 });
 
 test.each([

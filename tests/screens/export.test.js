@@ -96,6 +96,6 @@ test('an export is kept for the app it was shared with, and cleared by a later o
     await phone.pass(hoursLater * HOUR);
     await fill(phone, { 'Last day': lastDay });
     await phone.tap('Export CSV');
-    expect(phone.files.stored.size).toBe(kept);
+    expect(phone.files.others().length).toBe(kept);
   }
 });

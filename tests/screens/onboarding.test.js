@@ -1,5 +1,5 @@
 import { openApp } from '../support/phone';
-import { choose, fill, NOT_SAVED, shows, typedIn } from './steps';
+import { choose, fill, lacks, NOT_SAVED, shows, typedIn } from './steps';
 
 const settingsOf = (phone) => phone.database.query('SELECT * FROM settings')[0];
 const firstLaunch = (options) => openApp({ onboarded: false, access: 'undetermined', ...options });
@@ -8,8 +8,8 @@ test.each(['ios', 'android'])('on %s it explains, asks twice and sets up, once',
   const phone = await firstLaunch({ os });
   shows('Location is used only while a shift runs.');
   expect(phone.gps.prompts).toEqual([]);
-  await phone.tap('Allow location');
-  await phone.tap('Allow all the time');
+  await phone.tap('Continue');
+  await phone.tap('Continue');
   expect(phone.gps.prompts.slice(0, 2)).toEqual(['foreground', 'always']);
 
   await fill(phone, { 'Default km rate': '0,88', Currency: 'nzd' });
@@ -27,14 +27,14 @@ test.each(['ios', 'android'])('on %s it explains, asks twice and sets up, once',
   shows('Start');
 });
 
-test('each permission can be skipped', async () => {
-  const phone = await firstLaunch();
+test('on Android each permission can be skipped', async () => {
+  const phone = await firstLaunch({ os: 'android' });
   await phone.tap('Not now');
   shows('Set up your timesheet');
   expect(phone.gps.prompts).toEqual([]);
 
   await phone.launch();
-  await phone.tap('Allow location');
+  await phone.tap('Continue');
   await phone.tap('Not now');
   shows('Set up your timesheet');
   expect(phone.gps.prompts).toEqual(['foreground']);
@@ -52,4 +52,27 @@ test('the locale’s currency can be corrected, and a failed write keeps it', as
   await phone.tap('Get started');
   shows(NOT_SAVED);
   expect(typedIn('Currency')).toBe('AUD');
+});
+
+test('on iOS the system’s prompt is the only place to refuse', async () => {
+  const phone = await firstLaunch({ os: 'ios' });
+  phone.gps.allows.always = false;
+  for (const step of ['Count your kilometres', /even when the app is closed or not in use/]) {
+    shows(step);
+    lacks(/^(Not now|Allow)/);
+    await phone.tap('Continue');
+  }
+  shows('Set up your timesheet');
+});
+
+test('a log that comes back from an iPhone’s backup is not set up again', async () => {
+  const phone = await firstLaunch({ access: 'always' });
+  await phone.tap('Continue');
+  await fill(phone, { 'Default km rate': '0.88', Currency: 'NZD' });
+  await phone.tap('Get started');
+  phone.storage.clear();
+  await phone.launch();
+
+  shows('Start');
+  expect(settingsOf(phone)).toMatchObject({ defaultKmRate: '0.88', currency: 'NZD' });
 });

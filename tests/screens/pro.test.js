@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SECOND } from '../../src/domain/time';
-import { openApp } from '../support/phone';
+import { createPhone, openApp } from '../support/phone';
 import { addClient, addShift, buyPro, fill, lacks, shows, typedIn } from './steps';
 
 const isPro = (phone) => phone.database.query('SELECT isPro FROM settings')[0].isPro === 1;
@@ -105,14 +105,62 @@ describe('a release build', () => {
     delete process.env.EXPO_PUBLIC_TEST_PURCHASES;
   });
 
-  test('cannot get Pro from the stand-in', async () => {
-    const phone = await openApp();
-    storeOf(phone).answerWith('purchased');
-    await buyPro(phone);
+  async function launchWith(billing) {
+    const phone = createPhone();
+    phone.nativeModules.ShiftLogBilling = { getProStatus: async () => 'free', ...billing };
+    await phone.launch();
+    return phone;
+  }
 
-    shows(UNREACHABLE);
-    lacks(/test purchase/);
+  test('with no store module says that it cannot sell Pro, and offers no retry', async () => {
+    const phone = await openApp();
+    await phone.tap('Settings');
+    lacks('Restore purchase');
+    await phone.tap('Unlock Pro');
+
+    shows('This build of the app cannot sell Pro.');
+    lacks(/test purchase|Buy Pro|Restore purchase/);
+  });
+
+  test('shows the store’s price, and a purchase that is pending', async () => {
+    const phone = await launchWith({
+      getProPrice: async () => 'A$14.99',
+      buyPro: async () => 'pending',
+    });
+    await phone.tap('Settings');
+    await phone.tap('Unlock Pro');
+    await phone.tap('Buy Pro for A$14.99');
+    shows(/waiting for approval or payment/);
     expect(isPro(phone)).toBe(false);
+  });
+
+  test('waits for as long as the store’s own sheet is up, with a three-function module', async () => {
+    let answer;
+    const phone = await launchWith({ buyPro: () => new Promise((done) => (answer = done)) });
+    await buyPro(phone);
+    await phone.setAppState('inactive');
+    await phone.pass(180 * SECOND);
+    await phone.foreground();
+    lacks(UNREACHABLE);
+    await phone.run(() => answer('purchased'));
+    shows('Pro is unlocked');
+  });
+
+  test('a slow launch check that says "free" does not undo a purchase made meanwhile', async () => {
+    let answer;
+    const getProStatus = () => new Promise((done) => (answer = done));
+    const phone = await launchWith({ getProStatus, buyPro: async () => 'purchased' });
+    await buyPro(phone);
+    await phone.run(() => answer('free'));
+    expect(isPro(phone)).toBe(true);
+  });
+
+  test('a purchase that cannot be saved is not blamed on the store', async () => {
+    const phone = await launchWith({ buyPro: async () => 'purchased' });
+    phone.database.failWrites();
+    await buyPro(phone);
+    shows(/You own Pro, but that could not be saved/);
+    lacks(UNREACHABLE);
   });
 
   test('uses the stand-in where its build setting asks', async () => {

@@ -40,13 +40,6 @@ test('built-in activities are hidden and reordered for free', async () => {
   ]);
 });
 
-test('the location row opens the system’s settings', async () => {
-  const phone = await openApp();
-  await phone.tap('Settings');
-  await phone.tap('Location settings');
-  expect(phone.settingsOpened).toEqual(['app']);
-});
-
 describe('Delete all data', () => {
   async function markedPhone() {
     const phone = await openApp();
@@ -82,7 +75,7 @@ describe('Delete all data', () => {
 
     await confirmWith(phone, 'DELETE ');
     expect(traces()).toEqual([false, false]);
-    expect(phone.files.stored.size).toBe(0);
+    expect(phone.files.others()).toEqual([]);
     expect(phone.gps.isOn()).toBe(false);
     expect(phone.database.query('SELECT isPro, diagnosticsEnabled FROM settings')).toEqual([
       { isPro: 1, diagnosticsEnabled: 0 },
@@ -94,7 +87,7 @@ describe('Delete all data', () => {
 
   test('that fails says so, and the running shift keeps its GPS', async () => {
     const phone = await markedPhone();
-    phone.database.failAt(/DELETE FROM/);
+    phone.database.failAt(/DELETE FROM trackPoints/);
     await confirmWith(phone, 'DELETE');
 
     shows(/Not everything could be deleted/);

@@ -218,7 +218,7 @@ test('the filter lapses when its client is deleted', async () => {
   await phone.tap('Shifts');
   await phone.tap('All clients');
   await phone.tap('Client A');
-  shows('No shifts yet');
+  shows('No shifts for this client');
   await phone.tap('Clients');
   await phone.tap(/^Client A, /);
   await phone.tap('Delete client');
@@ -227,17 +227,4 @@ test('the filter lapses when its client is deleted', async () => {
 
   shows('All clients');
   reads('shift-row', /^No client/);
-});
-
-test('the list shows local times after the phone changes time zone', async () => {
-  const phone = await openApp();
-  await addShift(phone, {});
-  reads('shift-row', /08:00 – 09:00/);
-  try {
-    setTimeZone('Australia/Brisbane');
-    await phone.pass(2000);
-    reads('shift-row', /07:00 – 08:00/);
-  } finally {
-    setTimeZone('Australia/Sydney');
-  }
 });

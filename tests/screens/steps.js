@@ -77,10 +77,47 @@ export function storeShifts(phone, shifts) {
   const { insertShift } = phone.require('src/db/shifts');
   const { newManualShift } = phone.require('src/domain/newShift');
   const { newId } = phone.require('src/utils/newId');
-  const blank = () => newManualShift({ id: newId(), settings: { defaultKmRate: '0' }, now: 0 });
+  const blank = () =>
+    newManualShift({
+      id: newId(),
+      settings: { defaultKmRate: '0' },
+      now: 0,
+      zone: phone.locale.timeZone,
+    });
   return phone.run(() =>
     withTransaction(async (db) => {
       for (const shift of shifts) await insertShift(db, { ...blank(), ...shift });
     }),
   );
+}
+
+/** The name of the control that matches. */
+export const shown = (label) => screen.getByLabelText(label).props.accessibilityLabel;
+
+/** Exports the week that Summary is on, and returns the file's text. */
+export async function exportWeek(phone) {
+  await phone.tap('Summary');
+  await phone.tap('Export');
+  await phone.tap('Export CSV');
+  return phone.files.shared.at(-1).text;
+}
+
+export async function eraseAll(phone) {
+  await phone.tap('Settings');
+  await phone.tap('Delete all data');
+  await fill(phone, { 'Type DELETE to confirm': 'DELETE' });
+  await phone.tap('Delete');
+}
+
+/** Returns the file's bytes. */
+export async function saveBackup(phone) {
+  await phone.tap('Settings');
+  await phone.tap(/^Save a backup: /);
+  await phone.tap('Save');
+  return phone.files.shared.at(-1).bytes;
+}
+
+export function pickBackup(phone, bytes) {
+  phone.files.toPick = bytes;
+  return phone.tap('Restore from a backup');
 }

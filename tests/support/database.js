@@ -1,19 +1,43 @@
 // expo-sqlite's async API over real SQLite.
+import { bytesOf } from './files';
 
-const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT)/;
+const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT|BACKUP)/;
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'busy_timeout'];
+const FOLDER = 'file:///documents/SQLite';
+const LOG = `${FOLDER}/shift-log.db`;
 
 const never = () => new Promise(() => {});
 
-/** The database file of one phone. `onKill` is told when a statement has killed the app. */
-export function createDatabase(bytes, onKill) {
-  const sqlite = new global.SqlJs.Database(bytes);
+/** sql.js would write into the array that it is given. */
+const sqliteOf = (file) =>
+  (file.sqlite ??= new global.SqlJs.Database(new Uint8Array(file.bytes ?? 0)));
+
+function isInTransaction(file) {
+  try {
+    sqliteOf(file).run('BEGIN; ROLLBACK');
+    return false;
+  } catch (error) {
+    return error.message.includes('within a transaction');
+  }
+}
+
+/** Ends a connection as a kill does: its pragmas and its uncommitted work are lost. */
+function disconnect(file) {
+  if (!file.sqlite) return;
+  if (isInTransaction(file)) file.sqlite.run('ROLLBACK');
+  file.sqlite.run(CONNECTION_PRAGMAS.map((name) => `PRAGMA ${name} = 0`).join(';'));
+}
+
+/** The databases among a phone's `stored` files. `onKill` is told when a trap has killed the app. */
+export function createDatabase(stored, bytes, onKill) {
+  stored.set(LOG, { bytes: bytes ?? [] });
+  const log = () => stored.get(LOG);
   let traps = [];
   let writesFail = false;
   let generation = 0;
 
-  function query(sql, values = []) {
-    const statement = sqlite.prepare(sql);
+  function query(file, sql, values = []) {
+    const statement = sqliteOf(file).prepare(sql);
     try {
       statement.bind(values);
       const rows = [];
@@ -25,33 +49,10 @@ export function createDatabase(bytes, onKill) {
     }
   }
 
-  function isInTransaction() {
-    try {
-      sqlite.run('BEGIN; ROLLBACK');
-      return false;
-    } catch (error) {
-      return error.message.includes('within a transaction');
-    }
-  }
-
   function sprungBy(sql) {
     const sprung = traps.filter((trap) => trap.pattern.test(sql) && trap.skip-- <= 0);
     traps = traps.filter((trap) => !sprung.includes(trap) || --trap.times > 0);
     return sprung[0];
-  }
-
-  function execute(sql, run) {
-    database.statements.push(sql);
-    const trap = sprungBy(sql);
-    if (trap?.kills) {
-      if (trap.after) run();
-      database.kills += 1;
-      onKill();
-      return never();
-    }
-    if (trap) throw new Error(trap.message);
-    if (writesFail && WRITE.test(sql)) throw new Error('database or disk is full');
-    return run();
   }
 
   const setTrap = (trap) => traps.push({ skip: 0, times: 1, ...trap });
@@ -62,9 +63,9 @@ export function createDatabase(bytes, onKill) {
     /** How many times a statement has killed it. */
     kills: 0,
     rowsRead: 0,
-    /** Shares the app's connection, so it also sees an open transaction's work. */
-    query,
-    isInTransaction,
+    /** Shares the app's connection to its log, so it also sees an open transaction's work. */
+    query: (sql, values) => query(log(), sql, values),
+    isInTransaction: () => isInTransaction(log()),
 
     /** Fails `times` statements that match, after letting `skip` of them through. */
     failAt: (pattern, options) => setTrap({ pattern, message: 'disk I/O error', ...options }),
@@ -72,11 +73,6 @@ export function createDatabase(bytes, onKill) {
     killAt: (pattern, options) => setTrap({ pattern, kills: true, ...options }),
     /** Whether a trap is still waiting for its statement. */
     isArmed: () => traps.length > 0,
-    /** As Android's collector does: the open connection is dead for good, and a new one works. */
-    destroyConnection() {
-      generation += 1;
-      database.disconnect();
-    },
     failWrites(fail = true) {
       writesFail = fail;
     },
@@ -84,41 +80,68 @@ export function createDatabase(bytes, onKill) {
       traps = [];
       writesFail = false;
     },
+    /** As Android's collector does: the open connection is dead for good, and a new one works. */
+    destroyConnection() {
+      generation += 1;
+      database.disconnect();
+    },
 
-    bytes() {
-      // sql.js closes and reopens the file to export it, which resets these.
-      const pragmas = CONNECTION_PRAGMAS.map(
-        (name) => `PRAGMA ${name} = ${Object.values(query(`PRAGMA ${name}`)[0])}`,
-      );
-      const file = Buffer.from(sqlite.export());
-      sqlite.run(pragmas.join(';'));
-      return file;
+    bytes: () => bytesOf(log()),
+    /** Changes the log's file behind the app's back. */
+    overwrite: (next) => Object.assign(log(), { sqlite: null, bytes: next }),
+    disconnect: () => stored.forEach(disconnect),
+    close: () => stored.forEach((file) => file.sqlite?.close()),
+
+    /** Runs a statement, or a change to a file, unless a trap stops it. */
+    execute(sql, run) {
+      database.statements.push(sql);
+      const trap = sprungBy(sql);
+      if (trap?.kills) {
+        if (trap.after) run();
+        database.kills += 1;
+        onKill();
+        return never();
+      }
+      if (trap) throw new Error(trap.message);
+      if (writesFail && WRITE.test(sql)) throw new Error('database or disk is full');
+      return run();
     },
-    /** Ends the connection as a kill does: its pragmas and its uncommitted work are lost. */
-    disconnect() {
-      if (isInTransaction()) sqlite.run('ROLLBACK');
-      sqlite.run(CONNECTION_PRAGMAS.map((name) => `PRAGMA ${name} = 0`).join(';'));
-    },
-    close: () => sqlite.close(),
 
     /** `whileAlive` wraps calls so that a dead runtime's never return. */
     moduleFor(whileAlive) {
-      function open() {
-        const own = generation;
+      function openDatabaseAsync(name, _, folder = FOLDER) {
+        const uri = `${folder}/${name}`;
+        const file = stored.get(uri) ?? { bytes: [] };
+        if (name !== ':memory:') stored.set(uri, file);
+        let own = generation;
         const send = (sql, run) => {
+          if (own === null) throw new Error('Access to closed resource');
           if (own !== generation) throw new Error('java.lang.NullPointerException');
-          return execute(sql, run);
+          return database.execute(sql, run);
         };
-        return whileAlive({
-          execAsync: (sql) => send(sql, () => void sqlite.exec(sql)),
-          runAsync: (sql, values) => send(sql, () => void query(sql, values)),
-          getAllAsync: (sql, values) => send(sql, () => query(sql, values)),
-          getFirstAsync: (sql, values) => send(sql, () => query(sql, values)[0] ?? null),
-          isInTransactionAsync: isInTransaction,
-          closeAsync: () => void database.disconnect(),
+        const calls = whileAlive({
+          execAsync: (sql) => send(sql, () => void sqliteOf(file).exec(sql)),
+          runAsync: (sql, values) => send(sql, () => void query(file, sql, values)),
+          getAllAsync: (sql, values) => send(sql, () => query(file, sql, values)),
+          getFirstAsync: (sql, values) => send(sql, () => query(file, sql, values)[0] ?? null),
+          isInTransactionAsync: () => isInTransaction(file),
+          closeAsync() {
+            own = null;
+            disconnect(file);
+          },
         });
+        return { ...calls, file, send };
       }
-      return whileAlive({ openDatabaseAsync: open });
+
+      const backupDatabaseAsync = ({ sourceDatabase, destDatabase: { file, send } }) =>
+        send('BACKUP', () => {
+          // SQLite must be able to read a file's header to write over it.
+          query(file, 'PRAGMA user_version');
+          const [{ foreign_keys: keys }] = query(file, 'PRAGMA foreign_keys');
+          Object.assign(file, { bytes: bytesOf(sourceDatabase.file), sqlite: null });
+          query(file, `PRAGMA foreign_keys = ${keys}`);
+        });
+      return whileAlive({ openDatabaseAsync, backupDatabaseAsync });
     },
   };
   return database;

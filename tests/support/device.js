@@ -4,6 +4,7 @@ import * as ReactNative from 'react-native';
 import { createDatabase } from './database';
 import { createFiles } from './files';
 import { createLocation } from './location';
+import { writeLog } from './logs';
 
 /** Monday 12 October 2026, 09:00 in Sydney. */
 export const MONDAY_9AM = Date.UTC(2026, 9, 11, 22);
@@ -20,6 +21,11 @@ const ACCESS = {
   off: { permission: 'always', switchedOn: false },
 };
 
+let emptyLog;
+beforeAll(async () => {
+  emptyLog = await writeLog(global.SqlJs);
+});
+
 const never = () => new Promise(() => {});
 const promisesSettled = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -28,7 +34,7 @@ export function createDevice({
   access = 'always',
   onboarded = true,
   now = MONDAY_9AM,
-  databaseBytes,
+  databaseBytes = onboarded ? emptyLog : undefined,
   locale,
   standIns,
   act = (work) => work(),
@@ -38,7 +44,8 @@ export function createDevice({
   let appState = 'background';
 
   const gps = createLocation(os, () => appState !== 'background');
-  const database = createDatabase(databaseBytes, () => phone.kill());
+  const files = createFiles(os);
+  const database = createDatabase(files.stored, databaseBytes, () => phone.kill());
   const storage = new Map(onboarded ? [['shift-log.db/onboarded', 'yes']] : []);
 
   const run = async (work) => {
@@ -75,7 +82,11 @@ export function createDevice({
         PERMISSIONS: { POST_NOTIFICATIONS: 'notifications' },
         ...whileAlive({ request: (permission) => gps.prompts.push(permission) && 'denied' }),
       },
-      Vibration: { vibrate() {} },
+      Keyboard: { dismiss: () => (phone.keyboard.isOpen = false) },
+      AccessibilityInfo: {
+        ...ReactNative.AccessibilityInfo,
+        announceForAccessibility: (text) => phone.announced.push(text),
+      },
     };
     return {
       'react-native': Object.setPrototypeOf(reactNative, ReactNative),
@@ -97,12 +108,19 @@ export function createDevice({
         setItem: (key, value) => void storage.set(key, value),
         removeItem: (key) => void storage.delete(key),
       }),
-      ...phone.files.modules,
+      'expo-haptics': {
+        ImpactFeedbackStyle: { Light: 'light' },
+        ...whileAlive({ impactAsync: (style) => phone.felt.push(style) }),
+      },
+      ...files.modulesFor((name, change) => {
+        if (runtime === own) database.execute(name, change);
+      }),
       ...standIns,
     };
   }
 
   function sendToTask(event) {
+    if (!runtime && gps.wakesWithoutJs) return gps.backlog.push(event);
     if (!runtime) phone.startRuntime();
     const task = runtime.tasks.get(gps.taskName);
     // Expo unregisters a task that the bundle has not defined.
@@ -130,7 +148,11 @@ export function createDevice({
     gps,
     database,
     storage,
-    files: createFiles(),
+    files,
+    /** What a screen reader was told, and the haptic taps that were felt. */
+    announced: [],
+    felt: [],
+    keyboard: { isOpen: false },
     nativeModules: {},
     settingsOpened: [],
     locale: {
@@ -139,6 +161,8 @@ export function createDevice({
       currencyCode: 'AUD',
       decimalSeparator: '.',
       uses24hourClock: true,
+      /** `Date` does not follow a change to this, as on a phone. */
+      timeZone: 'Australia/Sydney',
       ...locale,
     },
     /** What a new runtime evaluates. */
@@ -156,6 +180,7 @@ export function createDevice({
       appState = onScreen ? 'active' : 'background';
       global.reloadApp(nativeModules(runtime));
       phone.require(phone.entryFile);
+      gps.backlog.splice(0).forEach(sendToTask);
       return runtime.App;
     },
 

@@ -4,11 +4,8 @@ const initSqlJs = require('sql.js');
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    // Jest gives tests a copy of `process.env`, so the time zone can only be changed from out here.
-    this.global.setTimeZone = (zone) => {
-      process.env.TZ = zone;
-    };
-    this.global.setTimeZone('Australia/Sydney');
+    // Jest gives tests a copy of `process.env`, so the time zone can only be set from out here.
+    process.env.TZ = 'Australia/Sydney';
     // Compiled once for each worker, and clear of Expo's slow polyfills.
     this.global.SqlJs = await initSqlJs();
   }

@@ -22,12 +22,16 @@ export function createLocation(os, isOnScreen) {
   let lastSentAt = 0;
   let stillSince = null;
   let deferred = [];
+  let lastTaskFix = null;
 
   const isGranted = () => gps.permission === 'foreground' || gps.permission === 'always';
+
+  const canAskAgain = () => gps.permission === 'undetermined' || (isAndroid && gps.hasLapsed);
 
   const foregroundAnswer = () => ({
     granted: isGranted(),
     status: isGranted() ? 'granted' : gps.permission,
+    canAskAgain: canAskAgain(),
     ...(isAndroid
       ? { android: { accuracy: isGranted() ? (gps.precise ? 'fine' : 'coarse') : 'none' } }
       : { ios: { accuracy: gps.precise ? 'full' : 'reduced' } }),
@@ -51,6 +55,8 @@ export function createLocation(os, isOnScreen) {
   const gps = {
     /** One of undetermined, denied, foreground and always. */
     permission: 'always',
+    /** Android's "Only this time" has run out. It reads as denied. */
+    hasLapsed: false,
     precise: true,
     switchedOn: true,
     /** What the worker says to each prompt, and the prompts shown so far. */
@@ -72,6 +78,11 @@ export function createLocation(os, isOnScreen) {
     /** The fix that a request for the position gets. Null rejects. */
     here: null,
     finalFixRequests: 0,
+    /** Answers that request with the last fix as it was, however old. */
+    givesStaleFix: false,
+    /** iOS has woken the app with no JavaScript. Its events wait in the `backlog` for a launch. */
+    wakesWithoutJs: false,
+    backlog: [],
     /** How far the phone's clock is ahead of the time on its fixes. */
     clockAhead: 0,
 
@@ -90,6 +101,7 @@ export function createLocation(os, isOnScreen) {
       const isRationed = isAndroid && !isOnScreen() && !gps.task.foregroundService;
       if (isRationed && fix.t - newestSent < ANDROID_RATION) return [];
       newestSent = fix.t;
+      lastTaskFix = fix;
       deferred.push(fix);
       const wait = isOnScreen() ? 0 : (gps.task.deferredUpdatesInterval ?? 0);
       if (isAndroid && fix.t - lastSentAt < wait) return [];
@@ -103,6 +115,9 @@ export function createLocation(os, isOnScreen) {
       deferred = [];
       newestSent = 0;
       gps.watches.clear();
+      // Android restores a task without its interval or its batching.
+      if (isAndroid && gps.task)
+        gps.task = { ...gps.task, timeInterval: undefined, deferredUpdatesInterval: 0 };
     },
 
     moduleFor(whileAlive) {
@@ -111,7 +126,8 @@ export function createLocation(os, isOnScreen) {
         getForegroundPermissionsAsync: foregroundAnswer,
         getBackgroundPermissionsAsync: backgroundAnswer,
         requestForegroundPermissionsAsync() {
-          if (gps.permission === 'undetermined') {
+          if (canAskAgain()) {
+            gps.hasLapsed = false;
             gps.prompts.push('foreground');
             gps.permission = gps.allows.foreground ? 'foreground' : 'denied';
           }
@@ -143,10 +159,12 @@ export function createLocation(os, isOnScreen) {
           gps.watches.add(watch);
           return { remove: () => gps.watches.delete(watch) };
         },
-        getCurrentPositionAsync() {
+        getCurrentPositionAsync({ timeInterval }) {
           gps.finalFixRequests += 1;
           if (!gps.here || !isGranted()) throw refusal('ERR_CURRENT_LOCATION_IS_UNAVAILABLE');
-          return gps.locationOf({ ...gps.here, t: Date.now() });
+          const cached = isAndroid && Date.now() - lastTaskFix?.t < timeInterval && lastTaskFix;
+          const stale = gps.givesStaleFix ? gps.here : cached;
+          return gps.locationOf(stale || { ...gps.here, t: Date.now() });
         },
       };
       const orHanging = Object.entries(calls).map(([name, call]) => [

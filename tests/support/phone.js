@@ -10,14 +10,14 @@
 //
 // Query with the testing library's `screen`. `createPhone` takes the same options and launches
 // nothing; `phone.startRuntime()` then evaluates the entry file with no screen mounted.
-// More options: now, databaseBytes, locale ({ currencyCode, uses24hourClock }), standIns.
+// More options: now, databaseBytes, locale ({ currencyCode, timeZone }), standIns.
 // phone.database: query, bytes, failAt, killAt, failWrites, clearFaults. phone.shifts(): the rows.
-// phone.gps: see location.js. phone.files: shared, stored, writesFail. phone.run(work): any action.
+// phone.gps: see location.js. phone.files: see files.js. phone.run(work): any action.
 // Each launch has its own modules: reach them with phone.require('src/services/diagnostics').
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text, View } from 'react-native';
+import { BackHandler, Text, View } from 'react-native';
 
 import { createDevice } from './device';
 
@@ -47,13 +47,21 @@ function topmost(name) {
   return (labelled.length > 0 ? labelled : screen.getAllByText(name)).at(-1);
 }
 
-function withPart(shown, text) {
-  const date = new Date(shown);
+/** Does what a native picker does in its `timeZoneName`. Only UTC is modelled. */
+function withPart({ value, timeZoneName }, text) {
+  expect(timeZoneName).toBe('UTC');
+  const date = new Date(value);
   const [first, second, third] = text.split(/[-:]/).map(Number);
-  if (text.includes(':')) date.setHours(first, second);
-  else date.setFullYear(first, second - 1, third);
+  if (text.includes(':')) date.setUTCHours(first, second);
+  else date.setUTCFullYear(first, second - 1, third);
   return date;
 }
+
+const backHandlers = [];
+BackHandler.addEventListener = (_, handler) => {
+  backHandlers.push(handler);
+  return { remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1) };
+};
 
 export function createPhone(options = {}) {
   let androidPicker = null;
@@ -96,7 +104,12 @@ export function createPhone(options = {}) {
       await phone.pass(wait);
     },
 
+    /** Android's Back. */
+    back: () => phone.run(() => backHandlers.findLast((handler) => handler())),
+
+    /** Leaves the keyboard open, as a tap on a button does. */
     async type(label, text) {
+      phone.keyboard.isOpen = true;
       const field = screen.getAllByLabelText(label).findLast(({ type }) => type === 'TextInput');
       await phone.run(() => fireEvent.changeText(field, text));
       await phone.run(() => fireEvent(field, 'blur'));
@@ -105,7 +118,7 @@ export function createPhone(options = {}) {
     async pick(label, text) {
       await phone.tap(new RegExp(`^${label}: `), { wait: 0 });
       const picker = phone.os === 'ios' ? screen.getByTestId('picker-wheel').props : androidPicker;
-      await phone.run(() => picker.onValueChange({}, withPart(picker.value, text)));
+      await phone.run(() => picker.onValueChange({}, withPart(picker, text)));
       if (phone.os === 'ios') await phone.tap('Done', { wait: 0 });
     },
   });

@@ -131,3 +131,18 @@ test('cost: 20 minutes with storage full are about 10 times the work of 2', asyn
   expect(ratio).toBeGreaterThan(5);
   expect(ratio).toBeLessThan(12);
 });
+
+test('cost: a new runtime for each 2 s fix, as Android gives after a kill, changes nothing', async () => {
+  const play = (isRestored) =>
+    withShift(
+      async (phone) => {
+        const { fixes } = trace({ startAt: Date.now(), every: 2 }).drive(3000).stay(600);
+        await phone.travel(fixes, { afterBatch: isRestored ? phone.kill : undefined });
+        return { gpsKm: latestShift(phone).gpsKm, commits: commitsOf(phone) };
+      },
+      { os: 'android' },
+    );
+  const restored = await play(true);
+  expect(restored).toEqual(await play(false));
+  expect(restored.commits).toBeLessThan(60);
+});

@@ -11,6 +11,8 @@ export function journey(options) {
   const route = trace({ startAt: Date.now(), ...options });
   return {
     km: () => route.metres / 1000,
+    /** For a clock that has been set back. */
+    turnBack: (ms) => (route.now -= ms),
     next(draw) {
       const from = route.fixes.length;
       route.now = Math.max(route.now, Date.now());

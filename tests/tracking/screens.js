@@ -19,10 +19,10 @@ export async function confirmStop(phone, wait) {
 }
 
 /** The chip, and the one line that explains it, by their keys in the strings. */
-export function expectStatus(chip, cause) {
+export function expectStatus(chip, cause = 'none') {
   expect(screen.getByTestId('gps-chip')).toHaveTextContent(chips[chip]);
   const shown = Object.keys(causes).filter((key) => screen.queryByText(causes[key]));
-  expect(shown).toEqual(cause ? [cause] : []);
+  expect(shown).toEqual([cause]);
 }
 
 export const liveKm = () => parseFloat(screen.getByTestId('live-km').children.join(''));

@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '../../src/domain/time';
 import { createPhone, openApp } from '../support/phone';
 import { EAST, NORTH, SOUTH } from '../support/traces';
 import { expectKm, latestShift, PLATFORMS } from './helpers';
-import { confirmStop, liveKm, onShift } from './screens';
+import { confirmStop, liveKm, onShift, untrackedLines } from './screens';
 
 const ROLLOVER = 1024 * 7 * 24 * HOUR;
 
@@ -111,7 +111,7 @@ test('the task reopens a connection that Android has destroyed', async () => {
 });
 
 test('the task creates the database where there is none', async () => {
-  const phone = createPhone();
+  const phone = createPhone({ onboarded: false });
   const { phone: other } = await onShift();
   Object.assign(phone.gps, { taskName: other.gps.taskName, task: other.gps.task });
   await phone.deliver([{ t: Date.now(), lat: -33.87, lon: 151.2, accuracy: 5 }]);
@@ -138,4 +138,22 @@ test.each([
   expect(phone.gps.isOn()).toBe(false);
   await phone.tap('Start shift');
   expect(phone.gps.task).toMatchObject({ ...options, accuracy: os === 'ios' ? 5 : 4 });
+});
+
+test('iOS’s wake with no JavaScript counts its backlog at launch, with nothing to ask', async () => {
+  const { phone, go } = await withNoScreen('ios');
+  phone.gps.wakesWithoutJs = true;
+  await go((route) => aroundTheBlock(route.stay(3000, { every: 10 })));
+  expect(phone.isRunning()).toBe(false);
+  await phone.launch();
+  expect(liveKm()).toBeCloseTo(3, 1);
+  await confirmStop(phone);
+  expect(untrackedLines()).toEqual([]);
+});
+
+test('a task that Android restored gets its options back at the next launch', async () => {
+  const { phone } = await withNoScreen('android');
+  expect(phone.gps.task.timeInterval).toBeUndefined();
+  await phone.launch();
+  expect(phone.gps.task).toMatchObject({ timeInterval: 5000, deferredUpdatesInterval: 15000 });
 });

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radius, space } from '../../constants/theme';
@@ -7,6 +8,8 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Row, Share } from '../Row';
 import { ScrollArea } from '../ScrollArea';
+import { shielded } from '../TapShield';
+import { countDialog } from './openDialogs';
 
 /**
  * Every dialog is wrapped in this, and shown by being rendered. Its state then lives inside the
@@ -22,16 +25,24 @@ export const inPortal = (Content) =>
   };
 
 /**
- * `confirm` and `cancel` are button props. A tap outside cancels, unless the dialog `holdsInput`.
+ * `confirm` and `cancel` are button props. Android's Back cancels, and so does a tap outside unless
+ * the dialog `holdsInput`. One that `takesFocus` opens the keyboard itself.
  */
-export function AppDialog({ title, message, confirm, cancel, holdsInput, children }) {
+export function AppDialog({ title, message, confirm, cancel, holdsInput, takesFocus, children }) {
+  useEffect(countDialog, []);
+  useEffect(() => {
+    // The dialog makes room only for a keyboard that opens after it.
+    if (!takesFocus) Keyboard.dismiss();
+  }, [takesFocus]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
       <View style={styles.room}>
         <Dialog
           visible
           dismissable={Boolean(cancel) && !holdsInput}
-          onDismiss={cancel?.onPress}
+          dismissableBackButton={Boolean(cancel)}
+          onDismiss={cancel && shielded(cancel.onPress)}
           style={styles.dialog}
         >
           <View role="dialog" aria-modal aria-label={title} style={styles.body}>
@@ -62,6 +73,9 @@ export function AppDialog({ title, message, confirm, cancel, holdsInput, childre
     </KeyboardAvoidingView>
   );
 }
+
+/** For a dialog that holds no state of its own. */
+export const PlainDialog = inPortal(AppDialog);
 
 const styles = StyleSheet.create({
   room: { flex: 1 },

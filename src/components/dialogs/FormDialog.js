@@ -4,12 +4,15 @@ import { useForm } from '../form/useForm';
 import { Notice } from '../Notice';
 import { AppDialog, inPortal } from './AppDialog';
 
-/** Closes once `save` has succeeded, and otherwise keeps what was typed. `children` gets the form. */
+/**
+ * Closes once `save` has succeeded, and otherwise keeps what was typed. `children` gets the form.
+ * Without `read`, it only asks before a job that can take a while, or fail.
+ */
 export const FormDialog = inPortal((props) => {
-  const { title, message, confirm, failure = strings.errors.notSaved, onClose } = props;
+  const { title, message, confirm, takesFocus, failure = strings.errors.notSaved, onClose } = props;
   const form = useForm({
-    initialValues: props.initialValues,
-    read: props.read,
+    initialValues: props.initialValues ?? {},
+    read: props.read ?? (() => ({ errors: {} })),
     save: async (data) => {
       await props.save(data);
       onClose();
@@ -17,12 +20,12 @@ export const FormDialog = inPortal((props) => {
   });
   return (
     <AppDialog
-      {...{ title, message }}
+      {...{ title, message, takesFocus }}
       holdsInput
-      cancel={{ onPress: onClose }}
+      cancel={{ onPress: () => form.isSubmitting || onClose() }}
       confirm={{ label: strings.common.save, ...confirm, ...form.submitButton }}
     >
-      {props.children(form)}
+      {props.children?.(form)}
       {form.failed && <Notice tone="red" text={failure} />}
     </AppDialog>
   );
@@ -32,7 +35,7 @@ export const FormDialog = inPortal((props) => {
 export function TextDialog({ field, ...props }) {
   const [name] = Object.keys(props.initialValues);
   return (
-    <FormDialog {...props}>
+    <FormDialog takesFocus {...props}>
       {(form) => (
         <TextField autoFocus onSubmitEditing={form.submitForm} {...field} {...form.field(name)} />
       )}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { RevealContext } from '../ScrollArea';
+import { useAnnouncement } from '../useAnnouncement';
 
 /**
  * Puts an error or a hint under its field. Each new `attention` scrolls an error into view, and
@@ -12,6 +13,8 @@ import { RevealContext } from '../ScrollArea';
 export function FieldNote({ error, hint, attention, focused, testID, children }) {
   const reveal = use(RevealContext);
   const node = useRef(null);
+
+  useAnnouncement(error);
 
   const revealError = useEffectEvent(() => error && reveal(node.current));
   useEffect(() => {

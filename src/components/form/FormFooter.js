@@ -2,11 +2,13 @@ import { strings } from '../../i18n/strings';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Row, Share } from '../Row';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** The Save button, with `children` beside it and the reason for a failed save above. */
 export function FormFooter({ form, label = strings.common.save, children }) {
   const { notSaved, checkFields } = strings.errors;
   const problem = form.refused ? checkFields : form.failed && notSaved;
+  useAnnouncement(problem);
   return (
     <>
       {problem && (

@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 const askBeforeUnload = (event) => event.preventDefault();
 
 /** Leaves the screen once its form is done, and asks before unsaved edits are dropped. */
-export function LeaveGuard({ form }) {
+export function LeaveGuard({ form, onDiscard }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   const unsaved = form.dirty && !form.done;
@@ -32,7 +32,10 @@ export function LeaveGuard({ form }) {
         {...{ title, message }}
         label={discard}
         cancelLabel={keep}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
         onClose={() => setLeaving(null)}
       />
     )

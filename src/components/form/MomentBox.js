@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { withPicked } from '../../domain/time';
+import { withPart } from '../../domain/calendar';
 import { strings } from '../../i18n/strings';
-import { formatDay, formatTime, uses24HourClock } from '../../utils/format';
 import { AppDialog, inPortal } from '../dialogs/AppDialog';
+import { formatDay, formatTime, uses24HourClock } from '../format';
 import { PickerBox } from './PickerBox';
 
 const MODES = {
@@ -14,7 +14,7 @@ const MODES = {
   time: { icon: 'clock-outline', format: formatTime },
 };
 
-const WheelDialog = inPortal(({ title, mode, value, onPick, onClose }) => {
+const WheelDialog = inPortal(({ title, value, onPick, onClose, ...picker }) => {
   const [draft, setDraft] = useState(value);
   const themeVariant = useTheme().dark ? 'dark' : 'light';
   const confirm = () => {
@@ -28,7 +28,7 @@ const WheelDialog = inPortal(({ title, mode, value, onPick, onClose }) => {
       confirm={{ label: strings.common.done, onPress: confirm }}
     >
       <DateTimePicker
-        {...{ mode, themeVariant }}
+        {...{ ...picker, themeVariant }}
         display="spinner"
         value={draft}
         style={styles.wheel}
@@ -38,12 +38,15 @@ const WheelDialog = inPortal(({ title, mode, value, onPick, onClose }) => {
   );
 });
 
-/** Changes the date or the time of `value`, by `mode`, with the phone's own picker. */
+/**
+ * Changes the date or the time of `value`, a wall time, with the phone's own picker. The picker is
+ * held to UTC, so that it shows what the field does in any zone.
+ */
 export function MomentBox({ label, mode, value, error, onChange }) {
   const [wheelOpen, setWheelOpen] = useState(false);
   const { icon, format } = MODES[mode];
-  const picker = { mode, value: new Date(value) };
-  const onPick = (picked) => onChange(withPicked(value, mode, picked));
+  const picker = { mode, value: new Date(value), timeZoneName: 'UTC' };
+  const onPick = (picked) => onChange(withPart(value, mode, picked.getTime()));
 
   function open() {
     Keyboard.dismiss();

@@ -2,14 +2,37 @@ import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { MOST_NOTES } from '../../domain/limits';
+import { strings } from '../../i18n/strings';
 import { AppText } from '../AppText';
 import { FieldNote } from './FieldNote';
 import { useFieldLook } from './useFieldLook';
 
-export function TextField({ label, error, hint, attention, onChange, onFocus, onBlur, ...input }) {
+/** A paste this long is refused as it comes, since merely drawing it would freeze the form. */
+const FLOOD = 2 * MOST_NOTES;
+
+export function TextField({
+  label,
+  error: fault,
+  hint,
+  attention,
+  onChange,
+  onFocus,
+  onBlur,
+  ...input
+}) {
   const [focused, setFocused] = useState(false);
+  const [isFlooded, setFlooded] = useState(false);
+  const error = isFlooded ? strings.errors.flooded(MOST_NOTES) : fault;
   const { palette } = useTheme();
   const { box, labelProps } = useFieldLook({ error, focused });
+
+  function change(text) {
+    const isTooMuch = text.length > Math.max(FLOOD, input.value.length);
+    setFlooded(isTooMuch);
+    if (!isTooMuch) onChange(text);
+  }
+
   return (
     <FieldNote {...{ error, hint, attention, focused }} testID={`field ${label}`}>
       <View>
@@ -20,7 +43,7 @@ export function TextField({ label, error, hint, attention, onChange, onFocus, on
           autoComplete="off"
           placeholderTextColor={palette.muted}
           style={[box, input.multiline && styles.multiline]}
-          onChangeText={onChange}
+          onChangeText={change}
           onFocus={() => {
             setFocused(true);
             onFocus?.();

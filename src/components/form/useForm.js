@@ -5,12 +5,16 @@ import { oneAtATime } from '../../utils/async';
 
 /**
  * Formik over one of the domain's form readers. `save` gets the clean data, and can return false
- * to leave the form open. A save that fails leaves every value as it was typed.
+ * to leave the form open. A save that fails leaves every value as it was typed. With `isEager`, an
+ * error shows at once.
  */
-export function useForm({ initialValues, read, save }) {
+export function useForm({ initialValues, read, save, isEager }) {
   const [once] = useState(() => oneAtATime((job) => job()));
   const formik = useFormik({
     initialValues,
+    // Errors are read while drawing, so that they are never a keystroke behind.
+    validateOnChange: false,
+    validateOnBlur: false,
     validate: (values) => read(values).errors,
     onSubmit: (values, { setStatus }) =>
       once(async () => {
@@ -22,11 +26,14 @@ export function useForm({ initialValues, read, save }) {
         }
       }),
   });
-  const { values, errors, touched, submitCount, status } = formik;
+  const { values, touched, submitCount, status } = formik;
+  const { errors, data } = read(values);
   const [firstError] = Object.keys(errors);
 
   return {
     ...formik,
+    errors,
+    data,
     done: status === 'done',
     failed: status === 'failed',
     refused: submitCount > 0 && firstError !== undefined,
@@ -35,10 +42,10 @@ export function useForm({ initialValues, read, save }) {
       disabled: formik.isSubmitting || status === 'done',
     },
 
-    /** An error waits until its field has been changed and left, or Save has been tried. */
+    /** Otherwise an error waits until its field has been changed and left, or Save has been tried. */
     field: (name) => ({
       value: values[name],
-      error: submitCount > 0 || touched[name] ? errors[name] : undefined,
+      error: isEager || submitCount > 0 || touched[name] ? errors[name] : undefined,
       attention: name === firstError ? submitCount : 0,
       onChange: (value) => formik.setFieldValue(name, value),
       onBlur: () => values[name] !== initialValues[name] && formik.setFieldTouched(name),

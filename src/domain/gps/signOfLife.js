@@ -1,4 +1,4 @@
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 
 // Decides whether a launch asks about a shift that went quiet. `life` holds:
 //   aliveAt     the last fix, activity or use of the app
@@ -29,7 +29,9 @@ export const shiftTime = (life, now) => now + life.setBack;
 /** `notBefore` is a shift time that is known to have passed. */
 export function afterClockCheck(life, now, notBefore) {
   const lost = Math.max(life.aliveAt, notBefore) - shiftTime(life, now);
-  return lost > CLOCK_DRIFT ? { ...life, setBack: life.setBack + Math.round(lost) } : life;
+  if (lost <= CLOCK_DRIFT) return life;
+  // The last sign came a little before the change, and people set clocks by whole minutes.
+  return { ...life, setBack: life.setBack + MINUTE * Math.ceil((lost - SECOND) / MINUTE) };
 }
 
 const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;

@@ -1,6 +1,6 @@
-import { isUsableFix } from './geometry';
 import { isTooLong } from '../shiftTimes';
 import { MINUTE } from '../time';
+import { isUsableFix } from './geometry';
 import { canTrack } from './plan';
 
 /** Longer than the slowest cadence of a working phone, 30 s, plus Android's batching. */
@@ -29,7 +29,7 @@ export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, s
   if (saveFailed) return { chip: 'paused', cause: 'saveFailed' };
   if (signal.misdated >= MISDATED_IN_A_ROW) return { chip: 'weak', cause: 'wrongDate' };
   if (paused && foregroundOnly) return { chip: 'paused', cause: foregroundOnly };
-  if (isFresh(signal.usableAt)) return { chip: 'tracking', cause: foregroundOnly };
+  if (isFresh(signal.usableAt)) return { chip: 'tracking', cause: foregroundOnly ?? 'none' };
   if (isFresh(signal.inaccurateAt)) return { chip: 'weak', cause: 'inaccurate' };
   return { chip: 'weak', cause: signal.usableAt === null ? 'searching' : 'silent' };
 }

@@ -12,11 +12,13 @@ import { SIGHTING_S } from './thinning';
 /** The mean pace of a walk, with its short waits. */
 const WALK_MPS = { least: 0.85, usual: 1.2, most: 1.8 };
 /** Faster than anyone walks, with room for error. */
-const FAST_MPS = 2.6;
+const FAST_MPS = 2.7;
 /** A walker's position can leap this far at a vehicle's pace. */
 const DRIVE_M = 200;
 /** A longer pause ends a trip. Red lights and pick-ups are shorter. */
 const STAY = 4.5 * MINUTE;
+/** A still phone's last sighting is old, so setting off is dated from the first point on the way. */
+const FIRST_STEP = 5 * SECOND;
 /** This much slow going at either end of a drive is parking. */
 const PARKING_M = 240;
 /** This much slow going between two drives is always traffic. */
@@ -49,9 +51,11 @@ function stretchOf({ start, end, setOffAt }) {
   const hasStay = end.t - setOffAt > STAY && !(isWalkingPace(pace) && metres < SILENT_WALK_M);
   const isFast = pace >= FAST_MPS || (hasStay && isSilent && metres >= SILENT_DRIVE_M);
   const needed = Math.round((metres * SECOND) / (isFast ? SILENT_DRIVE_MPS : WALK_MPS.usual));
-  const from = hasStay ? Math.max(setOffAt, end.t - needed) : setOffAt;
+  const isSettingOff = setOffAt !== start.t;
+  const taken = isSettingOff && !isSilent ? FIRST_STEP : hasStay ? needed : Infinity;
+  const from = Math.max(setOffAt, end.t - taken);
   // A still phone is seen more often than its sightings are saved.
-  const silentFrom = end.previousAt + (setOffAt === start.t ? 0 : SIGHTING_S * SECOND);
+  const silentFrom = end.previousAt + (isSettingOff ? SIGHTING_S * SECOND : 0);
   return {
     from,
     to: end.t,

@@ -2,21 +2,21 @@ import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { activityIcon } from '../../constants/activityIcons';
-import { radius, space } from '../../constants/theme';
-import { strings } from '../../i18n/strings';
-import { formatTime } from '../../utils/format';
-import { vibrate } from '../../utils/vibrate';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Share } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
+import { activityIcon } from '../../constants/activityIcons';
+import { radius, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { announce } from '../../utils/announce';
+import { vibrate } from '../../utils/vibrate';
 
 /** How long the tick shows. A second tap in that time is taken for a slip. */
 const TICK_TIME = 1000;
 
 /** `onLog` resolves to whether the activity was saved. */
-export const ActivityTile = memo(function ActivityTile({ type, lastAt, times, onLog, onNote }) {
+export const ActivityTile = memo(function ActivityTile({ type, lastTime, times, onLog, onNote }) {
   const { palette } = useTheme();
   const [phase, setPhase] = useState('ready');
   const ticked = phase === 'ticked';
@@ -31,7 +31,10 @@ export const ActivityTile = memo(function ActivityTile({ type, lastAt, times, on
     if (phase !== 'ready') return;
     setPhase('saving');
     const saved = await onLog(type);
-    if (saved) vibrate();
+    if (saved) {
+      vibrate();
+      announce(strings.activities.announced(type.label));
+    }
     setPhase(saved ? 'ticked' : 'ready');
   }
 
@@ -52,8 +55,8 @@ export const ActivityTile = memo(function ActivityTile({ type, lastAt, times, on
         <Icon name={ticked ? 'check' : activityIcon(type.id)} tone={ticked ? 'green' : 'blue'} />
         <AppText centred>{type.label}</AppText>
         {times > 0 && (
-          <AppText variant="caption" tone="green" aria-live="polite" centred>
-            {strings.activities.logged(formatTime(lastAt), times)}
+          <AppText variant="caption" tone="green" testID="tally" centred>
+            {strings.activities.logged(lastTime, times)}
           </AppText>
         )}
       </Touchable>
@@ -64,7 +67,7 @@ export const ActivityTile = memo(function ActivityTile({ type, lastAt, times, on
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: 80,
+    minHeight: 92,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.xs,

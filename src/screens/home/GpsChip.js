@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { cappedText, radius, space } from '../../constants/theme';
-import { strings } from '../../i18n/strings';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { cappedText, radius, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
 
 const LOOKS = {
   tracking: { tone: 'green', icon: 'crosshairs-gps' },

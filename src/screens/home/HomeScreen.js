@@ -1,33 +1,38 @@
 import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ShiftButton } from './ShiftButton';
+import { clockIn } from '../../components/format';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { activeClients, lastUsedClient } from '../../domain/clients';
 import { useStopping } from '../../hooks/useStopping';
 import { strings } from '../../i18n/strings';
 import { selectLiveShift } from '../../store/liveSlice';
-import { selectClients } from '../../store/logSlice';
+import { selectClients, selectDrafts } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { start } from '../../store/shiftActions';
-import { formatTime } from '../../utils/format';
 import { ClientPicker } from './ClientPicker';
-import { GpsNotice } from './GpsNotice';
+import { LoggedWork } from './LoggedWork';
+import { NoteDialog } from './NoteDialog';
 import { QuickActivities } from './QuickActivities';
 import { RunningCard } from './RunningCard';
+import { ShiftButton } from './ShiftButton';
 import { StopDialogs } from './StopDialogs';
-import { ThisWeek } from './ThisWeek';
 import { TodayCard } from './TodayCard';
+
+const { home } = strings;
 
 export function HomeScreen({ navigation }) {
   const dispatch = useDispatch();
   const shift = useSelector(selectLiveShift);
   const clients = activeClients(useSelector(selectClients));
+  const [draft] = useSelector(selectDrafts);
   // Undefined until the worker picks, and null for "No client".
   const [pickedId, setPickedId] = useState();
+  const [noting, setNoting] = useState(null);
   const openShift = (shiftId) => navigation.navigate('ShiftDetail', { shiftId });
-  const stopping = useStopping(shift, openShift);
+  // A worker who went on to something else during the wait is left to it.
+  const stopping = useStopping(shift, (id) => navigation.isFocused() && !noting && openShift(id));
 
   // The grid is most of the drawing, so Start shows the running shift without waiting for it.
   const showsGrid = useDeferredValue(shift !== null);
@@ -36,7 +41,7 @@ export function HomeScreen({ navigation }) {
   const client = pickedId === null ? null : (picked ?? lastUsedClient(clients));
 
   async function startShift() {
-    if (await dispatch(orNotify(start(client), strings.home.notStarted))) setPickedId(undefined);
+    if (await dispatch(orNotify(start(client), home.notStarted))) setPickedId(undefined);
   }
 
   return (
@@ -57,18 +62,36 @@ export function HomeScreen({ navigation }) {
         state={shift ? (stopping.busy ? 'stopping' : 'running') : 'idle'}
         onPress={shift ? stopping.begin : startShift}
       />
+      {shift && stopping.unsavedEnd !== null && (
+        <Notice
+          tone="red"
+          text={home.notStopped(clockIn(shift.zone).time(stopping.unsavedEnd))}
+          action={{ label: strings.common.retry, onPress: stopping.begin }}
+        />
+      )}
+      {draft && (
+        <Notice
+          tone="blue"
+          text={home.draft}
+          action={{ label: home.openDraft, onPress: () => openShift(draft.shiftId) }}
+        />
+      )}
       {shift ? (
         <>
-          {stopping.unsavedEnd && (
-            <Notice tone="red" text={strings.home.notStopped(formatTime(stopping.unsavedEnd))} />
+          {showsGrid && (
+            <QuickActivities
+              shiftId={shift.id}
+              startAt={shift.startAt}
+              zone={shift.zone}
+              onNote={setNoting}
+            />
           )}
-          <GpsNotice shift={shift} />
-          {showsGrid && <QuickActivities startAt={shift.startAt} />}
           <StopDialogs shift={shift} stopping={stopping} />
         </>
       ) : (
-        <ThisWeek />
+        <LoggedWork onOpen={openShift} />
       )}
+      {noting && <NoteDialog {...noting} onClose={() => setNoting(null)} />}
     </Screen>
   );
 }

@@ -1,52 +1,93 @@
 import { memo, useCallback, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
+import { ActionButton } from '../../components/ActionButton';
+import { ActivityLine } from '../../components/ActivityLine';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FormDialog } from '../../components/dialogs/FormDialog';
-import { TextField } from '../../components/form/TextField';
-import { ActivityTile } from './ActivityTile';
-import { Row } from '../../components/Row';
-import { ActivityLine } from '../../components/ActivityLine';
-import { readActivityForm } from '../../domain/forms';
+import { clockIn } from '../../components/format';
+import { Fill, Row } from '../../components/Row';
+import { cappedText, space, TARGET } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
+import { selectLiveShift, selectSetBack } from '../../store/liveSlice';
 import { selectActivityTypes } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
-import { logActivity } from '../../store/shiftActions';
-import { formatTimeFrom } from '../../utils/format';
+import { logActivity, undoActivity } from '../../store/shiftActions';
+import { newId } from '../../utils/newId';
+import { ActivityTile } from './ActivityTile';
 
 const text = strings.activities;
 
-const activityNow = (type) => ({ activityTypeId: type.id, at: Date.now(), note: '' });
+/** One that is tapped while the shift is finishing still lies inside it. */
+function activityNow(type, state) {
+  const at = selectLiveShift(state).endAt ?? Date.now() + selectSetBack(state);
+  return { id: newId(), activityTypeId: type.id, at, note: '' };
+}
 
-export const QuickActivities = memo(function QuickActivities({ startAt }) {
+/** `onNote` is given what `NoteDialog` needs. */
+export const QuickActivities = memo(function QuickActivities({ shiftId, startAt, zone, onNote }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const types = useSelector(selectActivityTypes);
   const logged = useSelector((state) => state.live.activities);
-  const [noting, setNoting] = useState(null);
+  const [tappedId, setTappedId] = useState(null);
 
-  const log = useCallback((type) => dispatch(orNotify(logActivity(activityNow(type)))), [dispatch]);
-  const note = useCallback((type) => setNoting(activityNow(type)), []);
+  const log = useCallback(
+    (type) => {
+      const activity = activityNow(type, store.getState());
+      setTappedId(activity.id);
+      return dispatch(orNotify(logActivity(shiftId, activity)));
+    },
+    [dispatch, store, shiftId],
+  );
+  const note = useCallback(
+    (type) => onNote({ shiftId, title: type.label, activity: activityNow(type, store.getState()) }),
+    [onNote, store, shiftId],
+  );
   const labelOf = ({ activityTypeId }) => types.find(({ id }) => id === activityTypeId).label;
+  const clock = clockIn(zone);
   const shown = types.filter(({ hidden }) => !hidden);
   const newestFirst = [...logged].reverse();
+  const undoable = logged.find(({ id }) => id === tappedId);
 
   return (
     <>
       {shown.length > 0 && (
-        <Card title={text.quickTitle}>
+        <Card style={styles.grid}>
+          <Row style={styles.heading}>
+            <Fill>
+              <AppText variant="section" role="heading" aria-level={2} {...cappedText}>
+                {text.quickTitle}
+              </AppText>
+              <AppText variant="caption" tone="muted" {...cappedText}>
+                {text.quickHint}
+              </AppText>
+            </Fill>
+            {/* Its room is always kept, so that the tiles never move. */}
+            <View style={styles.undo}>
+              {undoable && (
+                <ActionButton
+                  label={text.undo}
+                  aria-label={text.undoNamed(labelOf(undoable))}
+                  textProps={cappedText}
+                  onPress={() => dispatch(orNotify(undoActivity(undoable.id)))}
+                />
+              )}
+            </View>
+          </Row>
           <Row wraps>
             {shown.map((type) => {
               const ofType = newestFirst.filter(({ activityTypeId }) => activityTypeId === type.id);
-              const tally = { lastAt: ofType[0]?.at, times: ofType.length };
+              const tally = {
+                lastTime: ofType[0] && clock.time(ofType[0].at),
+                times: ofType.length,
+              };
               return (
                 <ActivityTile key={type.id} type={type} {...tally} onLog={log} onNote={note} />
               );
             })}
           </Row>
-          <AppText variant="caption" tone="muted" centred>
-            {text.quickHint}
-          </AppText>
         </Card>
       )}
       {logged.length > 0 && (
@@ -56,22 +97,17 @@ export const QuickActivities = memo(function QuickActivities({ startAt }) {
               key={activity.id}
               activity={activity}
               label={labelOf(activity)}
-              time={formatTimeFrom(startAt, activity.at)}
+              time={clock.timeFrom(startAt, activity.at)}
             />
           ))}
         </Card>
       )}
-      {noting && (
-        <FormDialog
-          title={labelOf(noting)}
-          initialValues={noting}
-          read={readActivityForm}
-          save={(activity) => dispatch(logActivity(activity))}
-          onClose={() => setNoting(null)}
-        >
-          {(form) => <TextField label={text.note} multiline autoFocus {...form.field('note')} />}
-        </FormDialog>
-      )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  grid: { paddingTop: space.sm, gap: space.sm },
+  heading: { minHeight: TARGET },
+  undo: { width: 88 },
 });

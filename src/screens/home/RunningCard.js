@@ -1,28 +1,33 @@
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { inKm } from '../../components/figures';
-import { GpsChip } from './GpsChip';
+import { clockIn, formatElapsed } from '../../components/format';
 import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, radius, space } from '../../constants/theme';
+import { dayOf } from '../../domain/calendar';
+import { wallOf } from '../../domain/zones';
 import { useClock } from '../../hooks/useClock';
-import { useGpsStatus } from '../../hooks/useGpsStatus';
 import { strings } from '../../i18n/strings';
-import { formatElapsed, formatTime } from '../../utils/format';
+import { selectSetBack } from '../../store/liveSlice';
+import { GpsStatus } from './GpsStatus';
 
 const { home } = strings;
 
-function Elapsed({ shift: { startAt, endAt } }) {
-  const elapsed = useClock((now) => formatElapsed((endAt ?? now) - startAt));
-  const label = home.since(formatTime(startAt));
+function Elapsed({ shift: { startAt, endAt, zone } }) {
+  const setBack = useSelector(selectSetBack);
+  const unsavedEnd = useSelector((state) => state.live.gps.unsavedEnd);
+  const elapsed = useClock((now) =>
+    formatElapsed((endAt ?? unsavedEnd ?? now + setBack) - startAt),
+  );
+  const today = useClock((now) => dayOf(wallOf(now + setBack, zone)));
+  const { time, dayAndTime } = clockIn(zone);
+  const label = home.since((dayOf(wallOf(startAt, zone)) === today ? time : dayAndTime)(startAt));
   return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...cappedText} />;
-}
-
-function LiveChip({ shift }) {
-  return <GpsChip chip={useGpsStatus(shift, 'chip')} />;
 }
 
 export function RunningCard({ shift, onEdit }) {
@@ -51,12 +56,12 @@ export function RunningCard({ shift, onEdit }) {
           {home.gpsBeside(inKm(shift.gpsKm))}
         </AppText>
       )}
-      <LiveChip shift={shift} />
+      <GpsStatus shift={shift} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.sm, borderRadius: radius.prominent },
+  card: { paddingVertical: space.sm, gap: space.sm, borderRadius: radius.prominent },
   figures: { justifyContent: 'space-around' },
 });

@@ -1,14 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { cappedText, radius, shadow, space } from '../../constants/theme';
-import { strings } from '../../i18n/strings';
-import { vibrate } from '../../utils/vibrate';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { cappedText, radius, shadow, space } from '../../constants/theme';
+import { strings } from '../../i18n/strings';
+import { vibrate } from '../../utils/vibrate';
 
 const { home } = strings;
 
@@ -18,17 +17,11 @@ const STATES = {
   stopping: { tone: 'red', text: home.stopping, label: home.stoppingLabel },
 };
 
-/** The second half of a double tap on Start would land on Stop. */
-const DOUBLE_TAP = 600;
-
 export function ShiftButton({ state, onPress }) {
   const { palette } = useTheme();
-  const startedAt = useRef(-Infinity);
   const { tone, icon, text, label } = STATES[state];
 
   function press() {
-    if (Math.abs(Date.now() - startedAt.current) < DOUBLE_TAP) return;
-    if (state === 'idle') startedAt.current = Date.now();
     vibrate();
     onPress();
   }

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { formatLongDay, formatTime } from '../../components/format';
 import { cappedText } from '../../constants/theme';
 import { startOfClockMinute } from '../../domain/time';
+import { wallOf } from '../../domain/zones';
 import { useClock } from '../../hooks/useClock';
-import { formatLongDay, formatTime } from '../../utils/format';
 
 export function TodayCard() {
-  const minute = useClock(startOfClockMinute);
+  const minute = useClock((now, zone) => startOfClockMinute(wallOf(now, zone)));
   return (
     <Card style={styles.card}>
       <AppText variant="value" role="heading" aria-level={1} {...cappedText}>

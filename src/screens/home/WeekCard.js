@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { radius, space } from '../../constants/theme';
-import { hoursText } from '../../domain/decimals';
-import { strings } from '../../i18n/strings';
-import { formatLongDay, formatWeekday } from '../../utils/format';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { hoursOf, kmOf } from '../../components/figures';
+import { formatLongDay, formatWeekday } from '../../components/format';
 import { Row } from '../../components/Row';
+import { radius, space } from '../../constants/theme';
+import { hoursText } from '../../domain/decimals';
+import { strings } from '../../i18n/strings';
 
 const { figures, common } = strings;
 
@@ -31,7 +31,7 @@ function DayCell({ total, isToday }) {
         {formatWeekday(total.day)}
       </AppText>
       <AppText variant="strong" {...CELL_TEXT}>
-        {new Date(total.day).getDate()}
+        {new Date(total.day).getUTCDate()}
       </AppText>
       <AppText variant="caption" tone={worked ? 'blue' : 'muted'} {...CELL_TEXT}>
         {worked ? hoursText(total.minutes, 1) : common.unknown}

@@ -3,9 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { TextDialog } from '../../components/dialogs/FormDialog';
+import { PurchaseProgress } from '../../components/PurchaseProgress';
 import { Screen } from '../../components/Screen';
 import { SettingRow, SwitchRow } from '../../components/SettingRow';
-import { PurchaseProgress } from '../../components/PurchaseProgress';
 import { readEraseForm } from '../../domain/forms';
 import { useLocationPrompts } from '../../hooks/useLocationPrompts';
 import { usePurchase } from '../../hooks/usePurchase';
@@ -14,6 +14,7 @@ import { eraseLog } from '../../store/logActions';
 import { selectSettings } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { saveSettings } from '../../store/settingsActions';
+import { BackupSettings } from './BackupSettings';
 import { TimesheetSettings } from './TimesheetSettings';
 
 const { settings: text, pro } = strings;
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen title={strings.tabs.Settings}>
       <TimesheetSettings onEditActivities={() => navigation.navigate('QuickActivities')} />
+      <BackupSettings />
       <Card title={pro.title}>
         <SettingRow icon="star-outline" label={pro.status} value={isPro ? pro.title : pro.free} />
         {!isPro && (
@@ -37,12 +39,14 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('Paywall')}
           />
         )}
-        <SettingRow
-          icon="restore"
-          label={pro.restore}
-          disabled={request.waiting}
-          onPress={request.restore}
-        />
+        {request.canSell && (
+          <SettingRow
+            icon="restore"
+            label={pro.restore}
+            disabled={request.waiting}
+            onPress={request.restore}
+          />
+        )}
         <PurchaseProgress {...request} />
       </Card>
       <Card title={text.privacyCard}>
@@ -59,6 +63,11 @@ export function SettingsScreen({ navigation }) {
           {...(prompts.offers('settings')
             ? { onPress: () => prompts.ask('settings') }
             : { hint: text.locationInBrowser })}
+        />
+        <SettingRow
+          icon="shield-account-outline"
+          label={text.privacyPolicy}
+          onPress={() => navigation.navigate('Privacy')}
         />
         <SettingRow
           icon="delete-outline"

@@ -62,6 +62,7 @@ export function KilometresCard({ form, gps, km, shift, setBack }) {
         trips={gps.trips}
         untracked={gps.untracked}
         startAt={values.startAt}
+        zone={shift.zone}
         onChange={(change) => setValues((now) => withTripChoices(now, change(now.tripChoices)))}
       />
     </Card>

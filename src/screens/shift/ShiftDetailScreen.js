@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { LoadFailure } from '../../components/LoadFailure';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { lastUsedClient } from '../../domain/clients';
 import { newTrack } from '../../domain/gps/track';
@@ -10,13 +11,23 @@ import { useShiftRecord } from '../../hooks/useShiftRecord';
 import { strings } from '../../i18n/strings';
 import { selectClients, selectSettings } from '../../store/logSlice';
 import { newId } from '../../utils/newId';
+import { phoneZone } from '../../utils/phoneZone';
 import { ShiftEditor } from './ShiftEditor';
 
-function NewShift({ onBack }) {
-  const client = lastUsedClient(useSelector(selectClients));
+/** `clientId` is undefined for the last client used, and null for none. */
+function NewShift({ clientId, onBack }) {
+  const clients = useSelector(selectClients);
+  const client =
+    clientId === undefined ? lastUsedClient(clients) : clients.find(({ id }) => id === clientId);
   const settings = useSelector(selectSettings);
   const [record] = useState(() => {
-    const shift = newManualShift({ id: newId(), client, settings, now: Date.now() });
+    const shift = newManualShift({
+      id: newId(),
+      client,
+      settings,
+      now: Date.now(),
+      zone: phoneZone(),
+    });
     return { shift, activities: [], track: newTrack(shift) };
   });
   return <ShiftEditor isNew {...{ record, onBack }} />;
@@ -24,16 +35,19 @@ function NewShift({ onBack }) {
 
 function StoredShift({ shiftId, onBack }) {
   const query = useShiftRecord(shiftId);
-  if (query.data) return <ShiftEditor record={query.data} onBack={onBack} />;
+  const [isEditing, setEditing] = useState(false);
+  if (query.data?.shift && !isEditing) setEditing(true);
+  if (isEditing) return <ShiftEditor record={query.data} onBack={onBack} />;
   return (
     <Screen title={strings.shift.title} onBack={onBack}>
       <LoadFailure query={query} />
+      {query.data && <Notice tone="blue" text={strings.shift.gone} />}
     </Screen>
   );
 }
 
 export function ShiftDetailScreen({ navigation, route }) {
-  const shiftId = route.params?.shiftId;
+  const { shiftId, clientId } = route.params ?? {};
   const Editor = shiftId ? StoredShift : NewShift;
-  return <Editor key={shiftId} shiftId={shiftId} onBack={navigation.goBack} />;
+  return <Editor key={shiftId} {...{ shiftId, clientId }} onBack={navigation.goBack} />;
 }

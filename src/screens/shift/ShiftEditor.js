@@ -3,29 +3,30 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
+import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
 import { Figure } from '../../components/Figure';
 import { FormFooter } from '../../components/form/FormFooter';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
-import { NUMERIC, TextField } from '../../components/form/TextField';
+import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
 import { Notice } from '../../components/Notice';
-import { Row, Share } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { ActivitiesCard } from './ActivitiesCard';
-import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
-import { KilometresCard } from './KilometresCard';
 import { cappedText } from '../../constants/theme';
 import { measureShift } from '../../domain/gps/measurement';
-import { formOfShift, hasZeroRate, payOfForm, readShiftForm } from '../../domain/shiftForm';
+import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { figuresFor } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
 import { useClock } from '../../hooks/useClock';
 import { useMoney } from '../../hooks/useMoney';
+import { useShiftDraft } from '../../hooks/useShiftDraft';
 import { strings } from '../../i18n/strings';
 import { selectActivityTypes, selectSettings } from '../../store/logSlice';
 import { noticeShown, orNotify } from '../../store/noticeSlice';
 import { removeShift, saveShift } from '../../store/shiftActions';
+import { ActivitiesCard } from './ActivitiesCard';
+import { KilometresCard } from './KilometresCard';
+import { RatesCard } from './RatesCard';
 import { TimeCard } from './TimeCard';
 
 const text = strings.shift;
@@ -40,30 +41,34 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const shift = record.shift ?? opened.shift;
 
   const track = record.track ?? opened.track;
+  const { setBack } = track.life;
   const measure = ({ startAt, endAt, tripChoices }) =>
     measureShift({ ...shift, startAt, endAt: endAt ?? shift.endAt, tripChoices }, track);
 
   const form = useForm({
+    // Every error here blanks the earnings, which must not happen without a word.
+    isEager: true,
     initialValues: formOfShift(opened.shift, opened.activities),
     read: (values) =>
       readShiftForm(values, {
         savedStartAt: opened.shift.startAt,
+        savedNotes: opened.shift.notes,
         shownKm: figuresFor(shift, values, measure(values)).km,
-        now: Date.now() + track.life.setBack,
+        zone: shift.zone,
+        now: shift.endAt ?? Date.now() + setBack,
       }),
     save: async (edits) => {
       await dispatch(saveShift(opened.shift, edits));
       dispatch(noticeShown(text.saved));
     },
   });
-  const { startAt, endAt } = form.values;
+  const draft = useShiftDraft(form, isNew ? undefined : shift.id);
   const running = isRunning(form.values);
   const gps = measure(form.values);
-  const figures = figuresFor(shift, form.values, gps);
-  const payUntil = useClock(
-    (now) => endAt ?? shift.endAt ?? startOfClockMinute(now + track.life.setBack),
-  );
-  const pay = payOfForm(form.values, { shownKm: figures.km, payUntil, roundingMinutes });
+  const { km } = figuresFor(shift, form.values, gps);
+  const now = useClock((time) => startOfClockMinute(time + setBack));
+  const endAt = form.values.endAt ?? shift.endAt ?? now;
+  const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
 
   async function remove() {
     if (await dispatch(orNotify(removeShift(shift.id)))) form.setStatus('done');
@@ -87,20 +92,16 @@ export function ShiftEditor({ record, isNew, onBack }) {
         </FormFooter>
       }
     >
-      <TimeCard {...{ form, pay, isNew }} shift={opened.shift} />
-      <KilometresCard {...{ form, gps, shift }} km={figures.km} setBack={track.life.setBack} />
-      <Card title={text.ratesCard}>
-        <Row wraps>
-          <Share>
-            <TextField label={text.hourlyRate} {...NUMERIC} {...form.field('hourlyRate')} />
-          </Share>
-          <Share>
-            <TextField label={text.kmRate} {...NUMERIC} {...form.field('kmRate')} />
-          </Share>
-        </Row>
-        {hasZeroRate(form.values) && <Notice text={text.zeroRate} />}
-      </Card>
-      <ActivitiesCard {...{ types, startAt, endAt }} {...form.field('activities')} />
+      {draft.wasRestored && <Notice tone="blue" text={text.restored} />}
+      <TimeCard {...{ form, pay, now, isNew }} shift={opened.shift} trips={gps.trips} />
+      <KilometresCard {...{ form, gps, km, shift, setBack }} />
+      <RatesCard form={form} />
+      <ActivitiesCard
+        types={types}
+        zone={shift.zone}
+        times={{ startAt: form.values.startAt, endAt, isRunning: running }}
+        {...form.field('activities')}
+      />
       <Card>
         <TextField label={strings.common.notes} multiline {...form.field('notes')} />
       </Card>
@@ -109,7 +110,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
           {(close) => <DeleteShiftDialog shift={shift} onConfirm={remove} onClose={close} />}
         </DeleteButton>
       )}
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} onDiscard={draft.discard} />
     </Screen>
   );
 }

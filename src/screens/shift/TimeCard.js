@@ -5,38 +5,50 @@ import { hoursOf } from '../../components/figures';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { MomentField } from '../../components/form/MomentField';
 import { NUMERIC, TextField } from '../../components/form/TextField';
+import { clockIn } from '../../components/format';
 import { Notice } from '../../components/Notice';
 import { clientOptions } from '../../components/options';
 import { ValueRow } from '../../components/ValueRow';
-import { withClient, withStartAndEndDay } from '../../domain/shiftForm';
-import { isRunning } from '../../domain/shiftTimes';
+import { withClient, withStartAndEndDay, withTimes } from '../../domain/shiftForm';
+import { doubtAboutTimes, isRunning } from '../../domain/shiftTimes';
 import { useOverlappingShift } from '../../hooks/useShiftRecord';
 import { strings } from '../../i18n/strings';
 import { selectClients, selectSettings } from '../../store/logSlice';
-import { formatDay, formatTimeSpan } from '../../utils/format';
+import { EarlierEnds } from './EarlierEnds';
 
 const text = strings.shift;
 
-const describeOverlap = (other) =>
-  text.overlap(
+function describeOverlap(other) {
+  const { day, span } = clockIn(other.zone);
+  return text.overlap(
     other.clientName ?? strings.noClient,
-    `${formatDay(other.startAt)}, ${formatTimeSpan(other)}`,
+    `${day(other.startAt)}, ${span(other)}`,
   );
+}
 
-export function TimeCard({ form, shift, pay, isNew }) {
+/** `shift` is as the form opened it, and `now` is by its clock. */
+export function TimeCard({ form, shift, trips, pay, now, isNew }) {
   const settings = useSelector(selectSettings);
+  const { values, setValues } = form;
+  const { zone } = shift;
+  const running = isRunning(values);
   const clients = useSelector(selectClients).filter(
-    ({ id, archived }) => !archived || id === shift.clientId,
+    ({ id, archived }) => !archived || !running || id === shift.clientId,
   );
-  const { values, errors, setValues } = form;
   const overlapping = useOverlappingShift(shift.id, values.startAt, values.endAt);
+  const isRetimed = values.startAt !== shift.startAt || values.endAt !== shift.endAt;
+  const doubt = doubtAboutTimes(values, now);
 
   function changeClient(clientId) {
     const client = clients.find(({ id }) => id === clientId);
     setValues(withClient(values, client, settings));
   }
+  const changeStart = (startAt) =>
+    setValues(
+      isNew ? withStartAndEndDay(values, startAt, zone) : withTimes(values, { startAt }, zone),
+    );
+  const changeEnd = (endAt) => setValues(withTimes(values, { endAt }, zone));
 
-  // Times are picked whole, so their errors need not wait for the field to be left.
   return (
     <Card title={text.timeCard}>
       <ChoiceField
@@ -47,27 +59,31 @@ export function TimeCard({ form, shift, pay, isNew }) {
       />
       <MomentField
         label={text.start}
+        zone={zone}
         {...form.field('startAt')}
-        {...(isNew && { onChange: (startAt) => setValues(withStartAndEndDay(values, startAt)) })}
-        error={errors.startAt}
+        onChange={changeStart}
       />
-      {!isRunning(values) && (
+      {!running && (
         <>
-          <MomentField label={text.end} {...form.field('endAt')} error={errors.endAt} />
-          <TextField
-            label={text.breakMinutes}
-            {...NUMERIC}
-            inputMode="numeric"
-            {...form.field('breakMinutes')}
-          />
-          <ValueRow
-            testID="paid-hours"
-            tone="blue"
-            label={text.paidHours}
-            detail={pay && text.inHoursAndMinutes(pay.minutes)}
-            value={pay ? hoursOf(pay) : strings.common.unknown}
-          />
+          <MomentField label={text.end} zone={zone} {...form.field('endAt')} onChange={changeEnd} />
+          {!isNew && <EarlierEnds {...{ values, trips, zone }} onPick={changeEnd} />}
         </>
+      )}
+      {(doubt === 'future' || (doubt && isRetimed)) && <Notice text={text.doubts[doubt]} />}
+      <TextField
+        label={text.breakMinutes}
+        {...NUMERIC}
+        inputMode="numeric"
+        {...form.field('breakMinutes')}
+      />
+      {!running && (
+        <ValueRow
+          testID="paid-hours"
+          tone="blue"
+          label={text.paidHours}
+          detail={pay && text.inHoursAndMinutes(pay.minutes)}
+          value={pay ? hoursOf(pay) : strings.common.unknown}
+        />
       )}
       {overlapping && <Notice text={describeOverlap(overlapping)} />}
     </Card>

@@ -13,7 +13,7 @@ const text = strings.trips;
 const FIRST_LINES = 6;
 
 /** `onChange` is given a function from the old choices to the new. */
-export function TripList({ trips, untracked, startAt, onChange }) {
+export function TripList({ trips, untracked, startAt, zone, onChange }) {
   const [showsAll, setShowsAll] = useState(false);
   const lines = [...trips, ...untracked].sort((a, b) => a.from - b.from);
   if (lines.length === 0) return null;
@@ -33,12 +33,12 @@ export function TripList({ trips, untracked, startAt, onChange }) {
           .slice(0, lines.length - hidden)
           .map((line) =>
             line.cause ? (
-              <UntrackedRow key={line.cause + line.from} span={line} startAt={startAt} />
+              <UntrackedRow key={line.cause + line.from} span={line} {...{ startAt, zone }} />
             ) : (
               <TripRow
                 key={line.mode + line.whole.from}
                 trip={line}
-                startAt={startAt}
+                {...{ startAt, zone }}
                 onSwitch={switchTrip}
               />
             ),

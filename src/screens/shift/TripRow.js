@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
+import { clockIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import { DrawnSwitch } from '../../components/SettingRow';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
-import { formatTimeFrom } from '../../utils/format';
 
 const text = strings.trips;
 
@@ -21,9 +21,10 @@ const NOTABLE_M = 200;
 
 const roughKm = (metres) => strings.figures.inKm((metres / 1000).toFixed(1));
 
-function timesOf({ from, to }, startAt) {
-  const start = formatTimeFrom(startAt, from);
-  return to === Infinity ? strings.home.since(start) : `${start}–${formatTimeFrom(from, to)}`;
+function timesOf({ from, to }, startAt, zone) {
+  const { timeFrom } = clockIn(zone);
+  const start = timeFrom(startAt, from);
+  return to === Infinity ? strings.home.since(start) : `${start}–${timeFrom(from, to)}`;
 }
 
 function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
@@ -48,9 +49,9 @@ function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
   );
 }
 
-function Trip({ trip, startAt, onSwitch }) {
+function Trip({ trip, startAt, zone, onSwitch }) {
   const { mode, metres, straightMetres, reason, isOn } = trip;
-  const times = timesOf(trip, startAt);
+  const times = timesOf(trip, startAt, zone);
   const straight = straightMetres >= NOTABLE_M ? text.straight(roughKm(straightMetres)) : undefined;
   const caption = text.reasons[reason] ?? straight;
   return (
@@ -76,13 +77,13 @@ function Trip({ trip, startAt, onSwitch }) {
 // Each fix measures every trip afresh, so rows are compared by value. `onSwitch` holds no state.
 export const TripRow = memo(Trip, (a, b) => isEqual(a.trip, b.trip) && a.startAt === b.startAt);
 
-export function UntrackedRow({ span, startAt }) {
+export function UntrackedRow({ span, startAt, zone }) {
   return (
     <Line
       testID="untracked"
       accessible
       icon="crosshairs-off"
-      times={timesOf(span, startAt)}
+      times={timesOf(span, startAt, zone)}
       caption={text.causes[span.cause]}
     >
       {text.untracked}

@@ -4,23 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 
+import { hoursAndKmOf } from '../../components/figures';
+import { clockIn } from '../../components/format';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
 import { radius, space } from '../../constants/theme';
 import { payFor } from '../../domain/pay';
 import { strings } from '../../i18n/strings';
-import { formatDay, formatTime, formatTimeSpan } from '../../utils/format';
-import { hoursAndKmOf } from '../../components/figures';
-import { Icon } from '../../components/Icon';
-import { ListCard } from '../../components/ListCard';
 
 function describe(shift, roundingMinutes, money) {
-  const day = formatDay(shift.startAt);
+  const clock = clockIn(shift.zone);
+  const day = clock.day(shift.startAt);
   if (shift.status === 'active') {
-    const details = [`${day} · ${strings.home.since(formatTime(shift.startAt))}`];
+    const details = [`${day} · ${strings.home.since(clock.time(shift.startAt))}`];
     return { details, value: strings.shifts.running, tone: 'blue', outlined: true };
   }
   const pay = payFor(shift, roundingMinutes);
   const figures = shift.kmEdited ? strings.shifts.typed(hoursAndKmOf(pay)) : hoursAndKmOf(pay);
-  const details = [`${day} · ${formatTimeSpan(shift)}`, figures];
+  const details = [`${day} · ${clock.span(shift)}`, figures];
   return { details, value: money.amount(pay.cents), tone: 'green' };
 }
 
@@ -55,7 +56,7 @@ function SwipeableShift({ shift, roundingMinutes, money, onOpen, onDelete }) {
 }
 
 // Each change to the log reads every row afresh, so rows are compared by value. `today` is passed
-// only to redraw their dates and times in a new year or time zone.
+// only to redraw their dates in a new year.
 export const ShiftRow = memo(SwipeableShift, isEqual);
 
 const styles = StyleSheet.create({

@@ -5,22 +5,23 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { CardList } from '../../components/CardList';
+import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
 import { EmptyState } from '../../components/EmptyState';
+import { formatRange } from '../../components/format';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
-import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
-import { ShiftRow } from './ShiftRow';
 import { space } from '../../constants/theme';
-import { dayOf, weekOf } from '../../domain/time';
-import { useClock } from '../../hooks/useClock';
+import { isWithin, weekOf } from '../../domain/calendar';
+import { wallStartOf } from '../../domain/zones';
+import { useToday } from '../../hooks/useClock';
 import { useMoney } from '../../hooks/useMoney';
 import { useShiftList } from '../../hooks/useShiftList';
 import { strings } from '../../i18n/strings';
 import { selectClients, selectSettings } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { removeShift } from '../../store/shiftActions';
-import { formatRange } from '../../utils/format';
 import { ClientFilter } from './ClientFilter';
+import { ShiftRow } from './ShiftRow';
 
 const text = strings.shifts;
 
@@ -28,7 +29,7 @@ export function ShiftsScreen({ navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
   const { weekStartDay, roundingMinutes } = useSelector(selectSettings);
-  const today = useClock(dayOf);
+  const today = useToday();
   const [filterId, setFilterId] = useState();
   const [deleting, setDeleting] = useState(null);
   // A filter lapses when its client is deleted.
@@ -43,10 +44,10 @@ export function ShiftsScreen({ navigation }) {
   );
 
   function renderShift({ item: shift, index }) {
-    const week = weekOf(shift.startAt, weekStartDay);
+    const week = weekOf(wallStartOf(shift), weekStartDay);
     return (
       <>
-        {(index === 0 || shifts[index - 1].startAt >= week.to) && (
+        {(index === 0 || !isWithin(wallStartOf(shifts[index - 1]), week)) && (
           <AppText variant="strong" tone="muted" role="heading" aria-level={2} style={styles.week}>
             {formatRange(week)}
           </AppText>
@@ -61,7 +62,16 @@ export function ShiftsScreen({ navigation }) {
   }
 
   return (
-    <Screen title={strings.tabs.Shifts} scrolls={false}>
+    <Screen
+      title={strings.tabs.Shifts}
+      scrolls={false}
+      action={
+        <AddButton
+          label={text.add}
+          onPress={() => navigation.navigate('ShiftDetail', { clientId })}
+        />
+      }
+    >
       <CardList
         data={shifts}
         renderItem={renderShift}
@@ -73,10 +83,14 @@ export function ShiftsScreen({ navigation }) {
           </>
         }
         ListEmptyComponent={
-          shifts && <EmptyState icon="clock-outline" title={text.empty} message={text.emptyHint} />
+          shifts && (
+            <EmptyState
+              icon="clock-outline"
+              {...(clientId === undefined ? text.empty : text.emptyFilter)}
+            />
+          )
         }
       />
-      <AddButton label={text.add} onPress={() => navigation.navigate('ShiftDetail')} />
       {deleting && (
         <DeleteShiftDialog
           shift={deleting}

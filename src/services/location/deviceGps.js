@@ -2,8 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
+import { askedForAlways, askedToNotify } from '../../db/flags';
 import { strings } from '../../i18n/strings';
-import { askedForAlways } from '../flags';
 
 /** The phone keeps this name across updates, and drops a task whose name it cannot find. */
 const TASK = 'shift-distance';
@@ -52,8 +52,11 @@ export const gps = {
   /** One of always, foreground, approximate, off, denied and undetermined. */
   async readAccess() {
     if (!(await Location.hasServicesEnabledAsync())) return 'off';
-    const { granted, status, android, ios } = await Location.getForegroundPermissionsAsync();
-    if (!granted) return status === 'undetermined' ? 'undetermined' : 'denied';
+    const { granted, status, canAskAgain, android, ios } =
+      await Location.getForegroundPermissionsAsync();
+    // Android reports a lapsed "Only this time" as a denial that can be asked about again.
+    const mayAsk = status === 'undetermined' || (isAndroid && canAskAgain);
+    if (!granted) return mayAsk ? 'undetermined' : 'denied';
     if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate';
     return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'foreground';
   },
@@ -64,10 +67,14 @@ export const gps = {
     // iOS shows this prompt once, but after a relaunch claims that it could show it again.
     if (await askedForAlways.isSet()) return Linking.openSettings();
     await askedForAlways.set();
-    const { granted } = await Location.requestBackgroundPermissionsAsync();
-    if (granted && isAndroid && Platform.Version >= 33) {
-      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-    }
+    await Location.requestBackgroundPermissionsAsync();
+  },
+
+  /** From Android 13 the task's notification is hidden without this. Tracking never waits for it. */
+  async requestNotification() {
+    if (!isAndroid || Platform.Version < 33 || (await askedToNotify.isSet())) return;
+    await askedToNotify.set();
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
   },
 
   openSettings: (access) =>
@@ -104,5 +111,6 @@ export const gps = {
     watch = null;
   },
 
-  finalLocation: () => Location.getCurrentPositionAsync(FIX_OPTIONS),
+  // On Android the interval is also the age that the fix may have.
+  finalLocation: () => Location.getCurrentPositionAsync({ ...FIX_OPTIONS, timeInterval: 0 }),
 };

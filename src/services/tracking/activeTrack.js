@@ -60,6 +60,9 @@ export async function changeActiveTrack(change) {
   if (live) announceTrack(live);
 }
 
+/** For a clock that `readActive` has found to be set back. */
+export const saveClockCheck = () => changeActiveTrack((track) => track);
+
 let hasShownLife = false;
 
 /** True until this runtime first reaches the log. Any silence before then was the app's absence. */

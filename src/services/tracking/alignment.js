@@ -7,7 +7,7 @@ import { openCause, withCause } from '../../domain/gps/untracked';
 import { isRunning } from '../../domain/shiftTimes';
 import { SECOND } from '../../domain/time';
 import { createQueue } from '../../utils/async';
-import { changeActiveTrack, readActive } from './activeTrack';
+import { changeActiveTrack, readActive, saveClockCheck } from './activeTrack';
 import { completeShift, saveOwedStop } from './completion';
 import { isOnScreen, isStarted, refreshAccess, switchGps } from './gpsSwitch';
 import { saveWaitingFixes } from './inbox';
@@ -63,6 +63,7 @@ async function align(restart) {
   // A failed read rejects here and leaves GPS as it is: it does not mean "no shift".
   const active = await withDb(readActive);
   pollWhile(active !== null);
+  if (active && active.track.life !== active.stored.life) await saveClockCheck().catch(() => {});
   if (active && wantsGps(active.shift, shiftTime(active.track.life, Date.now()))) {
     return followPlan(active.track, restart);
   }
@@ -75,4 +76,9 @@ export function alignTracking({ restart = false } = {}) {
 }
 
 /** Runs `job` with GPS off, and with no alignment able to switch it on meanwhile. */
-export const withGpsOff = (job) => inTurn(() => switchGps('off').then(job));
+export function withGpsOff(job) {
+  const done = inTurn(() => switchGps('off').then(job));
+  // Whichever shift is running afterwards gets its GPS back.
+  alignTracking();
+  return done;
+}

@@ -55,6 +55,7 @@ async function start(mode, onHeldBack) {
     () => null,
   );
   updateStatus({ startFailed: !started });
+  if (started && mode === 'task' && isOnScreen()) gps.requestNotification?.().catch(() => {});
 }
 
 /**

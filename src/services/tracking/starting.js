@@ -3,6 +3,7 @@ import { insertShift } from '../../db/shifts';
 import { newShift } from '../../domain/newShift';
 import { oneAtATime } from '../../utils/async';
 import { newId } from '../../utils/newId';
+import { phoneZone } from '../../utils/phoneZone';
 import { logEvent } from '../diagnostics';
 import { alignTracking } from './alignment';
 import { forgetLastFix } from './inbox';
@@ -19,7 +20,7 @@ async function beginTracking() {
 
 /** Resolves as soon as the shift is saved: location never delays or fails a start. */
 export const startShift = oneAtATime(async (client, settings) => {
-  const shift = newShift({ id: newId(), client, settings, now: Date.now() });
+  const shift = newShift({ id: newId(), client, settings, now: Date.now(), zone: phoneZone() });
   await withDb((db) => insertShift(db, shift));
   beginTracking();
   announceLogChanged();

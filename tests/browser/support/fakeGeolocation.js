@@ -20,7 +20,7 @@ export function installFakeGeolocation() {
     async getCurrentPosition(onPosition, onError) {
       const { state } = await navigator.permissions.query({ name: 'geolocation' });
       if (state !== 'granted') onError({ code: 1 });
-      else if (place) onPosition(position({ ...place, t: undefined }));
+      else if (place) onPosition(position({ ...place, lat: place.lat + 1e-9, t: undefined }));
       else onError({ code: 2 });
     },
   });

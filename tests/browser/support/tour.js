@@ -1,11 +1,24 @@
-import { trace } from '../../support/traces';
+import { SOUTH, trace } from '../../support/traces';
+import { storeLog } from './storeLog';
 import { expect } from './worker';
 
 const LONG_NAME =
   'Margaret-Anne Featherstonehaugh-Cholmondeley of the Northern Beaches Day Program';
 
+/** A drive through a tunnel, a walk, and an errand that GPS cannot confirm. */
+function outing() {
+  const silent = { silent: true };
+  const day = trace({ every: 15 }).stay(60).drive(5000).drive(1400, silent).drive(2000);
+  day.stay(600, { every: 60 }).walk(900).stay(600, { every: 60 });
+  day
+    .drive(2000, silent)
+    .stay(90)
+    .drive(2000, { ...silent, heading: SOUTH });
+  return day.stay(300, { every: 60 }).fixes;
+}
+
 /** Visits every screen and dialog with a realistic log, and awaits `look(name)` at each. */
-export async function tour(worker, look) {
+export async function tour(worker, scratchFile, look) {
   const { page } = worker;
   const see = async (name, locator) => {
     await expect(locator).toBeVisible();
@@ -17,8 +30,8 @@ export async function tour(worker, look) {
   };
 
   await page.goto('/');
-  await see('onboarding', worker.button('Allow location'));
-  await worker.tap('Allow location');
+  await see('onboarding', worker.button('Continue'));
+  await worker.tap('Continue');
   await see('setup', worker.button('Get started'));
   await worker.tap('Get started');
   await see('home-empty', worker.part('week-card'));
@@ -58,7 +71,7 @@ export async function tour(worker, look) {
   await worker.start();
   await see('running-searching', worker.text('Looking for GPS'));
   await worker.tap('Personal care');
-  await worker.travel(trace().stay(3000, { every: 300 }).drive(8400, { every: 10 }).fixes);
+  await worker.travel(outing());
   await worker.tap('Transport');
   await see('running', worker.text('Tracking'));
   await worker.button('Meal preparation').click({ delay: 800 });
@@ -67,13 +80,20 @@ export async function tour(worker, look) {
   await worker.tap('Stop shift');
   await seeDialog('stop', 'Stop');
   await see('shift', worker.field('End time'));
+  await worker.fill({ 'Start time': '08:30' });
+  await worker.tap('Leave out walking');
+  await see('shift-trips', worker.part('untracked'));
   await worker.tap('Add activity');
   await seeDialog('activity');
   await worker.save();
 
+  await worker.part('today-shift').scrollIntoViewIfNeeded();
+  await see('home-today', worker.part('today-shift'));
   await worker.choose(/^Client:/, LONG_NAME);
   await worker.start();
   await see('running-long-name', worker.button('Stop shift'));
+  await worker.tap('Stop shift');
+  await seeDialog('stop-slip');
   await worker.tab('Shifts');
   await see('shifts', worker.text('Running'));
   await worker.tab('Summary');
@@ -87,11 +107,27 @@ export async function tour(worker, look) {
   await see('settings', worker.button('Delete all data'));
   await worker.tap('Delete all data');
   await seeDialog('erase');
+  await worker.tap(/^Save a backup/);
+  await see('backup', worker.dialog());
+  await worker.pickBackup(await worker.download(() => worker.confirm('Save')));
+  await seeDialog('restore');
+  await worker.tap('Privacy policy');
+  await see('privacy', worker.text('What is stored'));
+  await worker.tap('Back');
   await worker.tap(/^Quick activities/);
   await see('quick-activities', worker.button('Add an activity'));
 
-  await worker.wait(25 * 60);
+  await worker.travel(trace({ every: 30 }).stay(3600).drive(5000).stay(60).fixes);
+  await worker.wait(13 * 60);
   await page.reload();
+  await see('quiet', worker.dialog());
+  await worker.confirm('Resume shift');
   await worker.tap('Stop shift');
+  await see('long-shift', worker.dialog());
+  await worker.confirm('Pick the end time');
   await seeDialog('end-time');
+
+  await storeLog(page, Buffer.alloc(8192, 7), scratchFile);
+  await page.goto('/');
+  await see('damaged', worker.button('Keep what can be read'));
 }

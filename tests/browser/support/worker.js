@@ -39,7 +39,7 @@ function workerOn(page) {
 
     async onboard() {
       await page.goto('/');
-      await worker.tap('Allow location');
+      await worker.tap('Continue');
       await worker.tap('Get started');
       await expect(worker.button('Start shift')).toBeVisible();
     },
@@ -89,6 +89,17 @@ function workerOn(page) {
         await page.clock.setSystemTime(some.at(-1).t);
         await page.evaluate((batch) => batch.forEach(window.fakeGps.report), some);
       }
+    },
+
+    /** Returns the path of the file that `action` downloads. */
+    async download(action) {
+      const [file] = await Promise.all([page.waitForEvent('download'), action()]);
+      return file.path();
+    },
+
+    async pickBackup(file) {
+      const picking = [page.waitForEvent('filechooser'), worker.tap('Restore from a backup')];
+      await (await Promise.all(picking))[0].setFiles(file);
     },
 
     liveKm: async () => parseFloat(await worker.part('live-km').textContent()),

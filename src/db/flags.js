@@ -14,4 +14,5 @@ function flag(name) {
 
 export const onboarded = flag('onboarded');
 export const askedForAlways = flag('askedForAlways');
+export const askedToNotify = flag('askedToNotify');
 export const testPurchaseMade = flag('testPurchaseMade');

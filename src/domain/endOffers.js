@@ -1,0 +1,32 @@
+// The ends that a shift's log supports, for a worker who did not tap Stop in time.
+import { isTooLong } from './shiftTimes';
+import { clockMinutesBetween } from './time';
+
+const MOST_SET_OFFS = 3;
+
+/**
+ * Returns `{ at, reason }`, latest first. None comes before logged work or after `until`. `lastFixAt`
+ * is given where tracking went quiet, and `oldClockAt` where the phone's clock was set back.
+ */
+export function endOffers({ startAt }, { trips, activities, until, lastFixAt, oldClockAt }) {
+  const lastWorkAt = Math.max(startAt, ...activities.map(({ at }) => at));
+  const isPossible = ({ at }) =>
+    clockMinutesBetween(startAt, at) > 0 &&
+    at >= lastWorkAt &&
+    at <= until &&
+    !isTooLong(startAt, at);
+
+  const drives = trips.filter(({ mode }) => mode === 'vehicle');
+  const setOffs = drives
+    .map(({ from }, i) => ({ at: from, reason: i === drives.length - 1 ? 'lastSetOff' : 'setOff' }))
+    .filter(isPossible);
+  return [
+    { at: oldClockAt, reason: 'oldClock' },
+    { at: lastFixAt, reason: 'lastSign' },
+    ...setOffs.slice(-MOST_SET_OFFS),
+    { at: lastWorkAt, reason: 'lastActivity' },
+  ]
+    .filter((offer) => offer.at && isPossible(offer))
+    .filter(({ at }, i, all) => all.findIndex((one) => !clockMinutesBetween(one.at, at)) === i)
+    .sort((a, b) => b.at - a.at);
+}

@@ -1,0 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
+
+/** Phones have no dependable live regions. A browser ignores this, and reads `aria-live` instead. */
+export const announce = (text) => AccessibilityInfo.announceForAccessibility(text);
