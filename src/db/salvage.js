@@ -7,37 +7,36 @@ import { insertRows } from './rows';
 
 const PAGE = 500;
 
-/** How to get past an unreadable stretch: row by row, or in growing leaps of time. */
-const BY_ROW = { key: 'rowid', mostMisses: 2000, skip: () => 1 };
+/** How to get past an unreadable stretch: row by row and then in leaps, or in growing leaps of time. */
+const BY_ROW = { key: 'rowid', mostMisses: 300, skip: (misses) => (misses < 200 ? 1 : 100) };
 const BY_TIME = { key: 'recordedAt', mostMisses: 11, skip: (misses) => 2 ** misses * MINUTE };
 
-async function copyRows(
-  from,
-  to,
-  table,
-  { key, mostMisses, skip, where = '1', values = [], after = 0 },
-) {
+/** Returns a function that copies the table's rows that match `where`, from a key on. */
+async function copierOf(from, to, table, { key, mostMisses, skip }, where = '1') {
   const columns = (await to.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
   const sql = `SELECT ${key} AS place, ${columns} FROM ${table}
     WHERE ${where} AND ${key} > ? ORDER BY ${key} LIMIT ?`;
-  let [last, limit, misses] = [after, PAGE, 0];
-  while (misses < mostMisses) {
-    const rows = await from.getAllAsync(sql, [...values, last, limit]).catch(() => null);
-    if (rows?.length === 0) return;
-    if (rows) {
-      await insertRows(
-        to,
-        table,
-        rows.map(({ place, ...row }) => row),
-        'ON CONFLICT DO NOTHING',
-      );
-      [last, limit, misses] = [rows.at(-1).place, Math.min(PAGE, 2 * limit), 0];
-    } else if (limit > 1) {
-      limit = 1;
-    } else {
-      last += skip(misses++);
+
+  return async (after, ...values) => {
+    let [last, limit, misses] = [after, PAGE, 0];
+    while (misses < mostMisses) {
+      const rows = await from.getAllAsync(sql, [...values, last, limit]).catch(() => null);
+      if (rows) {
+        await insertRows(
+          to,
+          table,
+          rows.map(({ place, ...row }) => row),
+          'ON CONFLICT DO NOTHING',
+        );
+        if (rows.length < limit) return;
+        [last, limit, misses] = [rows.at(-1).place, Math.min(PAGE, 2 * limit), 0];
+      } else if (limit > 1) {
+        limit = 1;
+      } else {
+        last += skip(misses++);
+      }
     }
-  }
+  };
 }
 
 async function copyTables(from, to) {
@@ -45,10 +44,10 @@ async function copyTables(from, to) {
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'trackPoints'",
     [],
   );
-  for (const { name } of tables) await copyRows(from, to, name, BY_ROW);
+  for (const { name } of tables) await (await copierOf(from, to, name, BY_ROW))(0);
+  const copyPoints = await copierOf(from, to, 'trackPoints', BY_TIME, 'shiftId = ?');
   for (const { id, createdAt } of await to.getAllAsync('SELECT id, createdAt FROM shifts', [])) {
-    const ofShift = { where: 'shiftId = ?', values: [id], after: createdAt - 1 };
-    await copyRows(from, to, 'trackPoints', { ...BY_TIME, ...ofShift });
+    await copyPoints(createdAt - 1, id);
   }
 }
 

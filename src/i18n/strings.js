@@ -17,6 +17,7 @@ export const strings = {
     retry: 'Try again',
     save: 'Save',
     unknown: '–',
+    working: 'Working',
     labelled: (label, value) => `${label}: ${value}`,
   },
 

@@ -2,6 +2,7 @@ import { strings } from '../../i18n/strings';
 import { TextField } from '../form/TextField';
 import { useForm } from '../form/useForm';
 import { Notice } from '../Notice';
+import { Spinner } from '../Spinner';
 import { AppDialog, inPortal } from './AppDialog';
 
 /**
@@ -26,6 +27,7 @@ export const FormDialog = inPortal((props) => {
       confirm={{ label: strings.common.save, ...confirm, ...form.submitButton }}
     >
       {props.children?.(form)}
+      {!props.read && form.isSubmitting && <Spinner label={strings.common.working} />}
       {form.failed && <Notice tone="red" text={failure} />}
     </AppDialog>
   );

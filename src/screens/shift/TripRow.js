@@ -37,7 +37,7 @@ function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
         <AppText variant="strong" tone={isOn ? 'text' : 'muted'}>
           {times}
         </AppText>
-        <AppText tone="muted">{children}</AppText>
+        <View style={styles.facts}>{children}</View>
         {caption && (
           <AppText variant="caption" tone="muted">
             {caption}
@@ -66,7 +66,7 @@ function Trip({ trip, startAt, zone, onSwitch }) {
       trailing={<DrawnSwitch value={isOn} />}
       onPress={() => onSwitch(trip)}
     >
-      {`${text.modes[mode]} · `}
+      <AppText tone="muted">{`${text.modes[mode]} · `}</AppText>
       <AppText variant="strong" tone={isOn ? 'amber' : 'muted'}>
         {roughKm(metres)}
       </AppText>
@@ -86,12 +86,13 @@ export function UntrackedRow({ span, startAt, zone }) {
       times={timesOf(span, startAt, zone)}
       caption={text.causes[span.cause]}
     >
-      {text.untracked}
+      <AppText tone="muted">{text.untracked}</AppText>
     </Line>
   );
 }
 
 const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

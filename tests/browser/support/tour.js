@@ -118,6 +118,7 @@ export async function tour(worker, scratchFile, look) {
   await see('quick-activities', worker.button('Add an activity'));
 
   await worker.travel(trace({ every: 30 }).stay(3600).drive(5000).stay(60).fixes);
+  await expect.poll(worker.liveKm).toBeGreaterThan(4.9);
   await worker.wait(13 * 60);
   await page.reload();
   await see('quiet', worker.dialog());
