@@ -1,16 +1,16 @@
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 
-import { dayOf, isoDay, isoTime } from '../domain/calendar';
+import { dayOf, isoTime, noonOf } from '../domain/calendar';
 import { wallOf } from '../domain/zones';
 
 export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
 
 // These take wall times.
 
-// date-fns reads local dates, so it is given a noon, or a day with no change of the clocks.
-const formatWall = (wall, pattern) => format(new Date(`${isoDay(wall)}T12:00`), pattern);
+const formatWall = (wall, pattern) => format(noonOf(wall), pattern);
 
+// A time is read on a day with no change of the clocks, where every time exists.
 export const formatTime = (wall) =>
   uses24HourClock
     ? isoTime(wall)

@@ -1,6 +1,6 @@
 // The ends that a shift's log supports, for a worker who did not tap Stop in time.
 import { isTooLong } from './shiftTimes';
-import { clockMinutesBetween } from './time';
+import { clockMinutesBetween, MINUTE } from './time';
 
 const MOST_SET_OFFS = 3;
 
@@ -30,3 +30,7 @@ export function endOffers({ startAt }, { trips, activities, until, lastFixAt, ol
     .filter(({ at }, i, all) => all.findIndex((one) => !clockMinutesBetween(one.at, at)) === i)
     .sort((a, b) => b.at - a.at);
 }
+
+/** For a shift's form. An end that is hardly earlier than its own is not worth offering. */
+export const earlierEnds = (values, trips) =>
+  endOffers(values, { trips, activities: values.activities, until: values.endAt - 2 * MINUTE });

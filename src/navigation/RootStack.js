@@ -31,12 +31,13 @@ export function RootStack() {
     <NavigationContainer theme={theme.navigation} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ShiftDetail" component={ShiftDetailScreen} />
-        <Stack.Screen name="ClientEdit" component={ClientEditScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="QuickActivities" component={QuickActivitiesScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        {/* By function, so that a launch does not run these screens' modules. */}
+        <Stack.Screen name="ShiftDetail" getComponent={() => ShiftDetailScreen} />
+        <Stack.Screen name="ClientEdit" getComponent={() => ClientEditScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="QuickActivities" getComponent={() => QuickActivitiesScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -11,7 +11,7 @@ import { useFieldLook } from './useFieldLook';
 /** A paste this long is refused as it comes, since merely drawing it would freeze the form. */
 const FLOOD = 2 * MOST_NOTES;
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   error: fault,
   hint,
@@ -60,7 +60,7 @@ export function TextField({
       </View>
     </FieldNote>
   );
-}
+});
 
 /** Props for a field that takes a number, which is usually replaced rather than amended. */
 export const NUMERIC = { inputMode: 'decimal', selectTextOnFocus: true };

@@ -28,6 +28,18 @@ export function useForm({ initialValues, read, save, isEager }) {
   });
   const { values, touched, submitCount, status } = formik;
   const { errors, data } = read(values);
+  const { setFieldValue, setFieldTouched } = formik;
+  // These keep their identity, so that a field whose value is unchanged need not be drawn again.
+  const [handlers] = useState(() =>
+    Object.fromEntries(
+      Object.keys(initialValues).map((name) => [
+        name,
+        { onChange: (value) => setFieldValue(name, value), onBlur: () => setFieldTouched(name) },
+      ]),
+    ),
+  );
+  const isDue = (name) =>
+    isEager || submitCount > 0 || (touched[name] && values[name] !== initialValues[name]);
   const [firstError] = Object.keys(errors);
 
   return {
@@ -45,10 +57,9 @@ export function useForm({ initialValues, read, save, isEager }) {
     /** Otherwise an error waits until its field has been changed and left, or Save has been tried. */
     field: (name) => ({
       value: values[name],
-      error: isEager || submitCount > 0 || touched[name] ? errors[name] : undefined,
+      error: isDue(name) ? errors[name] : undefined,
       attention: name === firstError ? submitCount : 0,
-      onChange: (value) => formik.setFieldValue(name, value),
-      onBlur: () => values[name] !== initialValues[name] && formik.setFieldTouched(name),
+      ...handlers[name],
     }),
   };
 }

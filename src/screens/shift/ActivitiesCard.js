@@ -10,6 +10,7 @@ import { MomentField } from '../../components/form/MomentField';
 import { TextField } from '../../components/form/TextField';
 import { clockIn } from '../../components/format';
 import { IconAction } from '../../components/IconAction';
+import { memoByValue } from '../../components/memoByValue';
 import { isInside, placeInside } from '../../domain/activityTimes';
 import { readActivityForm } from '../../domain/forms';
 import { strings } from '../../i18n/strings';
@@ -46,7 +47,13 @@ function ActivityDialog({ activity, types, place, zone, ...dialog }) {
 }
 
 /** Edits the form's list of activities, which is saved with the shift. A running one's `times` end now. */
-export function ActivitiesCard({ value: activities, onChange, types, times, zone }) {
+export const ActivitiesCard = memoByValue(function ActivitiesCard({
+  value: activities,
+  onChange,
+  types,
+  times,
+  zone,
+}) {
   const { startAt, endAt } = times;
   const [editing, setEditing] = useState(null);
   const without = ({ id }) => activities.filter((other) => other.id !== id);
@@ -98,4 +105,4 @@ export function ActivitiesCard({ value: activities, onChange, types, times, zone
       )}
     </Card>
   );
-}
+});

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { inKm } from '../../components/figures';
@@ -23,6 +25,10 @@ function changeNote({ startAt, endAt }, shift, gpsKm) {
 export function KilometresCard({ form, gps, km, shift, setBack }) {
   const { values, setValues } = form;
   const type = (figure) => setValues(withTypedKm(values, figure, Date.now() + setBack));
+  const changeChoices = useCallback(
+    (change) => setValues((now) => withTripChoices(now, change(now.tripChoices))),
+    [setValues],
+  );
   const typed = typedKmOf(values);
   const isSettled = typed !== undefined && !isRunning(values);
   const since = isSettled && values.kmTypedAt !== null ? gps.kmSince(values.kmTypedAt) : 0;
@@ -63,7 +69,7 @@ export function KilometresCard({ form, gps, km, shift, setBack }) {
         untracked={gps.untracked}
         startAt={values.startAt}
         zone={shift.zone}
-        onChange={(change) => setValues((now) => withTripChoices(now, change(now.tripChoices)))}
+        onChange={changeChoices}
       />
     </Card>
   );

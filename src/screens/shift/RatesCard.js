@@ -1,5 +1,6 @@
 import { Card } from '../../components/Card';
 import { NUMERIC, TextField } from '../../components/form/TextField';
+import { memoByValue } from '../../components/memoByValue';
 import { Notice } from '../../components/Notice';
 import { Row, Share } from '../../components/Row';
 import { zeroRatesOf } from '../../domain/shiftForm';
@@ -7,20 +8,20 @@ import { strings } from '../../i18n/strings';
 
 const text = strings.shift;
 
-export function RatesCard({ form }) {
+export const RatesCard = memoByValue(function RatesCard({ hourlyRate, kmRate }) {
   return (
     <Card title={text.ratesCard}>
       <Row wraps>
         <Share>
-          <TextField label={text.hourlyRate} {...NUMERIC} {...form.field('hourlyRate')} />
+          <TextField label={text.hourlyRate} {...NUMERIC} {...hourlyRate} />
         </Share>
         <Share>
-          <TextField label={text.kmRate} {...NUMERIC} {...form.field('kmRate')} />
+          <TextField label={text.kmRate} {...NUMERIC} {...kmRate} />
         </Share>
       </Row>
-      {zeroRatesOf(form.values).map((rate) => (
+      {zeroRatesOf({ hourlyRate: hourlyRate.value, kmRate: kmRate.value }).map((rate) => (
         <Notice key={rate} text={text.zeroRates[rate]} />
       ))}
     </Card>
   );
-}
+});

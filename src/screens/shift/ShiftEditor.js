@@ -12,6 +12,7 @@ import { useForm } from '../../components/form/useForm';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { cappedText } from '../../constants/theme';
+import { earlierEnds } from '../../domain/endOffers';
 import { measureShift } from '../../domain/gps/measurement';
 import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { figuresFor } from '../../domain/shiftKm';
@@ -30,6 +31,8 @@ import { RatesCard } from './RatesCard';
 import { TimeCard } from './TimeCard';
 
 const text = strings.shift;
+
+const TIME_FIELDS = ['clientId', 'startAt', 'endAt', 'breakMinutes'];
 
 export function ShiftEditor({ record, isNew, onBack }) {
   const dispatch = useDispatch();
@@ -93,9 +96,16 @@ export function ShiftEditor({ record, isNew, onBack }) {
       }
     >
       {draft.wasRestored && <Notice tone="blue" text={text.restored} />}
-      <TimeCard {...{ form, pay, now, isNew }} shift={opened.shift} trips={gps.trips} />
+      <TimeCard
+        {...{ now, isNew }}
+        fields={Object.fromEntries(TIME_FIELDS.map((name) => [name, form.field(name)]))}
+        setValues={form.setValues}
+        shift={opened.shift}
+        offers={running || isNew ? [] : earlierEnds(form.values, gps.trips)}
+        paidMinutes={pay?.minutes}
+      />
       <KilometresCard {...{ form, gps, km, shift, setBack }} />
-      <RatesCard form={form} />
+      <RatesCard hourlyRate={form.field('hourlyRate')} kmRate={form.field('kmRate')} />
       <ActivitiesCard
         types={types}
         zone={shift.zone}

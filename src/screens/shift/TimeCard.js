@@ -6,6 +6,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { MomentField } from '../../components/form/MomentField';
 import { NUMERIC, TextField } from '../../components/form/TextField';
 import { clockIn } from '../../components/format';
+import { memoByValue } from '../../components/memoByValue';
 import { Notice } from '../../components/Notice';
 import { clientOptions } from '../../components/options';
 import { ValueRow } from '../../components/ValueRow';
@@ -26,12 +27,14 @@ function describeOverlap(other) {
   );
 }
 
-/** `shift` is as the form opened it, and `now` is by its clock. */
-export function TimeCard({ form, shift, trips, pay, now, isNew }) {
+/** `fields` are the form's, `shift` is as the form opened it, and `now` is by its clock. */
+export const TimeCard = memoByValue(function TimeCard(props) {
+  const { fields, setValues, shift, offers, paidMinutes, now, isNew } = props;
   const settings = useSelector(selectSettings);
-  const { values, setValues } = form;
+  const values = { startAt: fields.startAt.value, endAt: fields.endAt.value };
   const { zone } = shift;
   const running = isRunning(values);
+  const pay = paidMinutes !== undefined && { minutes: paidMinutes };
   const clients = useSelector(selectClients).filter(
     ({ id, archived }) => !archived || !running || id === shift.clientId,
   );
@@ -41,32 +44,27 @@ export function TimeCard({ form, shift, trips, pay, now, isNew }) {
 
   function changeClient(clientId) {
     const client = clients.find(({ id }) => id === clientId);
-    setValues(withClient(values, client, settings));
+    setValues((form) => withClient(form, client, settings));
   }
   const changeStart = (startAt) =>
-    setValues(
-      isNew ? withStartAndEndDay(values, startAt, zone) : withTimes(values, { startAt }, zone),
+    setValues((form) =>
+      isNew ? withStartAndEndDay(form, startAt, zone) : withTimes(form, { startAt }, zone),
     );
-  const changeEnd = (endAt) => setValues(withTimes(values, { endAt }, zone));
+  const changeEnd = (endAt) => setValues((form) => withTimes(form, { endAt }, zone));
 
   return (
     <Card title={text.timeCard}>
       <ChoiceField
         label={text.client}
         options={clientOptions(clients)}
-        value={values.clientId}
+        value={fields.clientId.value}
         onChange={changeClient}
       />
-      <MomentField
-        label={text.start}
-        zone={zone}
-        {...form.field('startAt')}
-        onChange={changeStart}
-      />
+      <MomentField label={text.start} zone={zone} {...fields.startAt} onChange={changeStart} />
       {!running && (
         <>
-          <MomentField label={text.end} zone={zone} {...form.field('endAt')} onChange={changeEnd} />
-          {!isNew && <EarlierEnds {...{ values, trips, zone }} onPick={changeEnd} />}
+          <MomentField label={text.end} zone={zone} {...fields.endAt} onChange={changeEnd} />
+          <EarlierEnds {...{ offers, zone }} startAt={values.startAt} onPick={changeEnd} />
         </>
       )}
       {(doubt === 'future' || (doubt && isRetimed)) && <Notice text={text.doubts[doubt]} />}
@@ -74,7 +72,7 @@ export function TimeCard({ form, shift, trips, pay, now, isNew }) {
         label={text.breakMinutes}
         {...NUMERIC}
         inputMode="numeric"
-        {...form.field('breakMinutes')}
+        {...fields.breakMinutes}
       />
       {!running && (
         <ValueRow
@@ -88,4 +86,4 @@ export function TimeCard({ form, shift, trips, pay, now, isNew }) {
       {overlapping && <Notice text={describeOverlap(overlapping)} />}
     </Card>
   );
-}
+});

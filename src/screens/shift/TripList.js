@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { withTripSwitched, withWalkingSwitched } from '../../domain/gps/tripChoices';
+import { withWalkingSwitched } from '../../domain/gps/tripChoices';
 import { strings } from '../../i18n/strings';
 import { TripRow, UntrackedRow } from './TripRow';
 
@@ -21,7 +21,6 @@ export function TripList({ trips, untracked, startAt, zone, onChange }) {
   const hidden = showsAll || lines.length <= FIRST_LINES + 2 ? 0 : lines.length - FIRST_LINES;
   const walks = trips.filter(({ mode }) => mode === 'foot');
   const countsWalking = walks.some(({ isOn }) => isOn);
-  const switchTrip = (trip) => onChange((choices) => withTripSwitched(choices, trip, !trip.isOn));
 
   return (
     <>
@@ -39,7 +38,7 @@ export function TripList({ trips, untracked, startAt, zone, onChange }) {
                 key={line.mode + line.whole.from}
                 trip={line}
                 {...{ startAt, zone }}
-                onSwitch={switchTrip}
+                onChange={onChange}
               />
             ),
           )}

@@ -1,15 +1,15 @@
-import isEqual from 'fast-deep-equal';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
 import { clockIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
+import { memoByValue } from '../../components/memoByValue';
 import { Fill } from '../../components/Row';
 import { DrawnSwitch } from '../../components/SettingRow';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../constants/theme';
+import { withTripSwitched } from '../../domain/gps/tripChoices';
 import { strings } from '../../i18n/strings';
 
 const text = strings.trips;
@@ -49,7 +49,7 @@ function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
   );
 }
 
-function Trip({ trip, startAt, zone, onSwitch }) {
+function Trip({ trip, startAt, zone, onChange }) {
   const { mode, metres, straightMetres, reason, isOn } = trip;
   const times = timesOf(trip, startAt, zone);
   const straight = straightMetres >= NOTABLE_M ? text.straight(roughKm(straightMetres)) : undefined;
@@ -64,7 +64,7 @@ function Trip({ trip, startAt, zone, onSwitch }) {
       icon={ICONS[mode]}
       {...{ isOn, times, caption }}
       trailing={<DrawnSwitch value={isOn} />}
-      onPress={() => onSwitch(trip)}
+      onPress={() => onChange((choices) => withTripSwitched(choices, trip, !isOn))}
     >
       <AppText tone="muted">{`${text.modes[mode]} · `}</AppText>
       <AppText variant="strong" tone={isOn ? 'amber' : 'muted'}>
@@ -74,8 +74,7 @@ function Trip({ trip, startAt, zone, onSwitch }) {
   );
 }
 
-// Each fix measures every trip afresh, so rows are compared by value. `onSwitch` holds no state.
-export const TripRow = memo(Trip, (a, b) => isEqual(a.trip, b.trip) && a.startAt === b.startAt);
+export const TripRow = memoByValue(Trip);
 
 export function UntrackedRow({ span, startAt, zone }) {
   return (

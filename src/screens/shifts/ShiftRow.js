@@ -1,5 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
@@ -8,6 +7,7 @@ import { hoursAndKmOf } from '../../components/figures';
 import { clockIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
+import { memoByValue } from '../../components/memoByValue';
 import { radius, space } from '../../constants/theme';
 import { payFor } from '../../domain/pay';
 import { strings } from '../../i18n/strings';
@@ -55,9 +55,8 @@ function SwipeableShift({ shift, roundingMinutes, money, onOpen, onDelete }) {
   );
 }
 
-// Each change to the log reads every row afresh, so rows are compared by value. `today` is passed
-// only to redraw their dates in a new year.
-export const ShiftRow = memo(SwipeableShift, isEqual);
+// `today` is passed only to redraw their dates in a new year.
+export const ShiftRow = memoByValue(SwipeableShift);
 
 const styles = StyleSheet.create({
   row: { overflow: 'visible' },
