@@ -104,3 +104,34 @@ describe('a log of schema version 1, left mid-drive', () => {
     expect(phone.shifts()[0]).toMatchObject({ km: '5.00', gpsKm: expect.closeTo(5, 2) });
   });
 });
+
+describe('a log of schema version 2', () => {
+  const open = () =>
+    openApp({
+      now: Date.parse('2026-10-11T22:48:54Z'),
+      databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-2.db')),
+    });
+
+  test('keeps a shift’s zone, switches and untracked time, and the date of its backup', async () => {
+    const phone = await open();
+    expect(await step.exportWeek(phone)).toContain(
+      '2026-10-12,Client A,2026-10-12 08:00,2026-10-12 08:46,0,0.7667,70.23,7.00,0.99,60.77,Transport,',
+    );
+    await phone.tap('Back');
+    await phone.tap('Settings');
+    shows(/^Last saved Mon 12 Oct/);
+    await phone.tap('Shifts');
+    await phone.tap(/7\.00 km/);
+    expect(screen.getByLabelText(/On foot/)).not.toBeChecked();
+    reads('untracked', /Location was switched off/);
+  });
+
+  test('keeps its running shift’s typed km and draft, and goes on measuring', async () => {
+    const phone = await open();
+    const origin = { lat: -37.7641375, lon: 145.0112251 };
+    await phone.travel(step.journey({ origin }).drive(1000).fixes);
+    await step.stopShift(phone);
+    expect(['Km', 'Notes'].map(typedIn)).toEqual(['5.00', 'Asked about respite']);
+    shows(/^Add the 1\.0\d km measured since/);
+  });
+});

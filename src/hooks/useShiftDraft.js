@@ -43,14 +43,14 @@ export function useShiftDraft(form, shiftId) {
   const isOpen = !form.isSubmitting && !form.done;
   useEffect(() => {
     if (!isOpen) return undefined;
-    const timer = setTimeout(keep, SETTLED);
+    const timer = setTimeout(keep, form.dirty ? SETTLED : 0);
     // Timers freeze in the background, where the app may be ended.
     const subscription = AppState.addEventListener('change', keep);
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [form.values, isOpen]);
+  }, [form.values, form.dirty, isOpen]);
 
   return {
     wasRestored: Boolean(found),

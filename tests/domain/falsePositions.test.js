@@ -34,6 +34,20 @@ test.each([
     'two false places in turn',
     (t) => placed(placed(atClient(t), 5000, 20), -9000, 20).stay(10 * MIN),
   ],
+  [
+    'three false places in turn, again and again',
+    (t) =>
+      atClient(t).repeat(5, () =>
+        [600, 1200, 1800].reduce((day, off) => placed(day, off, 3), t).stay(2 * MIN),
+      ),
+  ],
+  [
+    'back for a moment between false places, then a drive',
+    (t) =>
+      atClient(t)
+        .repeat(7, () => placed(t, 1500, 3).stay(20))
+        .drive(3000),
+  ],
   ['another state until Stop', (t) => placed(atClient(t), 600_000, 280)],
   [
     'a false final fix after rough ones',
@@ -180,4 +194,10 @@ test('a trip that would pass 2000 km is left unconfirmed', () => {
   );
   expectNear(shift.metres, 1_500_000);
   expect(shift.trips.at(-1)).toMatchObject({ reason: 'overLimit', isOn: false });
+});
+
+test('a first place to one side of the drive that follows is not billed as its start', () => {
+  const shift = measure(placed(trace(), 900, 10).drive(5000, { heading: NORTH }).fixes);
+  expectNear(shift.metres, 5000, 0.03);
+  expect(unconfirmedMetres(shift)).toEqual([expect.closeTo(900, -2)]);
 });

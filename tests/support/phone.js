@@ -13,6 +13,7 @@
 // More options: now, databaseBytes, locale ({ currencyCode, timeZone }), standIns.
 // phone.database: query, bytes, failAt, killAt, failWrites, clearFaults. phone.shifts(): the rows.
 // phone.gps: see location.js. phone.files: see files.js. phone.run(work): any action.
+// phone.announced, phone.felt, phone.keyboard and phone.back() are its screen reader, haptics and keys.
 // Each launch has its own modules: reach them with phone.require('src/services/diagnostics').
 import 'react-native-gesture-handler/jestSetup';
 

@@ -8,7 +8,6 @@ const ERROR_MEMORY_S = 25;
 export const NORTH = 0;
 export const EAST = 90;
 export const SOUTH = 180;
-export const WEST = 270;
 
 /** Even an exact receiver's last digits move. One whose digits do not is stuck. */
 const JITTER_M = 0.001;

@@ -23,6 +23,8 @@ const DOOR_TO_DOOR_S = 30;
 const DOOR_TO_DOOR_MPS = 45;
 /** A receiver that has lain still can take this long to notice that it is moving. */
 const WAKING_S = 60;
+/** Going on must add this share of its length to the distance from a place that is behind. */
+const IN_LINE = 0.7;
 /** A phone on the move that is silent for no longer than this is still on the same journey. */
 const DROPOUT_S = 150;
 /** Rough fixes understate their error by up to this factor. */
@@ -58,6 +60,31 @@ function lastSighting(from, to) {
   return fits(left) && !fits(reached) ? rough : left;
 }
 
+function isPossibleOnTheMove(from, to, pace) {
+  const [left, reached] = [lastOf(from.points), to.points[0]];
+  const [metres, seconds] = [metresBetween(left, reached), secondsBetween(left, reached)];
+  const isWithinReach = (time, lag = 0) =>
+    metres <= reachAt(pace, time) + noiseMetres(left, reached) + lag;
+  if (from.pace >= MOVING_MPS || secondsAt(from) < WAKING_S) {
+    return isWithinReach(seconds) && !isTooFast(left, reached);
+  }
+  // A place that may itself be false must lie back along the way, or one fix away, or behind a silence.
+  const [, second, third] = to.points;
+  const isBehind = metresBetween(left, third) - metres > IN_LINE * metresBetween(reached, third);
+  const isBelieved = from.isTrusted || isBehind || seconds > SILENCE_S;
+  return isBelieved
+    ? isWithinReach(seconds, pace * WAKING_S)
+    : isWithinReach(Math.min(seconds, secondsBetween(reached, second)));
+}
+
+/** The time in which the phone claimed no place at all, counting only true silences. */
+function silentSeconds(since, skipped, reachedAt) {
+  const ends = [since, ...skipped.map(({ until }) => until)];
+  return [...skipped.map(({ points }) => points[0].t), reachedAt]
+    .map((start, i) => (start - Math.max(since, ends[i])) / 1000)
+    .reduce((sum, seconds) => sum + (seconds > SILENCE_S ? seconds : 0), 0);
+}
+
 /**
  * `from.pace` is set where that run ended on the move. `skipped` are the runs between the two,
  * taken to be false: time spent at those is no time in which to travel, so waiting proves nothing.
@@ -65,20 +92,11 @@ function lastSighting(from, to) {
 export function isPossible(from, to, skipped) {
   const [left, reached] = [lastOf(from.points), to.points[0]];
   if (!isElsewhere(left, reached)) return true;
-  const metres = metresBetween(left, reached);
   const pace = paceOfLink(from, to);
-  if (pace >= MOVING_MPS) {
-    const hasRested = !from.pace && secondsAt(from) >= WAKING_S;
-    const lag = hasRested ? pace * WAKING_S : 0;
-    const reach = reachAt(pace, secondsBetween(left, reached)) + noiseMetres(left, reached) + lag;
-    return metres <= reach && (hasRested || !isTooFast(left, reached));
-  }
-  const misplaced = travels(to) ? [] : skipped;
-  const unseen = misplaced.reduce(
-    (seconds, run) => seconds - secondsAt(run),
-    secondsBetween(lastSighting(from, to), reached),
-  );
-  return unseen > SILENCE_S && metres <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
+  if (pace >= MOVING_MPS) return isPossibleOnTheMove(from, to, pace);
+  const misplaced = travels(to) ? [] : [...(from.dropped ?? []), ...skipped];
+  const unseen = silentSeconds(lastSighting(from, to).t, misplaced, reached.t);
+  return metresBetween(left, reached) <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
 }
 
 /** True where the phone was seen to make the link, or to be on its way just before or after. */

@@ -13,7 +13,7 @@
 //
 // A meter is a cache: `rebuildMeter` makes it again from the points.
 import { byTime, isRough, lastOf } from './geometry';
-import { closeRoad, endOf, extendRoad, follow, newRoad } from './road';
+import { closeRoad, endOf, extendRoad, follow, newRoad, withDropped } from './road';
 import { afterRoughPoint, newRoughSpells } from './roughSpells';
 import { chooseRoute } from './route';
 import { addToRuns, follows, travels } from './runs';
@@ -41,7 +41,7 @@ function decide(meter, count, { untracked, accepted }) {
   const road = chooseRoute(endOf(meter.road), meter.runs, untracked)
     .filter(({ run }) => !runs.includes(run))
     .reduce((soFar, verdict) => follow(soFar, verdict, accepted), meter.road);
-  return { ...meter, road, runs };
+  return { ...meter, road: withDropped(road, meter.runs.slice(0, count)), runs };
 }
 
 function place(meter, point, context) {

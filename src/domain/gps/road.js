@@ -8,17 +8,25 @@ export const LEAST_DOUBT_M = 300;
 
 /**
  * `end` holds the last two trusted points, and `doubts` the trips that may have happened.
- * `landings` are the times at which the distance begins again after a jump.
+ * `landings` are the times at which the distance begins again after a jump. `dropped` holds, as one
+ * run, the false positions since the end.
  */
-export const newRoad = () => ({ end: [], odometer: null, stretches: [], doubts: [], landings: [] });
+export const newRoad = () => ({
+  end: [],
+  odometer: null,
+  stretches: [],
+  doubts: [],
+  landings: [],
+  dropped: [],
+});
 
 /** The road's end as a run, so that links from it can be judged like any other. */
-export function endOf({ end, odometer }) {
+export function endOf({ end, odometer, dropped }) {
   if (end.length === 0) return null;
   const last = lastOf(end);
   const isMoving = end.length > 1 && odometer.hasMoved && odometer.anchor.t >= end[0].t;
   const pace = isMoving ? paceBetween(...end) : 0;
-  return { points: [odometer.anchor, last], until: last.t, pace };
+  return { points: [odometer.anchor, last], until: last.t, pace, dropped, isTrusted: true };
 }
 
 function withSteps(road, { odometer, steps }, accepted) {
@@ -29,9 +37,9 @@ function withSteps(road, { odometer, steps }, accepted) {
 /** In these functions, `accepted` collects the times of the points that the distance runs through. */
 export function extendRoad(road, point, accepted) {
   const last = lastOf(road.end);
-  if (!last) return { ...road, end: [point], odometer: newOdometer(point) };
+  if (!last) return { ...road, dropped: [], end: [point], odometer: newOdometer(point) };
   const moved = advance(road.odometer, { ...point, previousAt: last.t });
-  return withSteps({ ...road, end: [last, point] }, moved, accepted);
+  return withSteps({ ...road, dropped: [], end: [last, point] }, moved, accepted);
 }
 
 export const closeRoad = (road, accepted) =>
@@ -51,6 +59,13 @@ function jumpTo(open, landing, accepted) {
     end: [],
     landings: [...road.landings, landing.t],
   };
+}
+
+/** Notes the `runs` that were decided and did not become part of the road. */
+export function withDropped(road, runs) {
+  const since = [...road.dropped, ...runs].filter(({ until }) => until > lastOf(road.end)?.t);
+  if (since.length === 0) return road;
+  return { ...road, dropped: [{ points: [since[0].points[0]], until: lastOf(since).until }] };
 }
 
 /** Carries out one of `chooseRoute`'s verdicts. */

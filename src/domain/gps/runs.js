@@ -22,7 +22,7 @@ const PACE_RATIO = 3;
 /** Older points of a still run cannot be part of a departure from it. */
 const KEPT_S = 300;
 
-export const newRun = (point, rough) => ({ points: [point], until: point.t, rough });
+const newRun = (point, rough) => ({ points: [point], until: point.t, rough });
 
 export const secondsAt = ({ points, until }) => (until - points[0].t) / 1000;
 

@@ -118,11 +118,14 @@ export function addStep(stretches, step) {
   return [...added.slice(0, -3), join(join(before, slow, true), drive, true)];
 }
 
+/** Slow going that follows a silence is the way out of a station or a basement, on foot. */
+const endsUnseen = ({ gaps, to }) => to - (lastOf(gaps)?.to ?? 0) < MINUTE;
+
 /** The stretches as trips, each with a `mode`. Where the mode is in doubt, it is a vehicle. */
 export function tripsOf(stretches) {
   const ended = endBurst(stretches);
   const adjoinsDrive = (stretch, i) =>
-    touches(ended[i - 1], stretch) || touches(stretch, ended[i + 1]);
+    (touches(ended[i - 1], stretch) && !endsUnseen(ended[i - 1])) || touches(stretch, ended[i + 1]);
   const isDriven = (stretch, i) =>
     stretch.isFast ||
     paceOf(stretch) > FAST_MPS ||

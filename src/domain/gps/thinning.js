@@ -19,7 +19,7 @@ const RIDING_MPS = 3;
 /** On foot, quicker steps mostly add up noise, and a later one is drift after a halt. */
 const ON_FOOT_S = { least: 25, most: 75 };
 /** In worse accuracy, short steps are as likely to be drift. */
-const OUTDOORS_M = 35;
+const OUTDOORS_M = 22;
 /** After a move, the next fix this much later is kept, to show whether the phone stayed there. */
 const WITNESS_S = 14;
 /** A still phone's place is noted this often. It must be well under a silence. */
