@@ -5,7 +5,11 @@ const STAY = 600;
 
 test.each([
   ['a stay ends a trip', ['vehicle', 'vehicle'], (t) => t.drive(3000).stay(STAY).drive(3000)],
-  ['red lights do not', ['vehicle'], (t) => t.repeat(6, () => t.drive(700).stay(100))],
+  [
+    'red lights do not',
+    ['vehicle'],
+    (t) => t.repeat(6, () => t.drive(800, { kmh: 48, heading: NORTH }).stay(100)),
+  ],
   [
     'a traffic jam is part of the drive',
     ['vehicle'],

@@ -114,6 +114,7 @@ export function createLocation(os, isOnScreen) {
     endProcess() {
       deferred = [];
       newestSent = 0;
+      lastSentAt = 0;
       gps.watches.clear();
       // Android restores a task without its interval or its batching.
       if (isAndroid && gps.task)

@@ -2,6 +2,7 @@
 import {
   driftMetres,
   isElsewhere,
+  isStepApart,
   isTooFast,
   lastOf,
   metresBetween,
@@ -10,12 +11,11 @@ import {
   secondsBetween,
   SILENCE_S,
 } from './geometry';
-import { secondsAt, travels } from './runs';
+import { BRISK_MPS2, secondsAt, travels } from './runs';
 
 /** Slower than this is standing about. */
 const MOVING_MPS = 0.7;
 /** A car gains town speed briskly, then more only as the road allows. */
-const BRISK_MPS2 = 3;
 const TOWN_MPS = 10;
 const OPEN_ROAD_MPS2 = 0.5;
 /** From one standstill to another, a trip takes this long plus its distance at this pace. */
@@ -23,7 +23,7 @@ const DOOR_TO_DOOR_S = 30;
 const DOOR_TO_DOOR_MPS = 45;
 /** A receiver that has lain still can take this long to notice that it is moving. */
 const WAKING_S = 60;
-/** Going on must add this share of its length to the distance from a place that is behind. */
+/** Places are in line if the way between them is no more crooked than this, a right angle. */
 const IN_LINE = 0.7;
 /** A phone on the move that is silent for no longer than this is still on the same journey. */
 const DROPOUT_S = 150;
@@ -77,6 +77,21 @@ function isPossibleOnTheMove(from, to, pace) {
     : isWithinReach(Math.min(seconds, secondsBetween(reached, second)));
 }
 
+/** A phone that reports seldom may be seen just once between two red lights. */
+function isGlimpsedOnTheWay(left, run, reached) {
+  const [glimpse] = run.points;
+  const hops = [
+    [left, glimpse],
+    [glimpse, reached],
+  ];
+  const canHop = ([a, b]) =>
+    isStepApart(a, b) && metresBetween(a, b) <= reachAt(0, secondsBetween(a, b));
+  const way = metresBetween(left, glimpse) + metresBetween(glimpse, reached);
+  return (
+    secondsAt(run) === 0 && hops.every(canHop) && metresBetween(left, reached) >= IN_LINE * way
+  );
+}
+
 /** The time in which the phone claimed no place at all, counting only true silences. */
 function silentSeconds(since, skipped, reachedAt) {
   const ends = [since, ...skipped.map(({ until }) => until)];
@@ -94,7 +109,9 @@ export function isPossible(from, to, skipped) {
   if (!isElsewhere(left, reached)) return true;
   const pace = paceOfLink(from, to);
   if (pace >= MOVING_MPS) return isPossibleOnTheMove(from, to, pace);
-  const misplaced = travels(to) ? [] : [...(from.dropped ?? []), ...skipped];
+  const between = [...(from.dropped ?? []), ...skipped];
+  if (between.length === 1 && isGlimpsedOnTheWay(left, between[0], reached)) return true;
+  const misplaced = travels(to) ? [] : between;
   const unseen = silentSeconds(lastSighting(from, to).t, misplaced, reached.t);
   return metresBetween(left, reached) <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
 }

@@ -19,6 +19,8 @@ const SLACK_M = 15;
 const PACE_MEMORY_S = 40;
 /** Of two steps in a row on one journey, neither is this many times as fast as the other. */
 const PACE_RATIO = 3;
+/** A car gains or loses speed no faster than this. */
+export const BRISK_MPS2 = 3;
 /** Older points of a still run cannot be part of a departure from it. */
 const KEPT_S = 300;
 
@@ -40,7 +42,9 @@ export function follows(points, point) {
 /** Three points that no single pace joined are still one journey, if they go on steadily. */
 function isOnward(a, b, c) {
   const paces = [paceBetween(a, b), paceBetween(b, c)];
-  const isSteady = Math.max(...paces) <= PACE_RATIO * Math.min(...paces);
+  const [slower, faster] = [Math.min(...paces), Math.max(...paces)];
+  const isSteady =
+    faster <= PACE_RATIO * slower && faster - slower <= (BRISK_MPS2 * secondsBetween(a, c)) / 2;
   const isFurther = metresBetween(a, c) > Math.max(metresBetween(a, b), metresBetween(b, c));
   return isSteady && isFurther && !isTooFast(a, b) && !isTooFast(b, c);
 }
