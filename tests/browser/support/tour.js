@@ -117,6 +117,8 @@ export async function tour(worker, scratchFile, look) {
   await worker.tap(/^Quick activities/);
   await see('quick-activities', worker.button('Add an activity'));
 
+  await worker.tap('Back');
+  await worker.tab('Home');
   await worker.travel(trace({ every: 30 }).stay(3600).drive(5000).stay(60).fixes);
   await expect.poll(worker.liveKm).toBeGreaterThan(4.9);
   await worker.wait(13 * 60);
