@@ -90,7 +90,7 @@ test('a long list draws only nearby rows, and keeps its place behind another tab
   // Time for the list to draw any further rows that it wants.
   await page.waitForTimeout(1000);
   await expect(wanted).toBeInViewport();
-  expect(await rows.count()).toBeLessThan(80);
+  await expect.poll(() => rows.count()).toBeLessThan(80);
 });
 
 test('a date can be typed key by key', async ({ worker, page }) => {
