@@ -7,6 +7,8 @@ import { MONDAY_9AM, openApp } from './support/phone';
 const PAGE = 4096;
 
 const keptFiles = (phone) => phone.files.others().filter((uri) => uri.includes('/damaged/'));
+const sharesDiagnostics = (phone) =>
+  phone.database.query('SELECT diagnosticsEnabled FROM settings')[0].diagnosticsEnabled === 1;
 const count = (phone, table) => phone.database.query(`SELECT count(*) AS n FROM ${table}`)[0].n;
 
 /** Overwrites the page that holds `mark`, or else the table's first. */
@@ -100,6 +102,7 @@ describe.each([
     await repair(phone);
     await phone.tap('Continue');
     expect(step.typedIn('Default km rate')).toBe('0.99');
+    expect(sharesDiagnostics(phone)).toBe(false);
   });
 
   test('gives way to a backup, and is kept', async () => {
@@ -108,6 +111,7 @@ describe.each([
     await phone.tap('Restore');
     shows('Start');
     expect(phone.shifts()).toMatchObject([{ km: '7.00' }]);
+    expect(sharesDiagnostics(phone)).toBe(false);
     expect(keptFiles(phone)).toHaveLength(1);
   });
 });

@@ -77,6 +77,7 @@ export async function salvage(from, to, zone) {
   await migrate(to, 0, version, zone);
   if (stated > 0) await copyTables(from, to);
   await migrate(to, version, SCHEMA_VERSION, zone);
-  await insertDefaults(to);
+  // Lost settings may have held an opt-out.
+  await insertDefaults(to, { diagnosticsEnabled: false });
   await mendReferences(to);
 }

@@ -17,13 +17,14 @@ export const shareBackup = (now) =>
   );
 
 async function restore(backup) {
-  // Pro and a diagnostics opt-out belong to this install, not to the file.
+  // Pro and a diagnostics opt-out belong to this install, not to the file. Settings that cannot
+  // be read may have held an opt-out.
   const own = await withDb(getSettings).catch(() => null);
   await updateSettings(backup, {
     isSetUp: true,
     isPro: own?.isPro ?? false,
     proCheckedAt: own?.proCheckedAt ?? null,
-    ...(own?.diagnosticsEnabled === false && { diagnosticsEnabled: false }),
+    ...(!own?.diagnosticsEnabled && { diagnosticsEnabled: false }),
   });
   await withGpsOff(async () => {
     if (await isLogSound()) await withDb((log) => copyDatabase(backup, log));
