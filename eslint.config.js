@@ -23,13 +23,19 @@ const zones = Object.entries(LAYERS).map(([folder, allowed]) => ({
   except: [...new Set([folder, ...allowed])].map((name) => `./${name}`),
 }));
 
+const meterIsPrivate = {
+  target: ['./src/!(domain)/**', './src/domain/*.js', './src/domain/!(meter)/**', './scripts/**'],
+  from: './src/domain/meter',
+  except: ['./index.js'],
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
   expo,
   {
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-restricted-paths': ['error', { zones: [...zones, meterIsPrivate] }],
       'no-console': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',

@@ -1,9 +1,8 @@
-import { sortFixes } from '../src/domain/gps/delivery';
-import { lastOf } from '../src/domain/gps/geometry';
-import { measureShift } from '../src/domain/gps/measurement';
-import { addFixes } from '../src/domain/gps/meter';
-import { newTrack } from '../src/domain/gps/track';
+import { lastOf } from '../src/domain/lists';
+import { addFixes, sortFixes } from '../src/domain/meter';
 import { MINUTE } from '../src/domain/time';
+import { newTrack } from '../src/domain/tracking/track';
+import { measureShift } from '../src/domain/trips/measurement';
 
 /** A file has no times of delivery, so a fix is from the future if the next ones stay this far behind. */
 const AHEAD = 2 * MINUTE;

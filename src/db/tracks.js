@@ -1,5 +1,5 @@
-import { METER_VERSION, rebuildMeter } from '../domain/gps/meter';
-import { newTrack } from '../domain/gps/track';
+import { isCurrentMeter, rebuildMeter } from '../domain/meter';
+import { newTrack } from '../domain/tracking/track';
 import { listPoints } from './points';
 import { insertRows, overwrite } from './rows';
 
@@ -18,7 +18,7 @@ export async function readTrack(db, shift) {
     stoppedAt,
     life,
   };
-  if (track.meter.version === METER_VERSION) return { track };
+  if (isCurrentMeter(track.meter)) return { track };
   const rebuilt = rebuildMeter(await listPoints(db, shift.id), track.untracked);
   return { track: { ...track, meter: rebuilt.meter }, rebuilt };
 }

@@ -9,3 +9,10 @@ export const startOfClockMinute = (time) => Math.floor(time / MINUTE) * MINUTE;
 /** Minutes between two times as their clocks read, so that a timesheet adds up by hand. */
 export const clockMinutesBetween = (from, to) =>
   (startOfClockMinute(to) - startOfClockMinute(from)) / MINUTE;
+
+export const overlaps = (a, b) => a.from < b.to && b.from < a.to;
+
+export const cutTo = (range, { from, to }) => ({
+  from: Math.max(range.from, from),
+  to: Math.min(range.to, to),
+});

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { gpsStatus } from '../domain/gps/status';
+import { gpsStatus } from '../domain/tracking/status';
 import { selectSetBack } from '../store/liveSlice';
 import { useClock } from './useClock';
 

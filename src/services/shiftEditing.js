@@ -3,8 +3,8 @@ import { deleteDraft } from '../db/drafts';
 import { getShift, insertShift, updateShift } from '../db/shifts';
 import { readTrack } from '../db/tracks';
 import { draftName } from '../domain/drafts';
-import { measureShift } from '../domain/gps/measurement';
 import { figuresFor } from '../domain/shiftKm';
+import { measureShift } from '../domain/trips/measurement';
 
 /**
  * Writes a checked form over the shift as it is stored now, which GPS may have moved on since the

@@ -1,4 +1,4 @@
-import { isUsableFix, metresBetween } from '../../src/domain/gps/geometry';
+import { isUsableFix, metresBetween } from '../../src/domain/meter';
 import { deliver, expectNear, measure, reading } from '../support/meter';
 import { EAST, NORTH, SOUTH, trace } from '../support/traces';
 

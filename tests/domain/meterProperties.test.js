@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { metresBetween } from '../../src/domain/gps/geometry';
-import { rebuildMeter, settledRoad } from '../../src/domain/gps/meter';
+import { metresBetween, rebuildMeter } from '../../src/domain/meter';
+import { settledRoad } from '../../src/domain/meter/meter';
 import { deliver, measure, reading } from '../support/meter';
 import { trace } from '../support/traces';
 

@@ -1,9 +1,14 @@
 // Runs the meter over drawn traces, with an array in place of the database.
-import { sortFixes } from '../../src/domain/gps/delivery';
-import { byTime } from '../../src/domain/gps/geometry';
-import { measureShift } from '../../src/domain/gps/measurement';
-import { addFixes, addLatePoints, newMeter } from '../../src/domain/gps/meter';
-import { thinLate } from '../../src/domain/gps/thinning';
+import { byTime } from '../../src/domain/lists';
+import {
+  addFixes,
+  addLatePoints,
+  lastSeenAt,
+  newMeter,
+  sortFixes,
+  thinLate,
+} from '../../src/domain/meter';
+import { measureShift } from '../../src/domain/trips/measurement';
 
 export function expectNear(metres, truth, share = 0.02) {
   expect(metres).toBeGreaterThanOrEqual(truth * (1 - share));
@@ -25,7 +30,7 @@ export function deliver(batches, shift = {}, { isStopped } = {}) {
   }
 
   for (const batch of batches) {
-    const now = batch.reduce((newest, { t }) => Math.max(newest, t), meter.thinner.seen?.t ?? 0);
+    const now = batch.reduce((newest, { t }) => Math.max(newest, t), lastSeenAt(meter));
     const { current, late } = sortFixes(meter, batch, now);
     const filling = late.length > 0 ? thinLate(inOrder(), late) : [];
     if (filling.length > 0) save(addLatePoints(meter, inOrder(), filling, untracked));

@@ -1,4 +1,4 @@
-import { metresBetween } from '../../src/domain/gps/geometry';
+import { metresBetween } from '../../src/domain/meter';
 import { createDevice } from '../support/device';
 import { trace } from '../support/traces';
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { quietSince } from '../../domain/gps/signOfLife';
 import { isRunning } from '../../domain/shiftTimes';
+import { quietSince } from '../../domain/tracking/signOfLife';
 import { selectLiveTrack } from '../../store/liveSlice';
 import { ConfirmStopDialog } from './ConfirmStopDialog';
 import { EndDialog } from './EndDialog';

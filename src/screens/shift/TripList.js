@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { withWalkingSwitched } from '../../domain/gps/tripChoices';
+import { withWalkingSwitched } from '../../domain/trips/tripChoices';
 import { strings } from '../../i18n/strings';
 import { TripRow, UntrackedRow } from './TripRow';
 

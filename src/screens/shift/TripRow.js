@@ -9,7 +9,7 @@ import { Fill } from '../../components/Row';
 import { DrawnSwitch } from '../../components/SettingRow';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../constants/theme';
-import { withTripSwitched } from '../../domain/gps/tripChoices';
+import { withTripSwitched } from '../../domain/trips/tripChoices';
 import { strings } from '../../i18n/strings';
 
 const text = strings.trips;

@@ -3,9 +3,9 @@ import { inTransaction, withDb } from '../../db/connection';
 import { savePoints } from '../../db/points';
 import { getActiveShift, updateShift } from '../../db/shifts';
 import { readTrack, saveTrack } from '../../db/tracks';
-import { measureShift } from '../../domain/gps/measurement';
-import { afterClockCheck, shiftTime } from '../../domain/gps/signOfLife';
 import { measuredFigures } from '../../domain/shiftKm';
+import { afterClockCheck, shiftTime } from '../../domain/tracking/signOfLife';
+import { measureShift } from '../../domain/trips/measurement';
 import { announceTrack } from './status';
 
 /** The shift time at a reading of the monotonic clock, which cannot be set back. */

@@ -1,11 +1,11 @@
 // The one place that brings GPS into line with the stored shift and the current permissions.
 import { withDb } from '../../db/connection';
-import { needsGps, planGps } from '../../domain/gps/plan';
-import { shiftTime } from '../../domain/gps/signOfLife';
-import { FINAL_FIX_WINDOW } from '../../domain/gps/track';
-import { openCause, withCause } from '../../domain/gps/untracked';
 import { isRunning } from '../../domain/shiftTimes';
 import { SECOND } from '../../domain/time';
+import { needsGps, planGps } from '../../domain/tracking/plan';
+import { shiftTime } from '../../domain/tracking/signOfLife';
+import { FINAL_FIX_WINDOW } from '../../domain/tracking/track';
+import { openCause, withCause } from '../../domain/tracking/untracked';
 import { createQueue } from '../../utils/async';
 import { changeActiveTrack, readActive, saveClockCheck } from './activeTrack';
 import { completeShift, saveOwedStop } from './completion';

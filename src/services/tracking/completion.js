@@ -1,7 +1,8 @@
 // The two writes that end a shift: its end, when the worker confirms, and then its completion.
 import { withTransaction } from '../../db/connection';
-import { afterAnswer, shiftTime } from '../../domain/gps/signOfLife';
+import { lastSeenAt } from '../../domain/meter';
 import { isRunning, reasonToAskForEnd } from '../../domain/shiftTimes';
+import { afterAnswer, shiftTime } from '../../domain/tracking/signOfLife';
 import { withRetries } from '../../utils/async';
 import { logEvent } from '../diagnostics';
 import { readActive, saveRecord } from './activeTrack';
@@ -53,7 +54,7 @@ async function complete(db) {
   const track = { ...record.track, stoppedAt, life: afterAnswer(record.track.life) };
   // Without a final fix, the last one delivered ends the last stretch.
   const last = lastUsableFix();
-  const isUnsaved = last?.t > track.meter.thinner.seen?.t;
+  const isUnsaved = last?.t > lastSeenAt(track.meter);
   const closed = withCurrentFixes({ ...record, track }, isUnsaved ? [last] : [], last);
   return saveRecord(db, closed, { status: 'completed', updatedAt: Date.now() });
 }

@@ -1,10 +1,10 @@
 // The one way in for every location. Deliveries wait here until they are saved, and those that pile
 // up meanwhile are saved together.
 import { withDb } from '../../db/connection';
-import { toFix } from '../../domain/gps/clock';
-import { lastOf } from '../../domain/gps/geometry';
-import { signalAfter } from '../../domain/gps/status';
+import { lastOf } from '../../domain/lists';
 import { MINUTE } from '../../domain/time';
+import { toFix } from '../../domain/tracking/clock';
+import { signalAfter } from '../../domain/tracking/status';
 import { createQueue, withRetries } from '../../utils/async';
 import { noteShownLife } from './activeTrack';
 import { recordDeliveries } from './recording';

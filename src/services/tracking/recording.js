@@ -3,10 +3,14 @@ import { inTransaction } from '../../db/connection';
 import { listPoints, listPointsAround } from '../../db/points';
 import { listLastStoppedShifts } from '../../db/shifts';
 import { readTrack } from '../../db/tracks';
-import { isUsableFix, lastOf } from '../../domain/gps/geometry';
-import { addFixes, addLatePoints } from '../../domain/gps/meter';
-import { REMEMBERED, thinLate } from '../../domain/gps/thinning';
-import { afterDeliveries, afterSigns, claimFixes, isWorthSaving } from '../../domain/gps/track';
+import { lastOf } from '../../domain/lists';
+import { addFixes, addLatePoints, isUsableFix, REMEMBERED, thinLate } from '../../domain/meter';
+import {
+  afterDeliveries,
+  afterSigns,
+  claimFixes,
+  isWorthSaving,
+} from '../../domain/tracking/track';
 import { isRevival, readActive, saveRecord } from './activeTrack';
 
 const withMeter = (record, { meter, ...change }, earlierChanges = record.pointChanges) => ({

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
-import { afterAnswer, afterLaunch, afterSign } from '../../domain/gps/signOfLife';
-import { afterRevival } from '../../domain/gps/untracked';
 import { isRunning, LONGEST_SHIFT } from '../../domain/shiftTimes';
+import { afterAnswer, afterLaunch, afterSign } from '../../domain/tracking/signOfLife';
+import { afterRevival } from '../../domain/tracking/untracked';
 import { changeActiveTrack, isRevival, noteShownLife } from './activeTrack';
 import { alignTracking } from './alignment';
 import { isOnScreen } from './gpsSwitch';

@@ -1,4 +1,4 @@
-import { NO_SIGNAL } from '../../domain/gps/status';
+import { NO_SIGNAL } from '../../domain/tracking/status';
 
 // What tracking tells whoever is looking. Nobody is, when the phone runs only the background task.
 

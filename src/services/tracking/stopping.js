@@ -1,7 +1,7 @@
-import { isUsableFix } from '../../domain/gps/geometry';
-import { canTrack } from '../../domain/gps/plan';
-import { FINAL_FIX_WINDOW, finalPointOf } from '../../domain/gps/track';
+import { isUsableFix } from '../../domain/meter';
 import { SECOND } from '../../domain/time';
+import { canTrack } from '../../domain/tracking/plan';
+import { FINAL_FIX_WINDOW, finalPointOf } from '../../domain/tracking/track';
 import { oneAtATime, sleep, withTimeout } from '../../utils/async';
 import { gps } from '../location';
 import { alignTracking, keepingGpsOn } from './alignment';

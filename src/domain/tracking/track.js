@@ -4,12 +4,11 @@
 //   untracked  when it was not tracking, and why (untracked.js)
 //   stoppedAt  the moment of Stop, whatever end the shift was given, or null
 //   life       its signs of life (signOfLife.js)
+import { byTime, lastOf } from '../lists';
+import { isUsableFix, newestPoints, newMeter, sortFixes } from '../meter';
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { MINUTE, SECOND } from '../time';
 import { AHEAD, newClock, onClock, setClock } from './clock';
-import { sortFixes } from './delivery';
-import { byTime, isUsableFix, lastOf } from './geometry';
-import { newMeter } from './meter';
 import { afterFix, newLife, shiftTime } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 
@@ -32,7 +31,7 @@ const isFinalFix = ({ stoppedAt }, fix) =>
   stoppedAt !== null && isUsableFix(fix) && fix.t >= stoppedAt - FINAL_FIX_AGE;
 
 export const finalPointOf = (track) =>
-  track.meter.thinner.recent.find((point) => isFinalFix(track, point));
+  newestPoints(track.meter).find((point) => isFinalFix(track, point));
 
 /**
  * Dates fixes by the shift's clock, and sorts its own into the `current` and the `late`. Tracking

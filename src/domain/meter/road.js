@@ -1,5 +1,6 @@
 // The part of a shift that is decided for good: its trusted points, measured.
-import { isTooFast, lastOf, metresBetween, paceBetween } from './geometry';
+import { lastOf } from '../lists';
+import { isTooFast, metresBetween, paceBetween } from './geometry';
 import { advance, closeOdometer, newOdometer } from './odometer';
 import { addStep } from './stretches';
 

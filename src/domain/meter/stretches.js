@@ -5,8 +5,9 @@
 //   byMinute     the metres that were seen being made in each clock minute from `from` on
 //   gaps         `{ from, to, metres, isTimed }` for each straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one
+import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
-import { isGap, lastOf, metresBetween } from './geometry';
+import { isGap, metresBetween } from './geometry';
 import { SIGHTING_S } from './thinning';
 
 /** The mean pace of a walk, with its short waits. */

@@ -1,10 +1,10 @@
 // Judges whether the worker could have got from the end of one run to the start of another.
+import { lastOf } from '../lists';
 import {
   driftMetres,
   isElsewhere,
   isStepApart,
   isTooFast,
-  lastOf,
   metresBetween,
   noiseMetres,
   paceBetween,

@@ -1,5 +1,6 @@
 // Notices travel that only rough fixes saw, so that the shift can say why its km may be low.
-import { isElsewhere, lastOf } from './geometry';
+import { lastOf } from '../lists';
+import { isElsewhere } from './geometry';
 
 /** One far-off rough fix is a change of phone mast. */
 const WITNESSES = 2;

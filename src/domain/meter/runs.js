@@ -1,10 +1,10 @@
 // Cuts points into runs that hang together. A run is `{ points, until, rough }`: its first and its
 // newest points, how long the phone went on claiming to be there, and the rough fix before it.
+import { lastOf } from '../lists';
 import {
   isElsewhere,
   isStepApart,
   isTooFast,
-  lastOf,
   metresBetween,
   noiseMetres,
   paceBetween,

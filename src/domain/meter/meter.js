@@ -12,7 +12,8 @@
 //   track  what is stored of a shift's tracking, its meter included (track.js)
 //
 // A meter is a cache: `rebuildMeter` makes it again from the points.
-import { byTime, isRough, lastOf } from './geometry';
+import { byTime, lastOf } from '../lists';
+import { isRough } from './geometry';
 import { closeRoad, endOf, extendRoad, follow, newRoad, withDropped } from './road';
 import { afterRoughPoint, newRoughSpells } from './roughSpells';
 import { chooseRoute } from './route';
@@ -21,7 +22,7 @@ import { tripsOf } from './stretches';
 import { afterPoint, newThinner, repeatsRecent, thin } from './thinning';
 
 /** Raise this with any change to a meter's shape, or to what it makes of the same points. */
-export const METER_VERSION = 2;
+const METER_VERSION = 2;
 
 /** Beyond this many open runs, the older half is decided, so that a meter stays small. */
 const MOST_RUNS = 8;
@@ -34,6 +35,13 @@ export const newMeter = () => ({
   rough: newRoughSpells(),
   usable: 0,
 });
+
+export const isCurrentMeter = (meter) => meter.version === METER_VERSION;
+
+/** The time of the newest fix that the meter has taken note of. */
+export const lastSeenAt = ({ thinner }) => thinner.seen?.t ?? -Infinity;
+
+export const newestPoints = ({ thinner }) => thinner.recent;
 
 /** Decides the oldest `count` runs in the light of them all. */
 function decide(meter, count, { untracked, accepted }) {

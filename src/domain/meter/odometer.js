@@ -1,10 +1,10 @@
 // Tells travel from drift among trusted points.
+import { lastOf } from '../lists';
 import {
   driftMetres,
   isElsewhere,
   isStepApart,
   isTooFast,
-  lastOf,
   metresBetween,
   secondsBetween,
   stepMetres,

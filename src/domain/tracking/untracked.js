@@ -1,7 +1,7 @@
 // The spans in which the app knew that it was not tracking: `{ from, to, cause }`, oldest first,
 // with `to` null while one lasts. The causes are noPermission, off, paused, ended and heldBack.
+import { lastOf } from '../lists';
 import { MINUTE } from '../time';
-import { lastOf } from './geometry';
 
 /** A working phone can be silent this long indoors. */
 const QUIET = 5 * MINUTE;

@@ -1,14 +1,14 @@
 // Sorts fixes as they were delivered into the new and the late, and drops the misdated.
+import { byTime, lastOf } from '../lists';
 import {
-  byTime,
   driftMetres,
   isValidFix,
-  lastOf,
   metresBetween,
   paceBetween,
   secondsBetween,
   SILENCE_S,
 } from './geometry';
+import { lastSeenAt } from './meter';
 
 /** Batches overtake each other by less than this, and two clocks differ by more. */
 const FAR_EARLIER_S = 120;
@@ -50,11 +50,11 @@ function withoutMisdated({ recent, seen }, fixes, now) {
 }
 
 /** Both lists are valid and in order. Of several fixes with one time, the first delivered is kept. */
-export function sortFixes({ thinner }, delivered, now) {
-  const fixes = withoutMisdated(thinner, delivered.filter(isValidFix), now)
+export function sortFixes(meter, delivered, now) {
+  const fixes = withoutMisdated(meter.thinner, delivered.filter(isValidFix), now)
     .sort(byTime)
     .filter((fix, i, all) => fix.t !== all[i - 1]?.t);
-  const seenAt = thinner.seen?.t ?? -Infinity;
+  const seenAt = lastSeenAt(meter);
   return {
     current: fixes.filter(({ t }) => t > seenAt),
     late: fixes.filter(({ t }) => t < seenAt),

@@ -1,6 +1,6 @@
 // The worker's switches. A choice is `{ from, to, mode, isOn }`, and holds for each trip of that
 // mode that shares time with it. So it outlasts a trip growing, splitting or being cut.
-import { overlaps } from './tripsWithin';
+import { overlaps } from '../time';
 
 const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
 

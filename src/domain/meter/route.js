@@ -1,5 +1,6 @@
 // Decides which runs the worker really visited. The rest were false positions.
-import { driftMetres, isElsewhere, lastOf, metresBetween } from './geometry';
+import { lastOf } from '../lists';
+import { driftMetres, isElsewhere, metresBetween } from './geometry';
 import { isPossible, isWitnessed, withPaceFrom } from './links';
 import { secondsAt, travels } from './runs';
 

@@ -1,18 +1,10 @@
 // Cuts a meter's trips down to the part that lies between a shift's times.
-import { MINUTE, startOfClockMinute } from '../time';
-import { LEAST_DOUBT_M } from './road';
+import { sum } from '../lists';
+import { LEAST_DOUBT_M } from '../meter';
+import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
 
 /** Less than this left of a trip is no trip. */
 const LEAST_TRIP_M = 10;
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
-export const overlaps = (a, b) => a.from < b.to && b.from < a.to;
-
-export const cutTo = (span, { from, to }) => ({
-  from: Math.max(span.from, from),
-  to: Math.min(span.to, to),
-});
 
 function shareWithin(span, times) {
   const { from, to } = cutTo(span, times);

@@ -1,12 +1,12 @@
 // Chooses the fixes that become points. Every choice rests on saved state alone, so a fix that
 // changes nothing needs no write, and a restart changes no result.
+import { lastOf } from '../lists';
 import {
   isBeyondNoise,
   isElsewhere,
   isRepeat,
   isRough,
   isStepApart,
-  lastOf,
   paceBetween,
   secondsBetween,
   SILENCE_S,

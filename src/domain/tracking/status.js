@@ -1,6 +1,6 @@
+import { isUsableFix } from '../meter';
 import { isTooLong } from '../shiftTimes';
 import { MINUTE } from '../time';
-import { isUsableFix } from './geometry';
 import { canTrack } from './plan';
 
 /** Longer than the slowest cadence of a working phone, 30 s, plus Android's batching. */

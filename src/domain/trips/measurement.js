@@ -1,9 +1,9 @@
 // The one definition of a shift's GPS kilometres. The task, Stop, the form, Save and replay use it.
 import { MOST_KM } from '../limits';
-import { MINUTE, startOfClockMinute } from '../time';
-import { readMeter } from './meter';
+import { readMeter } from '../meter';
+import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
 import { isTripOn } from './tripChoices';
-import { cutTo, overlaps, tripsWithin } from './tripsWithin';
+import { tripsWithin } from './tripsWithin';
 
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
 const NOTABLE = 2 * MINUTE;

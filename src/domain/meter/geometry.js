@@ -75,7 +75,3 @@ export const isElsewhere = (a, b) => metresBetween(a, b) >= driftMetres(a, b);
 
 /** True when the phone fell silent at one place and was next heard from at another. */
 export const isGap = (a, b) => secondsBetween(a, b) > SILENCE_S && isElsewhere(a, b);
-
-export const lastOf = (list) => list[list.length - 1];
-
-export const byTime = (a, b) => a.t - b.t;
