@@ -29,7 +29,7 @@ export const formatRange = ({ from, to }) =>
   `${formatWall(from, 'd MMM')} – ${formatWall(to - 1, 'd MMM yyyy')}`;
 
 /** Formats for moments, as the clocks of `zone` showed them. */
-export function clockIn(zone) {
+export function timesIn(zone) {
   const wall = (moment) => wallOf(moment, zone);
   const time = (moment) => formatTime(wall(moment));
   const day = (moment) => formatDay(wall(moment));

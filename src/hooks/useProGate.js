@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
 import { needsPro } from '../domain/freeLimits';
-import { useToday } from './useClock';
+import { useToday } from './useNow';
 
 /**
  * Returns `allowed(limit, subject)`. Where a free limit stands in the way it opens the paywall, and

@@ -5,7 +5,7 @@ import { listCompletedShifts } from '../db/shifts';
 import { weekOf } from '../domain/calendar';
 import { DAY } from '../domain/time';
 import { summariseWeek } from '../domain/totals';
-import { useToday } from './useClock';
+import { useToday } from './useNow';
 import { useQuery } from './useQuery';
 
 /** The summary of the week `offset` weeks from this one. */

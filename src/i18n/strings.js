@@ -191,7 +191,7 @@ export const strings = {
       wrongDate: 'GPS has another time than this device. Set the clock to automatic.',
       searching: 'Looking for GPS. It is quickest outdoors.',
       inaccurate: 'This is usual indoors. GPS picks up outside.',
-      silent: 'This is usual indoors. Outside, check your battery saver.',
+      stale: 'This is usual indoors. Outside, check your battery saver.',
     },
     prompts: {
       foreground: 'Set up location',

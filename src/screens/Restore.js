@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { AppText } from '../components/AppText';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { FormDialog } from '../components/dialogs/FormDialog';
-import { clockIn } from '../components/format';
+import { timesIn } from '../components/format';
 import { strings } from '../i18n/strings';
 import { chooseBackup } from '../store/backupActions';
 import { noticeShown } from '../store/noticeSlice';
@@ -13,13 +13,13 @@ import { phoneZone } from '../utils/phoneZone';
 const text = strings.backup;
 
 function describe({ shifts, clients, lastAt, zone }) {
-  return text.contents(shifts, clients, lastAt === null ? null : clockIn(zone).day(lastAt));
+  return text.contents(shifts, clients, lastAt === null ? null : timesIn(zone).day(lastAt));
 }
 
 function RestoreDialog({ backup, onClose }) {
   const dispatch = useDispatch();
   const { holds, replaces } = backup;
-  const savedOn = holds.savedAt && clockIn(phoneZone()).day(holds.savedAt);
+  const savedOn = holds.savedAt && timesIn(phoneZone()).day(holds.savedAt);
   return (
     <FormDialog
       title={text.confirmRestore}

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { metresBetween, rebuildMeter } from '../../src/domain/meter';
-import { settledRoad } from '../../src/domain/meter/meter';
+import { settledPath } from '../../src/domain/meter/meter';
 import { deliver, measure, reading } from '../support/meter';
 import { trace } from '../support/traces';
 
@@ -46,7 +46,7 @@ const inBatches = (fixes, size) =>
 
 /** The steps between accepted points. The distance begins again after a jump. */
 function acceptedSteps({ points, meter }) {
-  const { landings } = settledRoad(meter, { untracked: [], accepted: new Set() });
+  const { landings } = settledPath(meter, { untracked: [], accepted: new Set() });
   const accepted = points.filter((point) => point.accepted);
   return accepted
     .slice(1)

@@ -191,7 +191,7 @@ describe('the chip', () => {
     await go((route) => route.stay(90, { accuracy: 80 }));
     expectStatus('weak', 'inaccurate');
     await phone.pass(2 * MINUTE);
-    expectStatus('weak', 'silent');
+    expectStatus('weak', 'stale');
     await go(drive(500));
     expectStatus('tracking');
   });

@@ -116,7 +116,7 @@ test('cost: 20 minutes with storage full are about 10 times the work of 2', asyn
   const workOf = (minutes) =>
     withShift(async (phone) => {
       const { fixes } = driving(minutes + 1);
-      const meter = phone.require('src/domain/meter/thinning');
+      const meter = phone.require('src/domain/meter/fixesToPoints');
       const thinned = jest.spyOn(meter, 'thin');
       await phone.background();
       phone.database.failWrites();

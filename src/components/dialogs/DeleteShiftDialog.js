@@ -1,10 +1,10 @@
 import { strings } from '../../i18n/strings';
-import { clockIn } from '../format';
+import { timesIn } from '../format';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DeleteShiftDialog({ shift, ...dialog }) {
   const { title, message } = strings.shift.confirmDelete;
-  const which = `${shift.clientName ?? strings.noClient}, ${clockIn(shift.zone).dayAndTime(shift.startAt)}`;
+  const which = `${shift.clientName ?? strings.noClient}, ${timesIn(shift.zone).dayAndTime(shift.startAt)}`;
   return (
     <ConfirmDialog
       title={title}

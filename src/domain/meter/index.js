@@ -1,5 +1,5 @@
 // All that the rest of the app may know of the meter. A meter's own fields are private to this folder.
-export { sortFixes } from './delivery';
+export { sortFixes } from './deliveriesToFixes';
 export { isUsableFix, metresBetween } from './geometry';
 export {
   addFixes,
@@ -11,5 +11,5 @@ export {
   readMeter,
   rebuildMeter,
 } from './meter';
-export { LEAST_DOUBT_M } from './road';
-export { REMEMBERED, thinLate } from './thinning';
+export { LEAST_DOUBT_M } from './verdictsToPath';
+export { REMEMBERED, thinLate } from './fixesToPoints';

@@ -1,4 +1,4 @@
-// Judges whether the worker could have got from the end of one run to the start of another.
+// Judges whether the worker could have got from the end of one cluster to the start of another.
 import { lastOf } from '../lists';
 import {
   driftMetres,
@@ -11,7 +11,7 @@ import {
   secondsBetween,
   SILENCE_S,
 } from './geometry';
-import { BRISK_MPS2, secondsAt, travels } from './runs';
+import { BRISK_MPS2, secondsAt, travels } from './pointsToClusters';
 
 /** Slower than this is standing about. */
 const MOVING_MPS = 0.7;
@@ -30,17 +30,17 @@ const DROPOUT_S = 150;
 /** Rough fixes understate their error by up to this factor. */
 const ROUGH_MARGIN = 2;
 
-/** Only a run that travels has a pace. A still one's is noise. */
-function paceOnArrival(run) {
-  const [first, , third] = run.points;
-  return travels(run) ? paceBetween(first, third) : 0;
+/** Only a cluster that travels has a pace. A still one's is noise. */
+function paceOnArrival(cluster) {
+  const [first, , third] = cluster.points;
+  return travels(cluster) ? paceBetween(first, third) : 0;
 }
 
 /** A place that is only glimpsed on the move is no standstill, so the pace carries through it. */
-export function withPaceFrom(from, run) {
-  if (!from) return { ...run, pace: secondsAt(run) === 0 ? MOVING_MPS : 0 };
-  const isPassed = (run.until - from.until) / 1000 <= SILENCE_S;
-  return { ...run, pace: isPassed ? from.pace : 0 };
+export function withPaceFrom(from, cluster) {
+  if (!from) return { ...cluster, pace: secondsAt(cluster) === 0 ? MOVING_MPS : 0 };
+  const isPassed = (cluster.until - from.until) / 1000 <= SILENCE_S;
+  return { ...cluster, pace: isPassed ? from.pace : 0 };
 }
 
 const paceOfLink = (from, to) => Math.max(from.pace ?? 0, paceOnArrival(to));
@@ -78,8 +78,8 @@ function isPossibleOnTheMove(from, to, pace) {
 }
 
 /** A phone that reports seldom may be seen just once between two red lights. */
-function isGlimpsedOnTheWay(left, run, reached) {
-  const [glimpse] = run.points;
+function isGlimpsedOnTheWay(left, cluster, reached) {
+  const [glimpse] = cluster.points;
   const hops = [
     [left, glimpse],
     [glimpse, reached],
@@ -88,7 +88,7 @@ function isGlimpsedOnTheWay(left, run, reached) {
     isStepApart(a, b) && metresBetween(a, b) <= reachAt(0, secondsBetween(a, b));
   const way = metresBetween(left, glimpse) + metresBetween(glimpse, reached);
   return (
-    secondsAt(run) === 0 && hops.every(canHop) && metresBetween(left, reached) >= IN_LINE * way
+    secondsAt(cluster) === 0 && hops.every(canHop) && metresBetween(left, reached) >= IN_LINE * way
   );
 }
 
@@ -101,7 +101,7 @@ function silentSeconds(since, skipped, reachedAt) {
 }
 
 /**
- * `from.pace` is set where that run ended on the move. `skipped` are the runs between the two,
+ * `from.pace` is set where that cluster ended on the move. `skipped` are the clusters between the two,
  * taken to be false: time spent at those is no time in which to travel, so waiting proves nothing.
  */
 export function isPossible(from, to, skipped) {

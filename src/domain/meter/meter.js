@@ -1,37 +1,35 @@
 // Folds a shift's points into a small summary, from which every figure is read. The shapes:
 //
 //   fix    `{ t, lat, lon, accuracy }` as the phone reported it: epoch ms, degrees and metres
-//   point  a fix that thinning kept, as a row. It is `accepted` if the distance runs through it.
+//   point  a fix that thinning kept, as a row. It is `accepted` if the distance passes through it.
 //   meter  `version`, and
-//            thinner  the newest points and sighting (thinning.js)
-//            road     what is decided for good, and measured (road.js)
-//            runs     the points since, which later ones may show to be false (runs.js)
+//            thinner  the newest points and sighting (fixesToPoints.js)
+//            path     what is decided for good, and measured (verdictsToPath.js)
+//            clusters     the points since, which later ones may show to be false (pointsToClusters.js)
 //            rough    what the rough points showed (roughSpells.js)
 //            usable   how many points are accurate enough to measure
 //
-//   track  what is stored of a shift's tracking, its meter included (track.js)
-//
 // A meter is a cache: `rebuildMeter` makes it again from the points.
 import { byTime, lastOf } from '../lists';
+import { judgeClusters } from './clustersToVerdicts';
+import { afterPoint, newThinner, repeatsRecent, thin } from './fixesToPoints';
 import { isRough } from './geometry';
-import { closeRoad, endOf, extendRoad, follow, newRoad, withDropped } from './road';
+import { addToClusters, continues, travels } from './pointsToClusters';
 import { afterRoughPoint, newRoughSpells } from './roughSpells';
-import { chooseRoute } from './route';
-import { addToRuns, follows, travels } from './runs';
-import { tripsOf } from './stretches';
-import { afterPoint, newThinner, repeatsRecent, thin } from './thinning';
+import { tripsOf } from './stepsToLegs';
+import { applyVerdict, closePath, endOf, extendPath, newPath, withDropped } from './verdictsToPath';
 
 /** Raise this with any change to a meter's shape, or to what it makes of the same points. */
-const METER_VERSION = 2;
+const METER_VERSION = 3;
 
-/** Beyond this many open runs, the older half is decided, so that a meter stays small. */
-const MOST_RUNS = 8;
+/** Beyond this many open clusters, the older half is decided, so that a meter stays small. */
+const MOST_CLUSTERS = 8;
 
 export const newMeter = () => ({
   version: METER_VERSION,
   thinner: newThinner(),
-  road: newRoad(),
-  runs: [],
+  path: newPath(),
+  clusters: [],
   rough: newRoughSpells(),
   usable: 0,
 });
@@ -43,32 +41,32 @@ export const lastSeenAt = ({ thinner }) => thinner.seen?.t ?? -Infinity;
 
 export const newestPoints = ({ thinner }) => thinner.recent;
 
-/** Decides the oldest `count` runs in the light of them all. */
+/** Decides the oldest `count` clusters in the light of them all. */
 function decide(meter, count, { untracked, accepted }) {
-  const runs = meter.runs.slice(count);
-  const road = chooseRoute(endOf(meter.road), meter.runs, untracked)
-    .filter(({ run }) => !runs.includes(run))
-    .reduce((soFar, verdict) => follow(soFar, verdict, accepted), meter.road);
-  return { ...meter, road: withDropped(road, meter.runs.slice(0, count)), runs };
+  const clusters = meter.clusters.slice(count);
+  const path = judgeClusters(endOf(meter.path), meter.clusters, untracked)
+    .filter(({ cluster }) => !clusters.includes(cluster))
+    .reduce((soFar, verdict) => applyVerdict(soFar, verdict, accepted), meter.path);
+  return { ...meter, path: withDropped(path, meter.clusters.slice(0, count)), clusters };
 }
 
 function place(meter, point, context) {
-  const { road, thinner } = meter;
-  const open = lastOf(meter.runs);
-  const end = open?.points ?? road.end;
+  const { path, thinner } = meter;
+  const open = lastOf(meter.clusters);
+  const end = open?.points ?? path.end;
   if (isRough(point)) return { ...meter, rough: afterRoughPoint(meter.rough, point, lastOf(end)) };
   if (repeatsRecent(thinner, point)) {
-    if (!open || !follows(end, point)) return meter;
-    return { ...meter, runs: [...meter.runs.slice(0, -1), { ...open, until: point.t }] };
+    if (!open || !continues(end, point)) return meter;
+    return { ...meter, clusters: [...meter.clusters.slice(0, -1), { ...open, until: point.t }] };
   }
-  if (!open && end.length > 0 && follows(end, point)) {
-    return { ...meter, road: extendRoad(road, point, context.accepted) };
+  if (!open && end.length > 0 && continues(end, point)) {
+    return { ...meter, path: extendPath(path, point, context.accepted) };
   }
-  const runs = addToRuns(meter.runs, point, meter.rough.latest);
-  if (travels(lastOf(runs))) return decide({ ...meter, runs }, runs.length, context);
-  return runs.length > MOST_RUNS
-    ? decide({ ...meter, runs }, MOST_RUNS / 2, context)
-    : { ...meter, runs };
+  const clusters = addToClusters(meter.clusters, point, meter.rough.latest);
+  if (travels(lastOf(clusters))) return decide({ ...meter, clusters }, clusters.length, context);
+  return clusters.length > MOST_CLUSTERS
+    ? decide({ ...meter, clusters }, MOST_CLUSTERS / 2, context)
+    : { ...meter, clusters };
 }
 
 const addPoint = (meter, point, context) => ({
@@ -77,16 +75,16 @@ const addPoint = (meter, point, context) => ({
   usable: meter.usable + Number(!isRough(point)),
 });
 
-/** The road as it stands if no more points come. */
-export const settledRoad = (meter, context) =>
-  closeRoad(decide(meter, meter.runs.length, context).road, context.accepted);
+/** The path as it stands if no more points come. */
+export const settledPath = (meter, context) =>
+  closePath(decide(meter, meter.clusters.length, context).path, context.accepted);
 
 /** The times of the accepted points that later ones could still overturn. */
 function provisionalTimes(meter, untracked) {
   const accepted = new Set();
-  settledRoad(meter, { untracked, accepted });
+  settledPath(meter, { untracked, accepted });
   // A provisional step starts from the anchor, which is accepted for good once it has moved.
-  const { anchor, hasMoved } = meter.road.odometer ?? {};
+  const { anchor, hasMoved } = meter.path.odometer ?? {};
   if (hasMoved) accepted.delete(anchor.t);
   return accepted;
 }
@@ -123,7 +121,7 @@ export function rebuildMeter(points, untracked) {
   const context = { untracked, accepted: new Set() };
   const bare = points.map(({ t, lat, lon, accuracy }) => ({ t, lat, lon, accuracy }));
   const meter = bare.reduce((soFar, point) => addPoint(soFar, point, context), newMeter());
-  settledRoad(meter, context);
+  settledPath(meter, context);
   const timesNow = (accepted) =>
     points
       .filter((point) => context.accepted.has(point.t) === accepted)
@@ -140,8 +138,8 @@ export function addLatePoints({ thinner }, stored, late, untracked) {
 
 /** All that the points show, whatever the shift's times. */
 export function readMeter(meter, untracked) {
-  const { stretches, doubts } = settledRoad(meter, { untracked, accepted: new Set() });
+  const { legs, doubts } = settledPath(meter, { untracked, accepted: new Set() });
   // A single point has no distance, so it is no measurement.
   const measured = meter.usable > 1;
-  return { measured, trips: tripsOf(stretches), doubts, roughSpells: meter.rough.spells };
+  return { measured, trips: tripsOf(legs), doubts, roughSpells: meter.rough.spells };
 }

@@ -3,13 +3,13 @@ import { MINUTE, SECOND } from '../time';
 // Decides whether a launch asks about a shift that went quiet. `life` holds:
 //   aliveAt     the last fix, activity or use of the app
 //   lastFixAt   the last fix seen, accepted or not
-//   quietFrom   the last fix before the latest long silence
-//   quietUntil  when that silence ended, or null while the question awaits its answer
+//   quietFrom   the last fix before the latest quiet spell
+//   quietUntil  when that quiet spell ended, or null while the question awaits its answer
 //   setBack     how far the phone's clock has been set back during the shift
 
-const LONG_SILENCE = 30 * MINUTE;
+const QUIET = 30 * MINUTE;
 
-/** Opening the app wakes GPS too, so a silence that ended this recently was ended by the launch. */
+/** Opening the app wakes GPS too, so a quiet spell that ended this recently was ended by the launch. */
 const WAKE_UP = 2 * MINUTE;
 
 /** A phone corrects its own clock by less than this. */
@@ -40,11 +40,11 @@ const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
 export const quietSince = (life) => (isAsking(life) ? life.quietFrom : null);
 
 export function afterSign(life, at) {
-  const endsSilence = life.lastFixAt !== null && at - life.aliveAt > LONG_SILENCE;
+  const endsQuiet = life.lastFixAt !== null && at - life.aliveAt > QUIET;
   return {
     ...life,
     aliveAt: Math.max(life.aliveAt, at),
-    ...(endsSilence && !isAsking(life) && { quietFrom: life.lastFixAt, quietUntil: at }),
+    ...(endsQuiet && !isAsking(life) && { quietFrom: life.lastFixAt, quietUntil: at }),
   };
 }
 
@@ -52,10 +52,10 @@ export const afterAnswer = (life) => ({ ...life, quietFrom: null, quietUntil: nu
 
 export function afterFix(life, t, now) {
   const next = { ...afterSign(life, t), lastFixAt: Math.max(life.lastFixAt ?? t, t) };
-  // A backlog that the phone held on to shows that the silence was shorter than it seemed.
+  // A backlog that the phone held on to shows that the quiet spell was shorter than it seemed.
   const { quietFrom } = next;
-  if (quietFrom === null || t <= quietFrom || t - quietFrom > LONG_SILENCE) return next;
-  return now - t > LONG_SILENCE ? { ...next, quietFrom: t } : afterAnswer(next);
+  if (quietFrom === null || t <= quietFrom || t - quietFrom > QUIET) return next;
+  return now - t > QUIET ? { ...next, quietFrom: t } : afterAnswer(next);
 }
 
 export function afterLaunch(life, now) {

@@ -4,7 +4,7 @@ import { MINUTE } from '../time';
 import { canTrack } from './plan';
 
 /** Longer than the slowest cadence of a working phone, 30 s, plus Android's batching. */
-const FRESH = MINUTE;
+export const FRESH = MINUTE;
 
 /** One old fix is normal, since phones start with their last known place. */
 const MISDATED_IN_A_ROW = 3;
@@ -31,5 +31,5 @@ export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, s
   if (paused && foregroundOnly) return { chip: 'paused', cause: foregroundOnly };
   if (isFresh(signal.usableAt)) return { chip: 'tracking', cause: foregroundOnly ?? 'none' };
   if (isFresh(signal.inaccurateAt)) return { chip: 'weak', cause: 'inaccurate' };
-  return { chip: 'weak', cause: signal.usableAt === null ? 'searching' : 'silent' };
+  return { chip: 'weak', cause: signal.usableAt === null ? 'searching' : 'stale' };
 }

@@ -8,7 +8,7 @@ import { byTime, lastOf } from '../lists';
 import { isUsableFix, newestPoints, newMeter, sortFixes } from '../meter';
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { MINUTE, SECOND } from '../time';
-import { AHEAD, newClock, onClock, setClock } from './clock';
+import { AHEAD, newClock, onClock, setClock } from './dating';
 import { afterFix, newLife, shiftTime } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 

@@ -3,8 +3,8 @@
 import { lastOf } from '../lists';
 import { MINUTE } from '../time';
 
-/** A working phone can be silent this long indoors. */
-const QUIET = 5 * MINUTE;
+/** A working phone can go this long without a fix indoors. */
+const ABSENCE = 5 * MINUTE;
 
 /** The app learns of these only when it next looks, so they date from the last fix. */
 const NOTICED_LATE = ['off', 'noPermission'];
@@ -22,7 +22,7 @@ export function withCause(spans, cause, now, lastFixAt) {
 
 /** For the first sign of life since the app was last ended. */
 export function afterRevival(spans, aliveAt, at) {
-  if (openCause(spans) || at - aliveAt <= QUIET) return spans;
+  if (openCause(spans) || at - aliveAt <= ABSENCE) return spans;
   const last = lastOf(spans);
   const goesOn = last?.cause === 'ended' && aliveAt - last.to <= MINUTE;
   const span = { from: goesOn ? last.from : aliveAt, to: at, cause: 'ended' };
@@ -33,6 +33,6 @@ export function afterRevival(spans, aliveAt, at) {
 export function afterBacklog(spans, fixes) {
   const last = lastOf(spans);
   if (last?.cause !== 'ended' || !fixes.some(({ t }) => t > last.from && t < last.to)) return spans;
-  const from = fixes.reduce((end, { t }) => (t > end && t - end <= QUIET ? t : end), last.from);
-  return [...spans.slice(0, -1), ...(last.to - from > QUIET ? [{ ...last, from }] : [])];
+  const from = fixes.reduce((end, { t }) => (t > end && t - end <= ABSENCE ? t : end), last.from);
+  return [...spans.slice(0, -1), ...(last.to - from > ABSENCE ? [{ ...last, from }] : [])];
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { AppDialog, inPortal } from '../../components/dialogs/AppDialog';
 import { isSlip } from '../../domain/shiftTimes';
 import { clockMinutesBetween } from '../../domain/time';
-import { useClock } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
 import { orNotify } from '../../store/noticeSlice';
 import { removeShift } from '../../store/shiftActions';
@@ -15,8 +15,8 @@ const { home } = strings;
 export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
   const dispatch = useDispatch();
   const activities = useSelector((state) => state.live.activities);
-  const minutes = useClock((now) => Math.max(0, clockMinutesBetween(shift.startAt, now)));
-  const mayBeSlip = useClock((now) => isSlip(shift, activities, now));
+  const minutes = useNow((now) => Math.max(0, clockMinutesBetween(shift.startAt, now)));
+  const mayBeSlip = useNow((now) => isSlip(shift, activities, now));
   const close = () => stopping.ask(null);
   const facts = [
     shift.clientName ?? strings.noClient,

@@ -5,12 +5,12 @@ import { PlainDialog } from '../../components/dialogs/AppDialog';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { EndOffers } from '../../components/EndOffers';
 import { MomentField } from '../../components/form/MomentField';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { endOffers } from '../../domain/endOffers';
 import { isTooLong, readEndForm } from '../../domain/shiftTimes';
 import { clockMinutesBetween, MINUTE, startOfClockMinute } from '../../domain/time';
 import { measureShift } from '../../domain/trips/measurement';
-import { useClock } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
 import { selectLiveTrack, selectSetBack } from '../../store/liveSlice';
 import { orNotify } from '../../store/noticeSlice';
@@ -24,7 +24,7 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
   const track = useSelector(selectLiveTrack);
   const setBack = useSelector(selectSetBack);
   const activities = useSelector((state) => state.live.activities);
-  const now = useClock((time) => startOfClockMinute(time + setBack));
+  const now = useNow((time) => startOfClockMinute(time + setBack));
   const offers = endOffers(shift, {
     trips: track ? measureShift(shift, track).trips : [],
     activities,
@@ -32,7 +32,7 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
     lastFixAt,
     oldClockAt: setBack > 0 && now,
   });
-  const message = ending.reasons[reason](clockIn(shift.zone).dayAndTime(shift.startAt));
+  const message = ending.reasons[reason](timesIn(shift.zone).dayAndTime(shift.startAt));
   const close = () => stopping.ask(null);
   const isQuiet = reason === 'quiet';
   const hasChoice = isQuiet || reason === 'long' || offers.length > 0;

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { activeClients, lastUsedClient } from '../../domain/clients';
@@ -65,7 +65,7 @@ export function HomeScreen({ navigation }) {
       {shift && stopping.unsavedEnd !== null && (
         <Notice
           tone="red"
-          text={home.notStopped(clockIn(shift.zone).time(stopping.unsavedEnd))}
+          text={home.notStopped(timesIn(shift.zone).time(stopping.unsavedEnd))}
           action={{ label: strings.common.retry, onPress: stopping.begin }}
         />
       )}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { hoursAndKmOf } from '../../components/figures';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Fill } from '../../components/Row';
@@ -19,7 +19,7 @@ import { WeekCard } from './WeekCard';
 
 function TodayShift({ shift, roundingMinutes, onOpen }) {
   const name = shift.clientName ?? strings.noClient;
-  const detail = `${clockIn(shift.zone).span(shift)} · ${hoursAndKmOf(payFor(shift, roundingMinutes))}`;
+  const detail = `${timesIn(shift.zone).span(shift)} · ${hoursAndKmOf(payFor(shift, roundingMinutes))}`;
   return (
     <Touchable testID="today-shift" style={styles.shift} onPress={() => onOpen(shift.id)}>
       <Icon name="check-circle-outline" tone="green" />

@@ -6,7 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { ActivityLine } from '../../components/ActivityLine';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, space, TARGET } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
@@ -46,7 +46,7 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
     [onNote, store, shiftId],
   );
   const labelOf = ({ activityTypeId }) => types.find(({ id }) => id === activityTypeId).label;
-  const clock = clockIn(zone);
+  const format = timesIn(zone);
   const shown = types.filter(({ hidden }) => !hidden);
   const newestFirst = [...logged].reverse();
   const undoable = logged.find(({ id }) => id === tappedId);
@@ -80,7 +80,7 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
             {shown.map((type) => {
               const ofType = newestFirst.filter(({ activityTypeId }) => activityTypeId === type.id);
               const tally = {
-                lastTime: ofType[0] && clock.time(ofType[0].at),
+                lastTime: ofType[0] && format.time(ofType[0].at),
                 times: ofType.length,
               };
               return (
@@ -97,7 +97,7 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
               key={activity.id}
               activity={activity}
               label={labelOf(activity)}
-              time={clock.timeFrom(startAt, activity.at)}
+              time={format.timeFrom(startAt, activity.at)}
             />
           ))}
         </Card>

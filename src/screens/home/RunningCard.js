@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { inKm } from '../../components/figures';
-import { clockIn, formatElapsed } from '../../components/format';
+import { formatElapsed, timesIn } from '../../components/format';
 import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, radius, space } from '../../constants/theme';
 import { dayOf } from '../../domain/calendar';
 import { wallOf } from '../../domain/zones';
-import { useClock } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
 import { selectSetBack } from '../../store/liveSlice';
 import { GpsStatus } from './GpsStatus';
@@ -21,11 +21,9 @@ const { home } = strings;
 function Elapsed({ shift: { startAt, endAt, zone } }) {
   const setBack = useSelector(selectSetBack);
   const unsavedEnd = useSelector((state) => state.live.gps.unsavedEnd);
-  const elapsed = useClock((now) =>
-    formatElapsed((endAt ?? unsavedEnd ?? now + setBack) - startAt),
-  );
-  const today = useClock((now) => dayOf(wallOf(now + setBack, zone)));
-  const { time, dayAndTime } = clockIn(zone);
+  const elapsed = useNow((now) => formatElapsed((endAt ?? unsavedEnd ?? now + setBack) - startAt));
+  const today = useNow((now) => dayOf(wallOf(now + setBack, zone)));
+  const { time, dayAndTime } = timesIn(zone);
   const label = home.since((dayOf(wallOf(startAt, zone)) === today ? time : dayAndTime)(startAt));
   return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...cappedText} />;
 }

@@ -6,10 +6,10 @@ import { formatLongDay, formatTime } from '../../components/format';
 import { cappedText } from '../../constants/theme';
 import { startOfClockMinute } from '../../domain/time';
 import { wallOf } from '../../domain/zones';
-import { useClock } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useNow';
 
 export function TodayCard() {
-  const minute = useClock((now, zone) => startOfClockMinute(wallOf(now, zone)));
+  const minute = useNow((now, zone) => startOfClockMinute(wallOf(now, zone)));
   return (
     <Card style={styles.card}>
       <AppText variant="value" role="heading" aria-level={1} {...cappedText}>

@@ -3,9 +3,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { FormDialog } from '../../components/dialogs/FormDialog';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { SettingRow } from '../../components/SettingRow';
-import { useClock } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
 import { saveBackup } from '../../store/backupActions';
 import { selectSettings } from '../../store/logSlice';
@@ -16,14 +16,14 @@ const text = strings.backup;
 export function BackupSettings() {
   const dispatch = useDispatch();
   const { backedUpAt } = useSelector(selectSettings);
-  const zone = useClock((_, here) => here);
+  const zone = useNow((_, here) => here);
   const [isAsking, setAsking] = useState(false);
   return (
     <Card title={text.card}>
       <SettingRow
         icon="content-save-outline"
         label={text.save}
-        value={backedUpAt ? text.lastSaved(clockIn(zone).dayAndTime(backedUpAt)) : text.neverSaved}
+        value={backedUpAt ? text.lastSaved(timesIn(zone).dayAndTime(backedUpAt)) : text.neverSaved}
         onPress={() => setAsking(true)}
       />
       <Restore>{(row) => <SettingRow {...row} />}</Restore>

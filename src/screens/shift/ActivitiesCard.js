@@ -8,7 +8,7 @@ import { FormDialog } from '../../components/dialogs/FormDialog';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { MomentField } from '../../components/form/MomentField';
 import { TextField } from '../../components/form/TextField';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { IconAction } from '../../components/IconAction';
 import { memoByValue } from '../../components/memoByValue';
 import { isInside, placeInside } from '../../domain/activityTimes';
@@ -72,7 +72,7 @@ export const ActivitiesCard = memoByValue(function ActivitiesCard({
       {activities.length === 0 && <AppText tone="muted">{text.none}</AppText>}
       {activities.map((activity) => {
         const { label } = types.find(({ id }) => id === activity.activityTypeId);
-        const time = clockIn(zone).timeFrom(startAt, activity.at);
+        const time = timesIn(zone).timeFrom(startAt, activity.at);
         return (
           <ActivityLine
             key={activity.id}

@@ -18,8 +18,8 @@ import { figuresFor } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
 import { measureShift } from '../../domain/trips/measurement';
-import { useClock } from '../../hooks/useClock';
 import { useMoney } from '../../hooks/useMoney';
+import { useNow } from '../../hooks/useNow';
 import { useShiftDraft } from '../../hooks/useShiftDraft';
 import { strings } from '../../i18n/strings';
 import { selectActivityTypes, selectSettings } from '../../store/logSlice';
@@ -69,7 +69,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const running = isRunning(form.values);
   const gps = measure(form.values);
   const { km } = figuresFor(shift, form.values, gps);
-  const now = useClock((time) => startOfClockMinute(time + setBack));
+  const now = useNow((time) => startOfClockMinute(time + setBack));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
   const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
 

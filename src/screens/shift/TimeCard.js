@@ -5,7 +5,7 @@ import { hoursOf } from '../../components/figures';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { MomentField } from '../../components/form/MomentField';
 import { NUMERIC, TextField } from '../../components/form/TextField';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { memoByValue } from '../../components/memoByValue';
 import { Notice } from '../../components/Notice';
 import { clientOptions } from '../../components/options';
@@ -20,7 +20,7 @@ import { EarlierEnds } from './EarlierEnds';
 const text = strings.shift;
 
 function describeOverlap(other) {
-  const { day, span } = clockIn(other.zone);
+  const { day, span } = timesIn(other.zone);
   return text.overlap(
     other.clientName ?? strings.noClient,
     `${day(other.startAt)}, ${span(other)}`,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { memoByValue } from '../../components/memoByValue';
 import { Fill } from '../../components/Row';
@@ -22,7 +22,7 @@ const NOTABLE_M = 200;
 const roughKm = (metres) => strings.figures.inKm((metres / 1000).toFixed(1));
 
 function timesOf({ from, to }, startAt, zone) {
-  const { timeFrom } = clockIn(zone);
+  const { timeFrom } = timesIn(zone);
   const start = timeFrom(startAt, from);
   return to === Infinity ? strings.home.since(start) : `${start}–${timeFrom(from, to)}`;
 }

@@ -4,7 +4,7 @@ import { Swipeable } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 
 import { hoursAndKmOf } from '../../components/figures';
-import { clockIn } from '../../components/format';
+import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { memoByValue } from '../../components/memoByValue';
@@ -13,15 +13,15 @@ import { payFor } from '../../domain/pay';
 import { strings } from '../../i18n/strings';
 
 function describe(shift, roundingMinutes, money) {
-  const clock = clockIn(shift.zone);
-  const day = clock.day(shift.startAt);
+  const format = timesIn(shift.zone);
+  const day = format.day(shift.startAt);
   if (shift.status === 'active') {
-    const details = [`${day} · ${strings.home.since(clock.time(shift.startAt))}`];
+    const details = [`${day} · ${strings.home.since(format.time(shift.startAt))}`];
     return { details, value: strings.shifts.running, tone: 'blue', outlined: true };
   }
   const pay = payFor(shift, roundingMinutes);
   const figures = shift.kmEdited ? strings.shifts.typed(hoursAndKmOf(pay)) : hoursAndKmOf(pay);
-  const details = [`${day} · ${clock.span(shift)}`, figures];
+  const details = [`${day} · ${format.span(shift)}`, figures];
   return { details, value: money.amount(pay.cents), tone: 'green' };
 }
 

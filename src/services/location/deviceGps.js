@@ -10,7 +10,7 @@ const TASK = 'shift-distance';
 
 const isAndroid = Platform.OS === 'android';
 
-// With a distance filter, silence could mean either "still" or "no signal".
+// With a distance filter, a lack of fixes could mean either "still" or "no signal".
 const FIX_OPTIONS = isAndroid
   ? {
       accuracy: Location.Accuracy.High,

@@ -65,7 +65,7 @@ export const saveClockCheck = () => changeActiveTrack((track) => track);
 
 let hasShownLife = false;
 
-/** True until this runtime first reaches the log. Any silence before then was the app's absence. */
+/** True until this runtime first reaches the log. Any time without a sign before then was an absence. */
 export const isRevival = () => !hasShownLife;
 
 export function noteShownLife() {

@@ -1,7 +1,8 @@
 // Carries out a plan's mode on the phone, whose calls can hang, refuse, or succeed and do nothing.
 import { AppState } from 'react-native';
 
-import { MINUTE, SECOND } from '../../domain/time';
+import { SECOND } from '../../domain/time';
+import { FRESH } from '../../domain/tracking/status';
 import { sleep, withTimeout } from '../../utils/async';
 import { gps } from '../location';
 import { updateStatus } from './status';
@@ -11,9 +12,6 @@ const START_RETRY_DELAY = 500;
 
 /** A call that the phone never answers must not hold up every later one. */
 const PHONE_TIMEOUT = 5 * SECOND;
-
-/** A start can succeed and deliver nothing, so it is sent again after this much silence. */
-const RESTART_AFTER = MINUTE;
 
 /** The `mode` that was last started, and when it was last `heardAt`. */
 let started = null;
@@ -72,7 +70,8 @@ export async function switchGps(mode, { restart, onHeldBack } = {}) {
     if (mode === 'unseen') await startUnseen(onHeldBack);
     return;
   }
-  const isLive = started?.mode === mode && Math.abs(Date.now() - started.heardAt) <= RESTART_AFTER;
+  // A start can succeed and deliver nothing, so it is sent again once the signal is stale.
+  const isLive = started?.mode === mode && Math.abs(Date.now() - started.heardAt) <= FRESH;
   if (restart || !isLive) await start(mode, onHeldBack);
   if (!started) await onHeldBack();
 }

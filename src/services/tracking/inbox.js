@@ -3,7 +3,7 @@
 import { withDb } from '../../db/connection';
 import { lastOf } from '../../domain/lists';
 import { MINUTE } from '../../domain/time';
-import { toFix } from '../../domain/tracking/clock';
+import { toFix } from '../../domain/tracking/dating';
 import { signalAfter } from '../../domain/tracking/status';
 import { createQueue, withRetries } from '../../utils/async';
 import { noteShownLife } from './activeTrack';

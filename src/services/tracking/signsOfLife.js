@@ -11,7 +11,7 @@ import { isOnScreen } from './gpsSwitch';
 async function noteSign(change) {
   await changeActiveTrack((track, shift, now) => {
     if (!isRunning(shift)) return track;
-    // The app itself stops location at the limit, so the silence after it says nothing.
+    // The app itself stops location at the limit, so the quiet spell after it says nothing.
     const at = Math.min(now, shift.startAt + LONGEST_SHIFT);
     const { untracked, life } = track;
     return {

@@ -51,10 +51,10 @@ function trailTo({ anchor, trail }, point) {
   });
 }
 
-function credit(odometer, path) {
+function credit(odometer, points) {
   let { anchor, hasMoved } = odometer;
   const steps = [];
-  for (const point of path) {
+  for (const point of points) {
     if (!isStepApart(anchor, point) || isTooFast(anchor, point)) continue;
     // After a stay, a step begins when the worker was last seen there.
     const setOffAt = isUnderWay({ hasMoved, anchor }, point) ? anchor.t : point.previousAt;
@@ -71,17 +71,17 @@ function credit(odometer, path) {
  */
 export function advance(odometer, point) {
   const { anchor, trail } = odometer;
-  const path = [...trailTo(odometer, point), point];
+  const wayOut = [...trailTo(odometer, point), point];
   if (hasLeft(odometer, point)) {
     if (isLeaving(odometer)) return credit(odometer, [...trail, point]);
     const wasHalfway =
       trail.length > 0 && metresBetween(anchor, lastOf(trail)) >= driftMetres(anchor, point) / 2;
-    if (wasHalfway || isUnderWay(odometer, point)) return credit(odometer, path);
+    if (wasHalfway || isUnderWay(odometer, point)) return credit(odometer, wayOut);
   }
-  return { odometer: { ...odometer, trail: path }, steps: [] };
+  return { odometer: { ...odometer, trail: wayOut }, steps: [] };
 }
 
-/** Credits a departure, or a last stretch, that no later point will confirm. */
+/** Credits a departure, or a last leg, that no later point will confirm. */
 export function closeOdometer(odometer) {
   const { trail } = odometer;
   const isMoving = trail.length > 0 && (isLeaving(odometer) || isUnderWay(odometer, lastOf(trail)));

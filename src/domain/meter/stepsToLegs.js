@@ -1,4 +1,4 @@
-// Groups the odometer's steps into drives and walks. A stretch holds:
+// Groups the odometer's steps into drives and walks. A leg holds:
 //   from, to     its times
 //   start, end   its first and last place
 //   metres       its length
@@ -7,8 +7,8 @@
 //   isFast       whether it is a drive, or may be the start of one
 import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
+import { SIGHTING_S } from './fixesToPoints';
 import { isGap, metresBetween } from './geometry';
-import { SIGHTING_S } from './thinning';
 
 /** The mean pace of a walk, with its short waits. */
 const WALK_MPS = { least: 0.85, usual: 1.2, most: 1.8 };
@@ -45,7 +45,7 @@ function spreadOverMinutes(metres, from, to) {
   return byMinute;
 }
 
-function stretchOf({ start, end, setOffAt }) {
+function legOf({ start, end, setOffAt }) {
   const metres = metresBetween(start, end);
   const pace = paceOf({ metres, from: setOffAt, to: end.t });
   const isSilent = isGap({ ...start, t: end.previousAt }, end);
@@ -85,7 +85,7 @@ function join(a, b, isFast) {
   };
 }
 
-const isDrive = (stretch) => stretch.isFast && stretch.metres >= DRIVE_M;
+const isDrive = (leg) => leg.isFast && leg.metres >= DRIVE_M;
 
 const touches = (a, b) => Boolean(a && b) && b.from - a.to < STAY;
 
@@ -95,23 +95,23 @@ function isTraffic(slow) {
   return slow.metres < QUEUE_M || (goesOn && !isWalkingPace(paceOf(slow)));
 }
 
-function append(stretches, next) {
-  const last = lastOf(stretches);
-  if (!touches(last, next) || last.isFast !== next.isFast) return [...stretches, next];
-  return [...stretches.slice(0, -1), join(last, next, next.isFast)];
+function append(legs, next) {
+  const last = lastOf(legs);
+  if (!touches(last, next) || last.isFast !== next.isFast) return [...legs, next];
+  return [...legs.slice(0, -1), join(last, next, next.isFast)];
 }
 
 /** A burst of speed that has ended without becoming a drive joins the slow going around it. */
-function endBurst(stretches) {
-  const last = lastOf(stretches);
-  if (!last?.isFast || isDrive(last)) return stretches;
-  return append(stretches.slice(0, -1), { ...last, isFast: false });
+function endBurst(legs) {
+  const last = lastOf(legs);
+  if (!last?.isFast || isDrive(last)) return legs;
+  return append(legs.slice(0, -1), { ...last, isFast: false });
 }
 
-export function addStep(stretches, step) {
-  const next = stretchOf(step);
-  const goesOn = next.isFast && touches(lastOf(stretches), next);
-  const added = append(goesOn ? stretches : endBurst(stretches), next);
+export function addStep(legs, step) {
+  const next = legOf(step);
+  const goesOn = next.isFast && touches(lastOf(legs), next);
+  const added = append(goesOn ? legs : endBurst(legs), next);
   if (added.length < 3) return added;
   const [before, slow, drive] = added.slice(-3);
   const isHoldUp = touches(before, slow) && touches(slow, drive) && isTraffic(slow);
@@ -122,17 +122,15 @@ export function addStep(stretches, step) {
 /** Slow going that follows a silence is the way out of a station or a basement, on foot. */
 const endsUnseen = ({ gaps, to }) => to - (lastOf(gaps)?.to ?? 0) < MINUTE;
 
-/** The stretches as trips, each with a `mode`. Where the mode is in doubt, it is a vehicle. */
-export function tripsOf(stretches) {
-  const ended = endBurst(stretches);
-  const adjoinsDrive = (stretch, i) =>
-    (touches(ended[i - 1], stretch) && !endsUnseen(ended[i - 1])) || touches(stretch, ended[i + 1]);
-  const isDriven = (stretch, i) =>
-    stretch.isFast ||
-    paceOf(stretch) > FAST_MPS ||
-    (stretch.metres < PARKING_M && adjoinsDrive(stretch, i));
+/** The legs as trips, each with a `mode`. Where the mode is in doubt, it is a vehicle. */
+export function tripsOf(legs) {
+  const ended = endBurst(legs);
+  const adjoinsDrive = (leg, i) =>
+    (touches(ended[i - 1], leg) && !endsUnseen(ended[i - 1])) || touches(leg, ended[i + 1]);
+  const isDriven = (leg, i) =>
+    leg.isFast || paceOf(leg) > FAST_MPS || (leg.metres < PARKING_M && adjoinsDrive(leg, i));
   return ended
-    .map((stretch, i) => ({ ...stretch, isFast: isDriven(stretch, i) }))
+    .map((leg, i) => ({ ...leg, isFast: isDriven(leg, i) }))
     .reduce(append, [])
     .map(({ from, to, metres, byMinute, gaps, isFast }) => {
       return { from, to, metres, byMinute, gaps, mode: isFast ? 'vehicle' : 'foot' };

@@ -39,7 +39,7 @@ function subscribe(listener) {
 }
 
 /** Redraws only when `select(now, zone)`, a plain value, changes. */
-export const useClock = (select) => useSyncExternalStore(subscribe, () => select(now, zone));
+export const useNow = (select) => useSyncExternalStore(subscribe, () => select(now, zone));
 
 /** The wall time at which the phone's day began. */
-export const useToday = () => useClock((time, here) => dayOf(wallOf(time, here)));
+export const useToday = () => useNow((time, here) => dayOf(wallOf(time, here)));

@@ -1,4 +1,4 @@
-// Cuts points into runs that hang together. A run is `{ points, until, rough }`: its first and its
+// Cuts points into clusters that hang together. A cluster is `{ points, until, rough }`: its first and its
 // newest points, how long the phone went on claiming to be there, and the rough fix before it.
 import { lastOf } from '../lists';
 import {
@@ -21,15 +21,15 @@ const PACE_MEMORY_S = 40;
 const PACE_RATIO = 3;
 /** A car gains or loses speed no faster than this. */
 export const BRISK_MPS2 = 3;
-/** Older points of a still run cannot be part of a departure from it. */
+/** Older points of a still cluster cannot be part of a departure from it. */
 const KEPT_S = 300;
 
-const newRun = (point, rough) => ({ points: [point], until: point.t, rough });
+const newCluster = (point, rough) => ({ points: [point], until: point.t, rough });
 
 export const secondsAt = ({ points, until }) => (until - points[0].t) / 1000;
 
 /** Whether `point` carries on from the last of `points`, at about their pace. */
-export function follows(points, point) {
+export function continues(points, point) {
   const [last, before] = [lastOf(points), points[points.length - 2]];
   const seconds = secondsBetween(last, point);
   const pace = before && seconds <= PACE_MEMORY_S ? paceBetween(before, last) : 0;
@@ -49,19 +49,19 @@ function isOnward(a, b, c) {
   return isSteady && isFurther && !isTooFast(a, b) && !isTooFast(b, c);
 }
 
-function extend(run, point) {
+function extend(cluster, point) {
   const isKept = (old, i) => i === 0 || secondsBetween(old, point) <= KEPT_S;
-  const older = run.points.slice(0, -2).filter(isKept);
-  return { ...run, points: [...older, ...run.points.slice(-2), point], until: point.t };
+  const older = cluster.points.slice(0, -2).filter(isKept);
+  return { ...cluster, points: [...older, ...cluster.points.slice(-2), point], until: point.t };
 }
 
-/** Adds a point to the newest run, or begins another with it. */
-export function addToRuns(runs, point, rough) {
-  const last = lastOf(runs);
-  if (last && follows(last.points, point)) return [...runs.slice(0, -1), extend(last, point)];
-  const lone = runs.slice(-2).flatMap(({ points }) => (points.length === 1 ? points : []));
-  if (lone.length < 2 || !isOnward(...lone, point)) return [...runs, newRun(point, rough)];
-  return [...runs.slice(0, -2), extend(extend(runs[runs.length - 2], lone[1]), point)];
+/** Adds a point to the newest cluster, or begins another with it. */
+export function addToClusters(clusters, point, rough) {
+  const last = lastOf(clusters);
+  if (last && continues(last.points, point)) return [...clusters.slice(0, -1), extend(last, point)];
+  const lone = clusters.slice(-2).flatMap(({ points }) => (points.length === 1 ? points : []));
+  if (lone.length < 2 || !isOnward(...lone, point)) return [...clusters, newCluster(point, rough)];
+  return [...clusters.slice(0, -2), extend(extend(clusters[clusters.length - 2], lone[1]), point)];
 }
 
 /** A false position stays where it is. Only a real phone moves off step by step. */
