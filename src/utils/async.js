@@ -1,13 +1,20 @@
 export const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** Rejects after `ms`. The work itself goes on, since none of the phone's calls can be cancelled. */
-export function withTimeout(promise, ms) {
-  let timer;
-  const timeout = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('Timed out')), ms);
+/** Rejects when the timer of `startTimer(expire)` runs out. That function returns its own stop. */
+export function withTimer(promise, startTimer) {
+  let stop;
+  const expiry = new Promise((_, reject) => {
+    stop = startTimer(() => reject(new Error('Timed out')));
   });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+  return Promise.race([promise, expiry]).finally(stop);
 }
+
+/** Rejects after `ms`. The work itself goes on, since none of the phone's calls can be cancelled. */
+export const withTimeout = (promise, ms) =>
+  withTimer(promise, (expire) => {
+    const timer = setTimeout(expire, ms);
+    return () => clearTimeout(timer);
+  });
 
 /** Returns a function that runs jobs one at a time, in order, whether or not earlier ones fail. */
 export function createQueue() {
@@ -25,6 +32,5 @@ export function oneAtATime(job) {
   return (...args) => (underWay ??= job(...args).finally(() => (underWay = null)));
 }
 
-/** Tries `job` up to `attempts` times, with no wait between them. */
-export const withRetries = (attempts, job) =>
-  attempts === 1 ? job() : job().catch(() => withRetries(attempts - 1, job));
+/** Tries again with no wait, because Android may end this runtime at any moment. */
+export const withRetries = (job) => job().catch(job).catch(job);

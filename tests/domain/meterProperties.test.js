@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { metresBetween, rebuildMeter } from '../../src/domain/meter';
-import { settledPath } from '../../src/domain/meter/meter';
+import * as verdictsToPath from '../../src/domain/meter/verdictsToPath';
 import { deliver, measure, reading } from '../support/meter';
 import { trace } from '../support/traces';
 
@@ -44,9 +44,17 @@ const inBatches = (fixes, size) =>
     fixes.slice(i * size, (i + 1) * size),
   );
 
-/** The steps between accepted points. The distance begins again after a jump. */
-function acceptedSteps({ points, meter }) {
-  const { landings } = settledPath(meter, { untracked: [], accepted: new Set() });
+/** When the distance begins again after a jump, by the verdicts that made the final path. */
+function landingsOf(points) {
+  const applied = jest.spyOn(verdictsToPath, 'applyVerdict');
+  rebuildMeter(points, []);
+  const jumps = applied.mock.calls.filter(([, { verdict }]) => verdict === 'jumped');
+  applied.mockRestore();
+  return jumps.map(([, { cluster }]) => cluster.points[0].t);
+}
+
+function acceptedSteps({ points }) {
+  const landings = landingsOf(points);
   const accepted = points.filter((point) => point.accepted);
   return accepted
     .slice(1)

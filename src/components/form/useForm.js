@@ -27,7 +27,8 @@ export function useForm({ initialValues, read, save, isEager }) {
       }),
   });
   const { values, touched, submitCount, status } = formik;
-  const { errors, data } = read(values);
+  const reading = read(values);
+  const { errors, data } = reading;
   const { setFieldValue, setFieldTouched } = formik;
   // These keep their identity, so that a field whose value is unchanged need not be drawn again.
   const [handlers] = useState(() =>
@@ -46,6 +47,8 @@ export function useForm({ initialValues, read, save, isEager }) {
     ...formik,
     errors,
     data,
+    /** All that `read` gave for the values as they are. */
+    reading,
     done: status === 'done',
     failed: status === 'failed',
     refused: submitCount > 0 && firstError !== undefined,

@@ -4,6 +4,7 @@ import {
   driftMetres,
   isValidFix,
   metresBetween,
+  PACE_MARGIN,
   paceBetween,
   secondsBetween,
   SILENCE_S,
@@ -12,8 +13,7 @@ import { lastSeenAt } from './meter';
 
 /** Batches overtake each other by less than this, and two clocks differ by more. */
 const FAR_EARLIER_S = 120;
-/** Room for the worker to have sped up, or set off, since the newest fix. */
-const PACE_MARGIN = 1.5;
+/** Room for the worker to have set off since the newest fix. */
 const SETTING_OFF_MPS = 5;
 
 /**

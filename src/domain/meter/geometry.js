@@ -23,6 +23,9 @@ export const SILENCE_S = 75;
 /** Over a shorter time, pace is mostly noise. */
 const MIN_PACE_S = 2;
 
+/** A step may be this much faster than the one before without raising doubt. */
+export const PACE_MARGIN = 1.5;
+
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const isWithin = (value, limit) => Number.isFinite(value) && Math.abs(value) <= limit;
 

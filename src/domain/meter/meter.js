@@ -76,7 +76,7 @@ const addPoint = (meter, point, context) => ({
 });
 
 /** The path as it stands if no more points come. */
-export const settledPath = (meter, context) =>
+const settledPath = (meter, context) =>
   closePath(decide(meter, meter.clusters.length, context).path, context.accepted);
 
 /** The times of the accepted points that later ones could still overturn. */

@@ -7,12 +7,11 @@ import {
   isTooFast,
   metresBetween,
   noiseMetres,
+  PACE_MARGIN,
   paceBetween,
   secondsBetween,
 } from './geometry';
 
-/** A step may be this much faster than the one before without raising doubt. */
-const PACE_MARGIN = 1.5;
 /** Room to start walking, or to speed up, between two points. */
 const SLACK_M = 15;
 /** After a longer silence the last pace reaches far enough to cover a false position. */

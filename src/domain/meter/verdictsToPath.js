@@ -9,15 +9,13 @@ export const LEAST_DOUBT_M = 300;
 
 /**
  * `end` holds the last two trusted points, and `doubts` the trips that may have happened.
- * `landings` are the times at which the distance begins again after a jump. `dropped` holds, as one
- * cluster, the false positions since the end.
+ * `dropped` holds, as one cluster, the false positions since the end.
  */
 export const newPath = () => ({
   end: [],
   odometer: null,
   legs: [],
   doubts: [],
-  landings: [],
   dropped: [],
 });
 
@@ -58,7 +56,6 @@ function jumpTo(open, landing, accepted) {
   return {
     ...(isTooFast(anchor, landing) ? path : withDoubt(path, doubt)),
     end: [],
-    landings: [...path.landings, landing.t],
   };
 }
 

@@ -45,21 +45,29 @@ export function ShiftEditor({ record, isNew, onBack }) {
 
   const track = record.track ?? opened.track;
   const { setBack } = track.life;
-  const measure = ({ startAt, endAt, tripChoices }) =>
-    measureShift({ ...shift, startAt, endAt: endAt ?? shift.endAt, tripChoices }, track);
+
+  function read(values) {
+    const { startAt, endAt, tripChoices } = values;
+    const gps = measureShift(
+      { ...shift, startAt, endAt: endAt ?? shift.endAt, tripChoices },
+      track,
+    );
+    const { km } = figuresFor(shift, values, gps);
+    const checked = readShiftForm(values, {
+      savedStartAt: opened.shift.startAt,
+      savedNotes: opened.shift.notes,
+      shownKm: km,
+      zone: shift.zone,
+      now: shift.endAt ?? Date.now() + setBack,
+    });
+    return { ...checked, gps, km };
+  }
 
   const form = useForm({
     // Every error here blanks the earnings, which must not happen without a word.
     isEager: true,
     initialValues: formOfShift(opened.shift, opened.activities),
-    read: (values) =>
-      readShiftForm(values, {
-        savedStartAt: opened.shift.startAt,
-        savedNotes: opened.shift.notes,
-        shownKm: figuresFor(shift, values, measure(values)).km,
-        zone: shift.zone,
-        now: shift.endAt ?? Date.now() + setBack,
-      }),
+    read,
     save: async (edits) => {
       await dispatch(saveShift(opened.shift, edits));
       dispatch(noticeShown(text.saved));
@@ -67,8 +75,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
   });
   const draft = useShiftDraft(form, isNew ? undefined : shift.id);
   const running = isRunning(form.values);
-  const gps = measure(form.values);
-  const { km } = figuresFor(shift, form.values, gps);
+  const { gps, km } = form.reading;
   const now = useNow((time) => startOfClockMinute(time + setBack));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
   const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });

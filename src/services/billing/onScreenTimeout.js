@@ -1,20 +1,20 @@
 import { AppState } from 'react-native';
 
+import { withTimer } from '../../utils/async';
+
 /** Rejects after `ms` in the foreground. The store's own sheet takes the app out of it. */
-export function withTimeoutOnScreen(promise, ms) {
-  let timer;
-  let subscription;
-  const timeout = new Promise((_, reject) => {
+export const withTimeoutOnScreen = (promise, ms) =>
+  withTimer(promise, (expire) => {
+    let timer;
     function restart() {
       clearTimeout(timer);
-      if (['inactive', 'background'].includes(AppState.currentState)) return;
-      timer = setTimeout(() => reject(new Error('Timed out')), ms);
+      if (!['inactive', 'background'].includes(AppState.currentState))
+        timer = setTimeout(expire, ms);
     }
-    subscription = AppState.addEventListener('change', restart);
+    const subscription = AppState.addEventListener('change', restart);
     restart();
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   });
-  return Promise.race([promise, timeout]).finally(() => {
-    clearTimeout(timer);
-    subscription.remove();
-  });
-}

@@ -10,8 +10,6 @@ import { lastUsableFix, saveWaitingFixes } from './inbox';
 import { withCurrentFixes } from './recording';
 import { announceLogChanged, announceTrack, updateStatus } from './status';
 
-const ATTEMPTS = 3;
-
 /** A Stop that is confirmed and not yet saved: `{ shiftId, at, pickedEnd }`. Retries keep it. */
 let owed = null;
 
@@ -63,7 +61,7 @@ async function complete(db) {
 export async function completeShift({ endAt }) {
   try {
     await saveWaitingFixes();
-    const done = await withRetries(ATTEMPTS, () => withTransaction(complete));
+    const done = await withRetries(() => withTransaction(complete));
     if (done) logEvent('shift_stopped', { measured: done.shift.gpsKm > 0 });
     updateStatus({ unsavedEnd: null });
     announceLogChanged();

@@ -10,9 +10,6 @@ import { noteShownLife } from './activeTrack';
 import { recordDeliveries } from './recording';
 import { announceLogChanged, announceTrack, trackingStatus, updateStatus } from './status';
 
-/** Tried again at once, because Android may end this runtime before the next batch. */
-const ATTEMPTS = 3;
-
 /** A whole shift at one fix a second. */
 const MOST_UNSAVED = 24 * 3600;
 
@@ -60,9 +57,7 @@ async function letBacklogArrive() {
 
 async function saveOldest(count) {
   const deliveries = waiting.slice(0, count);
-  const outcome = await withRetries(ATTEMPTS, () =>
-    withDb((db) => recordDeliveries(db, deliveries)),
-  );
+  const outcome = await withRetries(() => withDb((db) => recordDeliveries(db, deliveries)));
   waiting.splice(0, deliveries.length);
   if (outcome.signs.length > 0) noteShownLife();
   if (outcome.newest?.t > (lastUsable?.t ?? 0)) lastUsable = outcome.newest;
