@@ -107,6 +107,10 @@ const MIGRATIONS = [
     changes TEXT NOT NULL
   );
   `,
+  `
+  ALTER TABLE tracks RENAME COLUMN setBack TO correction;
+  ALTER TABLE tracks RENAME COLUMN clock TO dating;
+  `,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

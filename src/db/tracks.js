@@ -10,12 +10,13 @@ import { insertRows, overwrite } from './rows';
 export async function readTrack(db, shift) {
   const row = await db.getFirstAsync('SELECT * FROM tracks WHERE shiftId = ?', [shift.id]);
   if (!row) return { track: newTrack(shift) };
-  const { shiftId, meter, clock, untracked, stoppedAt, ...life } = row;
+  const { shiftId, meter, dating, untracked, stoppedAt, correction, ...life } = row;
   const track = {
     meter: JSON.parse(meter),
-    clock: JSON.parse(clock),
+    dating: JSON.parse(dating),
     untracked: JSON.parse(untracked),
     stoppedAt,
+    correction,
     life,
   };
   if (isCurrentMeter(track.meter)) return { track };

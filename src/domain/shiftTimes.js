@@ -7,8 +7,6 @@ const { errors } = strings;
 
 export const LONGEST_SHIFT = 24 * HOUR;
 
-/** A longer shift is a sleepover, or a forgotten Stop. */
-const USUAL_SHIFT = 12 * HOUR;
 const SLIP = 3 * MINUTE;
 const OLD = 300 * DAY;
 
@@ -32,17 +30,6 @@ export function runningStartError(startAt, now) {
 /** Compared by the minutes shown, so that back-to-back shifts do not overlap. */
 export const overlap = (a, b) =>
   clockMinutesBetween(a.startAt, b.endAt) > 0 && clockMinutesBetween(b.startAt, a.endAt) > 0;
-
-/** Why Stop cannot take the present time as the end, or null where it can. */
-export function reasonToAskForEnd({ startAt }, setBack, now) {
-  if (isTooLong(startAt, now)) return 'tooLong';
-  return setBack > 0 || now < startAt ? 'clockSetBack' : null;
-}
-
-/** What Stop asks: "confirm", or why it asks when the shift ended. */
-export const stopQuestion = (shift, setBack, now) =>
-  reasonToAskForEnd(shift, setBack, now) ??
-  (now - shift.startAt > USUAL_SHIFT ? 'long' : 'confirm');
 
 /** A Start that was probably tapped by mistake. */
 export const isSlip = (shift, activities, now) =>

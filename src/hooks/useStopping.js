@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { isRunning, stopQuestion } from '../domain/shiftTimes';
-import { selectSetBack } from '../store/liveSlice';
+import { isRunning } from '../domain/shiftTimes';
+import { stopQuestion } from '../domain/stopQuestion';
+import { selectLiveTrack } from '../store/liveSlice';
 import { stop } from '../store/shiftActions';
 
 /**
@@ -11,7 +12,7 @@ import { stop } from '../store/shiftActions';
  */
 export function useStopping(shift, onStopped) {
   const dispatch = useDispatch();
-  const setBack = useSelector(selectSetBack);
+  const store = useStore();
   const unsavedEnd = useSelector((state) => state.live.gps.unsavedEnd);
   const [asked, setAsked] = useState(null);
   const [busyWith, setBusyWith] = useState(null);
@@ -38,7 +39,7 @@ export function useStopping(shift, onStopped) {
   // A shift that has its end already was confirmed, but could not be saved.
   const begin = () =>
     isRunning(shift) && unsavedEnd === null
-      ? ask(stopQuestion(shift, setBack, Date.now() + setBack))
+      ? ask(stopQuestion(shift, selectLiveTrack(store.getState()), Date.now()))
       : stopAt();
 
   return { question, isPicking, busy: busyWith === shift?.id, unsavedEnd, ask, begin, stopAt };

@@ -39,4 +39,3 @@ export const liveReducer = slice.reducer;
 
 export const selectLiveShift = (state) => state.live.shift;
 export const selectLiveTrack = (state) => state.live.track;
-export const selectSetBack = (state) => state.live.track?.life.setBack ?? 0;

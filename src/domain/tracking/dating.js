@@ -12,7 +12,7 @@ const MOST_HELD = 60;
 /** Some receivers miss the GPS week counter's rollover, and date every fix this much too early. */
 const ROLLOVER = 1024 * 7 * 24 * HOUR;
 
-export const newClock = () => ({ offset: 0, rival: null });
+export const newDating = () => ({ offset: 0, rival: null });
 
 /** Turns a location as the phone reports it into a fix. */
 export function toFix({ timestamp, coords }, now) {
@@ -25,31 +25,31 @@ export function toFix({ timestamp, coords }, now) {
   };
 }
 
-export const onClock = ({ offset }, fix) => (offset ? { ...fix, t: fix.t + offset } : fix);
+export const dated = ({ offset }, fix) => (offset ? { ...fix, t: fix.t + offset } : fix);
 
 /**
  * `lag` is how old the freshest of `fixes` seemed when it was delivered. Returns the next clock, the
  * same object if unchanged, and the fixes to use now. While an offset is on trial, the fixes that
  * `mustWait` are held back until it is known when they were taken.
  */
-export function setClock(clock, { fixes, lag, now }, mustWait) {
-  const { offset, rival } = clock;
+export function afterDelivery(dating, { fixes, lag, now }, mustWait) {
+  const { offset, rival } = dating;
   const held = rival?.held ?? [];
   if (lag >= offset - AHEAD && lag <= offset + BEHIND) {
-    return { clock: rival ? { offset, rival: null } : clock, fixes: [...held, ...fixes] };
+    return { dating: rival ? { offset, rival: null } : dating, fixes: [...held, ...fixes] };
   }
   const isDue = !rival || now - rival.at >= TRIAL;
   if (rival && isDue && Math.abs(lag - rival.lag) <= AHEAD) {
     const proven = { offset: Math.min(lag, rival.lag), rival: null };
-    return { clock: proven, fixes: [...held, ...fixes] };
+    return { dating: proven, fixes: [...held, ...fixes] };
   }
-  const waits = (fix) => mustWait(onClock(clock, fix));
+  const waits = (fix) => mustWait(dated(dating, fix));
   const waiting = fixes.filter(waits);
-  if (!isDue && waiting.length === 0) return { clock, fixes };
+  if (!isDue && waiting.length === 0) return { dating, fixes };
   const onTrial = isDue ? { lag, at: now } : rival;
   const queue = [...held, ...waiting];
   return {
-    clock: { offset, rival: { ...onTrial, held: queue.slice(-MOST_HELD) } },
+    dating: { offset, rival: { ...onTrial, held: queue.slice(-MOST_HELD) } },
     fixes: [...queue.slice(0, -MOST_HELD), ...fixes.filter((fix) => !waits(fix))],
   };
 }

@@ -1,5 +1,4 @@
 import { isUsableFix } from '../meter';
-import { isTooLong } from '../shiftTimes';
 import { MINUTE } from '../time';
 import { canTrack } from './plan';
 
@@ -19,11 +18,11 @@ export function signalAfter(signal, { count, taken, fresh }, now) {
 }
 
 /** The chip, and the cause to explain. Only a usable fix that really arrived gives "tracking". */
-export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, startAt, now) {
+export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, isPastLimit, now) {
   const isFresh = (at) => at !== null && Math.abs(now - at) <= FRESH;
   const foregroundOnly = access === 'foreground' ? 'foregroundOnly' : null;
 
-  if (isTooLong(startAt, now)) return { chip: 'paused', cause: 'tooLong' };
+  if (isPastLimit) return { chip: 'paused', cause: 'tooLong' };
   if (access !== null && !canTrack(access)) return { chip: 'noPermission', cause: access };
   if (startFailed) return { chip: 'paused', cause: 'startFailed' };
   if (saveFailed) return { chip: 'paused', cause: 'saveFailed' };

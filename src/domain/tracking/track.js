@@ -1,6 +1,7 @@
 // A track is what is stored of a shift's tracking, besides its points:
 //   meter      the summary of the points (meter.js)
-//   clock      how to date its fixes (clock.js)
+//   dating     how to put its fixes on shift time (dating.js)
+//   correction what to add to the phone's time to get shift time (shiftTime.js)
 //   untracked  when it was not tracking, and why (untracked.js)
 //   stoppedAt  the moment of Stop, whatever end the shift was given, or null
 //   life       its signs of life (signOfLife.js)
@@ -8,8 +9,9 @@ import { byTime, lastOf } from '../lists';
 import { isUsableFix, newestPoints, newMeter, sortFixes } from '../meter';
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { MINUTE, SECOND } from '../time';
-import { AHEAD, newClock, onClock, setClock } from './dating';
-import { afterFix, newLife, shiftTime } from './signOfLife';
+import { afterDelivery, AHEAD, dated, newDating } from './dating';
+import { shiftTime } from './shiftTime';
+import { afterFix, newLife } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 
 /** How long after Stop its final fix may be taken, and how long before. */
@@ -21,7 +23,8 @@ const PULSE = MINUTE;
 
 export const newTrack = (shift) => ({
   meter: newMeter(),
-  clock: newClock(),
+  dating: newDating(),
+  correction: 0,
   untracked: [],
   stoppedAt: null,
   life: newLife(shift.createdAt),
@@ -45,8 +48,8 @@ export function claimFixes(shift, track, fixes, now) {
     shift.startAt + LONGEST_SHIFT,
     now + AHEAD,
   );
-  const dated = fixes.map((fix) => onClock(track.clock, fix)).filter(({ t }) => t <= last);
-  const sorted = sortFixes(track.meter, dated, now);
+  const timely = fixes.map((fix) => dated(track.dating, fix)).filter(({ t }) => t <= last);
+  const sorted = sortFixes(track.meter, timely, now);
   const isOwn = ({ t }) => t >= shift.createdAt;
   const current = sorted.current.filter(isOwn);
   const finalAt = current.findIndex((fix) => isFinalFix(track, fix));
@@ -56,22 +59,22 @@ export function claimFixes(shift, track, fixes, now) {
     late: sorted.late.filter(isOwn),
     earlier: [...sorted.late, ...sorted.current]
       .filter((fix) => !isOwn(fix))
-      .map((fix) => onClock({ offset: -track.clock.offset }, fix)),
+      .map((fix) => dated({ offset: -track.dating.offset }, fix)),
     /** Invalid fixes too are signs of life. */
-    signs: dated.filter(isOwn).sort(byTime),
+    signs: timely.filter(isOwn).sort(byTime),
   };
 }
 
 /** Sets the active shift's clock by `deliveries`, each `{ fixes, at }`. Returns the fixes to use. */
 export function afterDeliveries(shift, track, deliveries) {
-  const now = shiftTime(track.life, lastOf(deliveries).at);
+  const now = shiftTime(track, lastOf(deliveries).at);
   const lag = deliveries
-    .flatMap(({ fixes, at }) => fixes.map(({ t }) => shiftTime(track.life, at) - t))
+    .flatMap(({ fixes, at }) => fixes.map(({ t }) => shiftTime(track, at) - t))
     .reduce((a, b) => Math.min(a, b));
   const isOutside = ({ t }) => t > now + AHEAD || t < shift.createdAt;
   const delivered = deliveries.flatMap((delivery) => delivery.fixes);
-  const { clock, fixes } = setClock(track.clock, { fixes: delivered, lag, now }, isOutside);
-  return { track: { ...track, clock }, fixes, now };
+  const { dating, fixes } = afterDelivery(track.dating, { fixes: delivered, lag, now }, isOutside);
+  return { track: { ...track, dating }, fixes, now };
 }
 
 /** Notes signs of life, given in order. `isRevival` is for the first since the app began. */
@@ -88,6 +91,6 @@ export function afterSigns(track, signs, now, isRevival) {
 
 /** False where a delivery changed nothing that a restart would miss. */
 export const isWorthSaving = (before, after) =>
-  ['meter', 'clock', 'untracked'].some((part) => before[part] !== after[part]) ||
-  ['setBack', 'quietFrom'].some((part) => before.life[part] !== after.life[part]) ||
+  ['meter', 'dating', 'correction', 'untracked'].some((part) => before[part] !== after[part]) ||
+  before.life.quietFrom !== after.life.quietFrom ||
   after.life.lastFixAt - before.life.lastFixAt >= PULSE;

@@ -10,9 +10,9 @@ import { endOffers } from '../../domain/endOffers';
 import { isTooLong, readEndForm } from '../../domain/shiftTimes';
 import { clockMinutesBetween, MINUTE, startOfClockMinute } from '../../domain/time';
 import { measureShift } from '../../domain/trips/measurement';
-import { useNow } from '../../hooks/useNow';
+import { useReadShiftTime, useShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
-import { selectLiveTrack, selectSetBack } from '../../store/liveSlice';
+import { selectLiveTrack } from '../../store/liveSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { resume } from '../../store/shiftActions';
 
@@ -22,15 +22,15 @@ const { ending } = strings;
 export function EndDialog({ shift, stopping, reason, lastFixAt }) {
   const dispatch = useDispatch();
   const track = useSelector(selectLiveTrack);
-  const setBack = useSelector(selectSetBack);
+  const readShiftTime = useReadShiftTime();
   const activities = useSelector((state) => state.live.activities);
-  const now = useNow((time) => startOfClockMinute(time + setBack));
+  const now = useShiftTime(startOfClockMinute);
   const offers = endOffers(shift, {
     trips: track ? measureShift(shift, track).trips : [],
     activities,
     until: now + MINUTE,
     lastFixAt,
-    oldClockAt: setBack > 0 && now,
+    oldClockAt: track?.correction > 0 && now,
   });
   const message = ending.reasons[reason](timesIn(shift.zone).dayAndTime(shift.startAt));
   const close = () => stopping.ask(null);
@@ -45,7 +45,7 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
         message={message}
         confirm={{ label: strings.home.stop, tone: 'red' }}
         initialValues={{ endAt: offers[0]?.at ?? shift.startAt }}
-        read={(values) => readEndForm(values, shift, Date.now() + setBack, reason)}
+        read={(values) => readEndForm(values, shift, readShiftTime(), reason)}
         save={({ endAt }) => void stopping.stopAt(endAt)}
         onClose={close}
       >

@@ -9,8 +9,9 @@ import { Card } from '../../components/Card';
 import { timesIn } from '../../components/format';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, space, TARGET } from '../../constants/theme';
+import { shiftTime } from '../../domain/tracking/shiftTime';
 import { strings } from '../../i18n/strings';
-import { selectLiveShift, selectSetBack } from '../../store/liveSlice';
+import { selectLiveShift, selectLiveTrack } from '../../store/liveSlice';
 import { selectActivityTypes } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { logActivity, undoActivity } from '../../store/shiftActions';
@@ -21,7 +22,7 @@ const text = strings.activities;
 
 /** One that is tapped while the shift is finishing still lies inside it. */
 function activityNow(type, state) {
-  const at = selectLiveShift(state).endAt ?? Date.now() + selectSetBack(state);
+  const at = selectLiveShift(state).endAt ?? shiftTime(selectLiveTrack(state), Date.now());
   return { id: newId(), activityTypeId: type.id, at, note: '' };
 }
 

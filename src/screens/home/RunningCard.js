@@ -11,18 +11,16 @@ import { Fill, Row } from '../../components/Row';
 import { cappedText, radius, space } from '../../constants/theme';
 import { dayOf } from '../../domain/calendar';
 import { wallOf } from '../../domain/zones';
-import { useNow } from '../../hooks/useNow';
+import { useShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
-import { selectSetBack } from '../../store/liveSlice';
 import { GpsStatus } from './GpsStatus';
 
 const { home } = strings;
 
 function Elapsed({ shift: { startAt, endAt, zone } }) {
-  const setBack = useSelector(selectSetBack);
   const unsavedEnd = useSelector((state) => state.live.gps.unsavedEnd);
-  const elapsed = useNow((now) => formatElapsed((endAt ?? unsavedEnd ?? now + setBack) - startAt));
-  const today = useNow((now) => dayOf(wallOf(now + setBack, zone)));
+  const elapsed = useShiftTime((now) => formatElapsed((endAt ?? unsavedEnd ?? now) - startAt));
+  const today = useShiftTime((now) => dayOf(wallOf(now, zone)));
   const { time, dayAndTime } = timesIn(zone);
   const label = home.since((dayOf(wallOf(startAt, zone)) === today ? time : dayAndTime)(startAt));
   return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...cappedText} />;

@@ -9,6 +9,7 @@ import { kmSum, kmText } from '../../domain/decimals';
 import { typedKmOf, withKmReset, withTripChoices, withTypedKm } from '../../domain/shiftForm';
 import { isFarFromGps } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
+import { useReadShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
 import { KmField } from './KmField';
 import { TripList } from './TripList';
@@ -22,9 +23,10 @@ function changeNote({ startAt, endAt }, shift, gpsKm) {
 }
 
 /** `gps` is the measurement for the form's times and switches, and `km` the figure to be saved. */
-export function KilometresCard({ form, gps, km, shift, setBack }) {
+export function KilometresCard({ form, gps, km, shift }) {
+  const readShiftTime = useReadShiftTime();
   const { values, setValues } = form;
-  const type = (figure) => setValues(withTypedKm(values, figure, Date.now() + setBack));
+  const type = (figure) => setValues(withTypedKm(values, figure, readShiftTime()));
   const changeChoices = useCallback(
     (change) => setValues((now) => withTripChoices(now, change(now.tripChoices))),
     [setValues],

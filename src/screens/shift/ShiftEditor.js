@@ -17,10 +17,12 @@ import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { figuresFor } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
+import { shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { useShiftDraft } from '../../hooks/useShiftDraft';
+import { useReadShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
 import { selectActivityTypes, selectSettings } from '../../store/logSlice';
 import { noticeShown, orNotify } from '../../store/noticeSlice';
@@ -44,7 +46,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const shift = record.shift ?? opened.shift;
 
   const track = record.track ?? opened.track;
-  const { setBack } = track.life;
+  const readShiftTime = useReadShiftTime();
 
   function read(values) {
     const { startAt, endAt, tripChoices } = values;
@@ -58,7 +60,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
       savedNotes: opened.shift.notes,
       shownKm: km,
       zone: shift.zone,
-      now: shift.endAt ?? Date.now() + setBack,
+      now: shift.endAt ?? readShiftTime(),
     });
     return { ...checked, gps, km };
   }
@@ -76,7 +78,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const draft = useShiftDraft(form, isNew ? undefined : shift.id);
   const running = isRunning(form.values);
   const { gps, km } = form.reading;
-  const now = useNow((time) => startOfClockMinute(time + setBack));
+  const now = useNow((time) => startOfClockMinute(shiftTime(track, time)));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
   const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
 
@@ -111,7 +113,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
         offers={running || isNew ? [] : earlierEnds(form.values, gps.trips)}
         paidMinutes={pay?.minutes}
       />
-      <KilometresCard {...{ form, gps, km, shift, setBack }} />
+      <KilometresCard {...{ form, gps, km, shift }} />
       <RatesCard hourlyRate={form.field('hourlyRate')} kmRate={form.field('kmRate')} />
       <ActivitiesCard
         types={types}

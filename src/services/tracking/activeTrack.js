@@ -4,17 +4,17 @@ import { savePoints } from '../../db/points';
 import { getActiveShift, updateShift } from '../../db/shifts';
 import { readTrack, saveTrack } from '../../db/tracks';
 import { measuredFigures } from '../../domain/shiftKm';
-import { afterClockCheck, shiftTime } from '../../domain/tracking/signOfLife';
+import { afterClockCheck, shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
 import { announceTrack } from './status';
 
 /** The shift time at a reading of the monotonic clock, which cannot be set back. */
 let lastReading = null;
 
-function checkClock(shift, life) {
+function checkClock(shift, track) {
   const ticks = performance.now();
   const notBefore = lastReading?.id === shift.id ? lastReading.time + ticks - lastReading.ticks : 0;
-  const checked = afterClockCheck(life, Date.now(), notBefore);
+  const checked = afterClockCheck(track, Date.now(), notBefore);
   lastReading = { id: shift.id, ticks, time: shiftTime(checked, Date.now()) };
   return checked;
 }
@@ -30,7 +30,7 @@ export async function readActive(db) {
   return {
     shift,
     stored: track,
-    track: { ...track, life: checkClock(shift, track.life) },
+    track: checkClock(shift, track),
     pointChanges: rebuilt ? [rebuilt] : [],
   };
 }
@@ -52,9 +52,9 @@ export async function changeActiveTrack(change) {
   const live = await withDb(async (db) => {
     const record = await readActive(db);
     if (!record) return null;
-    const now = shiftTime(record.track.life, Date.now());
+    const now = shiftTime(record.track, Date.now());
     const track = change(record.track, record.shift, now);
-    if (track === record.track && track.life === record.stored.life) return null;
+    if (track === record.stored) return null;
     return inTransaction(db, () => saveRecord(db, { ...record, track }));
   });
   if (live) announceTrack(live);

@@ -3,7 +3,7 @@ import { withDb } from '../../db/connection';
 import { isRunning } from '../../domain/shiftTimes';
 import { SECOND } from '../../domain/time';
 import { needsGps, planGps } from '../../domain/tracking/plan';
-import { shiftTime } from '../../domain/tracking/signOfLife';
+import { shiftTime } from '../../domain/tracking/shiftTime';
 import { FINAL_FIX_WINDOW } from '../../domain/tracking/track';
 import { openCause, withCause } from '../../domain/tracking/untracked';
 import { createQueue } from '../../utils/async';
@@ -63,8 +63,8 @@ async function align(restart) {
   // A failed read rejects here and leaves GPS as it is: it does not mean "no shift".
   const active = await withDb(readActive);
   pollWhile(active !== null);
-  if (active && active.track.life !== active.stored.life) await saveClockCheck().catch(() => {});
-  if (active && wantsGps(active.shift, shiftTime(active.track.life, Date.now()))) {
+  if (active && active.track !== active.stored) await saveClockCheck().catch(() => {});
+  if (active && wantsGps(active.shift, shiftTime(active.track, Date.now()))) {
     return followPlan(active.track, restart);
   }
   if (active && !isRunning(active.shift)) await completeShift(active.shift);

@@ -1,8 +1,10 @@
 // The two writes that end a shift: its end, when the worker confirms, and then its completion.
 import { withTransaction } from '../../db/connection';
 import { lastSeenAt } from '../../domain/meter';
-import { isRunning, reasonToAskForEnd } from '../../domain/shiftTimes';
-import { afterAnswer, shiftTime } from '../../domain/tracking/signOfLife';
+import { isRunning } from '../../domain/shiftTimes';
+import { reasonToAskForEnd } from '../../domain/stopQuestion';
+import { shiftTime } from '../../domain/tracking/shiftTime';
+import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { withRetries } from '../../utils/async';
 import { logEvent } from '../diagnostics';
 import { readActive, saveRecord } from './activeTrack';
@@ -21,10 +23,10 @@ async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const record = await readActive(db);
   if (record?.shift.id !== shiftId || !isRunning(record.shift)) return {};
   const { shift, track } = record;
-  const askForEnd = pickedEnd === undefined && reasonToAskForEnd(shift, track.life.setBack, at);
+  const askForEnd = pickedEnd === undefined && reasonToAskForEnd(shift, track, at);
   if (askForEnd) return { askForEnd, live: await saveRecord(db, record) };
   const endAt = pickedEnd ?? Math.max(at, shift.startAt + 1);
-  const stopped = { ...track, stoppedAt: shiftTime(track.life, Date.now()) };
+  const stopped = { ...track, stoppedAt: shiftTime(track, Date.now()) };
   return { live: await saveRecord(db, { ...record, track: stopped }, { endAt, updatedAt: at }) };
 }
 

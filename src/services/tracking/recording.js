@@ -5,6 +5,7 @@ import { listLastStoppedShifts } from '../../db/shifts';
 import { readTrack } from '../../db/tracks';
 import { lastOf } from '../../domain/lists';
 import { addFixes, addLatePoints, isUsableFix, REMEMBERED, thinLate } from '../../domain/meter';
+import { shiftTime } from '../../domain/tracking/shiftTime';
 import {
   afterDeliveries,
   afterSigns,
@@ -53,7 +54,7 @@ async function measureStopped(db, fixes, now) {
     const { track, rebuilt } = await readTrack(db, shift);
     // A shift that an older meter measured keeps its kilometres.
     if (rebuilt) continue;
-    const claim = claimFixes(shift, track, fixes, now + track.life.setBack);
+    const claim = claimFixes(shift, track, fixes, shiftTime(track, now));
     const record = await withClaim(db, { shift, track, pointChanges: [] }, claim);
     if (record.pointChanges.length > 0) records.push(record);
   }
