@@ -28,3 +28,7 @@ export function saveTrack(db, shiftId, { life, ...track }) {
   const row = { shiftId, ...track, ...life };
   return insertRows(db, 'tracks', [row], overwrite(Object.keys(row).slice(1)));
 }
+
+/** For work that the worker logs, which is a sign of life. */
+export const noteAliveAt = (db, shiftId, at) =>
+  db.runAsync('UPDATE tracks SET aliveAt = max(aliveAt, ?) WHERE shiftId = ?', [at, shiftId]);

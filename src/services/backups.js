@@ -9,7 +9,7 @@ import { backupName } from '../domain/fileNames';
 import { wallOf } from '../domain/zones';
 import { phoneZone } from '../utils/phoneZone';
 import { pickDatabase, shareDatabase } from './sharedFiles';
-import { forgetUnsavedFixes, withGpsOff } from './tracking';
+import { forgetLog, withGpsOff } from './tracking';
 
 export const shareBackup = (now) =>
   shareDatabase(backupName(wallOf(now, phoneZone())), (backup) =>
@@ -29,7 +29,7 @@ async function restore(backup) {
   await withGpsOff(async () => {
     if (await isLogSound()) await withDb((log) => copyDatabase(backup, log));
     else await replaceLogFile((next) => copyDatabase(backup, next));
-    forgetUnsavedFixes();
+    forgetLog();
   });
   // The restore stands without this, which only clears what is left of the old log.
   await withDb(scrubFiles).catch(() => {});

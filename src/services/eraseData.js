@@ -3,7 +3,7 @@ import { deleteEverything, scrubFiles } from '../db/erase';
 import { onboarded } from '../db/flags';
 import { deleteDamagedFiles } from '../db/logFile';
 import { deleteSharedFiles } from './sharedFiles';
-import { forgetUnsavedFixes, withGpsOff } from './tracking';
+import { forgetLog, withGpsOff } from './tracking';
 
 /**
  * Removes the traces of an emptied log. The flag goes last, so a log that is not set up under a flag
@@ -19,6 +19,6 @@ export async function finishErasing() {
 export const eraseAllData = () =>
   withGpsOff(async () => {
     await withTransaction(deleteEverything);
-    forgetUnsavedFixes();
+    forgetLog();
     await finishErasing();
   });

@@ -1,15 +1,10 @@
 import { deleteActivity, insertActivities } from '../db/activities';
-import { withDb } from '../db/connection';
+import { withDb, withTransaction } from '../db/connection';
 import { deleteDraft, saveDraft } from '../db/drafts';
 import { deleteShift } from '../db/shifts';
+import { noteAliveAt } from '../db/tracks';
 import { saveShiftEdits } from '../services/shiftEditing';
-import {
-  alignTracking,
-  noteUse,
-  resumeQuietShift,
-  startShift,
-  stopShift,
-} from '../services/tracking';
+import { alignTracking, resumeQuietShift, startShift, stopShift } from '../services/tracking';
 import { activityLogged, activityUndone, selectLiveShift, shiftStarted } from './liveSlice';
 import { changeLog } from './logActions';
 import { selectSettings } from './logSlice';
@@ -27,9 +22,11 @@ export const resume = () => resumeQuietShift;
 export const logActivity = (shiftId, activity) => async (dispatch, getState) => {
   const insert = (db) => insertActivities(db, shiftId, [activity]);
   if (selectLiveShift(getState())?.id !== shiftId) return dispatch(changeLog(insert));
-  await withDb(insert);
+  await withTransaction(async (db) => {
+    await insert(db);
+    await noteAliveAt(db, shiftId, activity.at);
+  });
   dispatch(activityLogged(activity));
-  noteUse();
 };
 
 export const undoActivity = (id) => async (dispatch) => {

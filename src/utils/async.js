@@ -26,6 +26,17 @@ export function createQueue() {
   };
 }
 
+/** Runs `job` once for all the calls that were made before it could begin. */
+export function coalesced(job) {
+  const inTurn = createQueue();
+  let next = null;
+  return () =>
+    (next ??= inTurn(() => {
+      next = null;
+      return job();
+    }));
+}
+
 /** Calls made while `job` is under way share its result, so a double tap acts once. */
 export function oneAtATime(job) {
   let underWay = null;

@@ -146,3 +146,13 @@ test('cost: a new runtime for each 2 s fix, as Android gives after a kill, chang
   expect(restored).toEqual(await play(false));
   expect(restored.commits).toBeLessThan(60);
 });
+
+test('cost: an activity and its sign of life are one commit', async () => {
+  const { phone, go } = await onShift();
+  await go((route) => route.drive(500));
+  phone.database.statements.length = 0;
+  await phone.tap('Transport', { wait: 0 });
+  const verbs = phone.database.statements.map((sql) => sql.split(' ')[0]);
+  expect(verbs).toEqual(['BEGIN', 'INSERT', 'UPDATE', 'COMMIT']);
+  expect(phone.database.query('SELECT aliveAt FROM tracks')).toEqual([{ aliveAt: Date.now() }]);
+});

@@ -6,16 +6,15 @@ import { readTrack, saveTrack } from '../../db/tracks';
 import { measuredFigures } from '../../domain/shiftKm';
 import { afterClockCheck, shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
+import { memory } from './memory';
 import { announceTrack } from './status';
 
-/** The shift time at a reading of the monotonic clock, which cannot be set back. */
-let lastReading = null;
-
 function checkClock(shift, track) {
+  const lastReading = memory.timeReading;
   const ticks = performance.now();
   const notBefore = lastReading?.id === shift.id ? lastReading.time + ticks - lastReading.ticks : 0;
   const checked = afterClockCheck(track, Date.now(), notBefore);
-  lastReading = { id: shift.id, ticks, time: shiftTime(checked, Date.now()) };
+  memory.timeReading = { id: shift.id, ticks, time: shiftTime(checked, Date.now()) };
   return checked;
 }
 
@@ -62,12 +61,3 @@ export async function changeActiveTrack(change) {
 
 /** For a clock that `readActive` has found to be set back. */
 export const saveClockCheck = () => changeActiveTrack((track) => track);
-
-let hasShownLife = false;
-
-/** True until this runtime first reaches the log. Any time without a sign before then was an absence. */
-export const isRevival = () => !hasShownLife;
-
-export function noteShownLife() {
-  hasShownLife = true;
-}

@@ -5,6 +5,7 @@ import { SECOND } from '../../domain/time';
 import { FRESH } from '../../domain/tracking/status';
 import { sleep, withTimeout } from '../../utils/async';
 import { gps } from '../location';
+import { memory } from './memory';
 import { updateStatus } from './status';
 
 /** Just after a permission dialog, Android can still count the app as off screen. */
@@ -13,19 +14,10 @@ const START_RETRY_DELAY = 500;
 /** A call that the phone never answers must not hold up every later one. */
 const PHONE_TIMEOUT = 5 * SECOND;
 
-/** The `mode` that was last started, and when it was last `heardAt`. */
-let started = null;
-
 const answerTo = (call) => withTimeout(call, PHONE_TIMEOUT);
 
 // iOS is "inactive" under its own dialogs and Control Centre, while the app is still in view.
 export const isOnScreen = () => AppState.currentState !== 'background';
-
-export const isStarted = () => started !== null;
-
-export function noteHeard() {
-  if (started) started.heardAt = Date.now();
-}
 
 export async function refreshAccess() {
   const access = await answerTo(gps.readAccess());
@@ -48,12 +40,13 @@ async function start(mode, onHeldBack) {
     await sleep(START_RETRY_DELAY);
     await attempt();
   };
-  started = await answerTo(attempt().catch(afterRefusal)).then(
+  memory.started = await answerTo(attempt().catch(afterRefusal)).then(
     () => ({ mode, heardAt: Date.now() }),
     () => null,
   );
-  updateStatus({ startFailed: !started });
-  if (started && mode === 'task' && isOnScreen()) gps.requestNotification?.().catch(() => {});
+  updateStatus({ startFailed: !memory.started });
+  if (memory.started && mode === 'task' && isOnScreen())
+    gps.requestNotification?.().catch(() => {});
 }
 
 /**
@@ -66,12 +59,13 @@ export async function switchGps(mode, { restart, onHeldBack } = {}) {
   if (mode === 'watch' || mode === 'off') await answerTo(gps.stopBackground()).catch(() => {});
 
   if (mode !== 'task' && mode !== 'watch') {
-    started = null;
+    memory.started = null;
     if (mode === 'unseen') await startUnseen(onHeldBack);
     return;
   }
   // A start can succeed and deliver nothing, so it is sent again once the signal is stale.
-  const isLive = started?.mode === mode && Math.abs(Date.now() - started.heardAt) <= FRESH;
+  const isLive =
+    memory.started?.mode === mode && Math.abs(Date.now() - memory.started.heardAt) <= FRESH;
   if (restart || !isLive) await start(mode, onHeldBack);
-  if (!started) await onHeldBack();
+  if (!memory.started) await onHeldBack();
 }

@@ -1,8 +1,9 @@
 import { SECOND } from '../../domain/time';
-import { alignTracking, wantsGps } from './alignment';
-import { noteHeard } from './gpsSwitch';
+import { coalesced } from '../../utils/async';
+import { wantsGps } from './alignment';
 import { recordLocations } from './inbox';
-import { trackingStatus } from './status';
+import { memory } from './memory';
+import { keepUp } from './upkeep';
 
 /** iOS lets the task run on after "Always" is withdrawn, so the task checks for itself. */
 const RECHECK_ACCESS_EVERY = 30 * SECOND;
@@ -14,15 +15,13 @@ const needsAligning = ({ shift, now, saved, heardBefore }) =>
   !wantsGps(shift, now) ||
   (saved && periodOf(saved.track.life.lastFixAt) !== periodOf(heardBefore));
 
-let lastChecked = null;
+// Deliveries that were saved together share an outcome, and need this once.
+const keepUpOnce = coalesced(keepUp);
 
 /** Takes what the task or the watch delivers. It needs no screen and no store. */
 export async function receiveLocations(locations) {
-  if (locations.length > 0) noteHeard();
+  if (locations.length > 0 && memory.started) memory.started.heardAt = Date.now();
   // Where the write fails, the inbox keeps the fixes for later and flags the failure.
   const outcome = await recordLocations(locations).catch(() => null);
-  // Deliveries that were saved together share an outcome, and need one alignment.
-  if (!outcome || outcome === lastChecked) return;
-  lastChecked = outcome;
-  if (needsAligning(outcome) || trackingStatus().unsavedEnd !== null) await alignTracking();
+  if (outcome && (needsAligning(outcome) || memory.unsavedStop)) await keepUpOnce();
 }

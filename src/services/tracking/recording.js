@@ -12,7 +12,8 @@ import {
   claimFixes,
   isWorthSaving,
 } from '../../domain/tracking/track';
-import { isRevival, readActive, saveRecord } from './activeTrack';
+import { readActive, saveRecord } from './activeTrack';
+import { memory } from './memory';
 
 const withMeter = (record, { meter, ...change }, earlierChanges = record.pointChanges) => ({
   ...record,
@@ -43,7 +44,7 @@ const withClaim = async (db, record, { late, current, finalFix }) =>
 async function measureActive(db, record, deliveries) {
   const { track, fixes, now } = afterDeliveries(record.shift, record.track, deliveries);
   const claim = claimFixes(record.shift, track, fixes, now);
-  const signed = { ...record, track: afterSigns(track, claim.signs, now, isRevival()) };
+  const signed = { ...record, track: afterSigns(track, claim.signs, now, !memory.hasShownLife) };
   return { ...claim, now, record: await withClaim(db, signed, claim) };
 }
 
@@ -63,7 +64,8 @@ async function measureStopped(db, fixes, now) {
 
 /**
  * Gives each fix to the shift that its time falls in. Returns the active `shift`, the `signs` that
- * were its own and the `newest` usable one, the shift time `now`, what was `saved` for it, and whether a past shift changed.
+ * were its own and the `newest` usable one, the shift time `now`, what was `saved` for it, and
+ * whether a past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
   const before = await readActive(db);

@@ -6,13 +6,12 @@ import { newId } from '../../utils/newId';
 import { phoneZone } from '../../utils/phoneZone';
 import { logEvent } from '../diagnostics';
 import { alignTracking } from './alignment';
-import { forgetLastFix } from './inbox';
+import { forgetShift } from './memory';
 import { requestAccess } from './permissions';
-import { announceLogChanged, FRESH_STATUS, trackingStatus, updateStatus } from './status';
+import { announceLogChanged, trackingStatus } from './status';
 
 async function beginTracking() {
-  forgetLastFix();
-  updateStatus(FRESH_STATUS);
+  forgetShift();
   await alignTracking({ restart: true });
   // Onboarding was skipped, or a permission given for one time has lapsed.
   if (trackingStatus().access === 'undetermined') await requestAccess('foreground');

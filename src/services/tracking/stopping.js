@@ -1,58 +1,61 @@
-import { isUsableFix } from '../../domain/meter';
-import { SECOND } from '../../domain/time';
+// Stop, from the worker's confirmation to a completed shift.
+import { withTransaction } from '../../db/connection';
 import { canTrack } from '../../domain/tracking/plan';
-import { FINAL_FIX_WINDOW, finalPointOf } from '../../domain/tracking/track';
-import { oneAtATime, sleep, withTimeout } from '../../utils/async';
-import { gps } from '../location';
-import { alignTracking, keepingGpsOn } from './alignment';
-import { oweStop, saveOwedStop } from './completion';
-import { recordLocations } from './inbox';
-import { trackingStatus, watchTracking } from './status';
+import { FINAL_FIX_WINDOW } from '../../domain/tracking/track';
+import { oneAtATime, withRetries } from '../../utils/async';
+import { logEvent } from '../diagnostics';
+import { alignTracking } from './alignment';
+import { saveCompletion, saveEnd } from './completion';
+import { collectLastFixes } from './finalFix';
+import { saveWaitingFixes } from './inbox';
+import { memory } from './memory';
+import { announceLogChanged, announceTrack, trackingStatus, updateStatus } from './status';
 
-// Together they leave time to complete the shift within ten seconds of the tap.
-const FINAL_FIX_WAIT = 9 * SECOND;
-const WAIT_FOR_STRAGGLERS = 0.5 * SECOND;
+const wantsFinalFix = ({ pickedEnd }, { shift, track }) =>
+  pickedEnd === undefined &&
+  !memory.unsavedStop &&
+  track.stoppedAt - shift.endAt < FINAL_FIX_WINDOW &&
+  canTrack(trackingStatus().access);
 
-/** Gives up where the phone has no usable fix. After a stale one, the task may yet bring another. */
-async function requestFinalFix(giveUp) {
+/** The end is saved first, so a kill during the wait for the final fix still ends the shift then. */
+async function endShift(stop) {
+  const ended = await withTransaction((db) => saveEnd(db, stop));
+  updateStatus({ unsavedEnd: null });
+  if (ended) announceTrack(ended);
+  if (ended?.askForEnd) return { askForEnd: ended.askForEnd };
+
+  if (ended && wantsFinalFix(stop, ended)) await collectLastFixes();
+  await saveWaitingFixes();
+  const completed = await withRetries(() => withTransaction(saveCompletion));
+  if (completed) logEvent('shift_stopped', { measured: completed.shift.gpsKm > 0 });
+  announceLogChanged();
+  return { isSaved: true };
+}
+
+/** Can be run again after a failure or a kill at any step. Resolves as `stopShift` does. */
+export const carryOutStop = oneAtATime(async (stop) => {
+  memory.awaitsFinalFix = true;
   try {
-    const location = await gps.finalLocation();
-    const { signs } = await recordLocations([location]);
-    if (!signs.every(isUsableFix)) giveUp();
+    const outcome = await endShift(stop);
+    memory.unsavedStop = null;
+    return outcome;
   } catch {
-    giveUp();
+    memory.unsavedStop = stop;
+    updateStatus({ unsavedEnd: stop.pickedEnd ?? stop.at });
+    return { isSaved: false };
+  } finally {
+    memory.awaitsFinalFix = false;
+    await alignTracking();
   }
-}
-
-/** Waits for the first usable fix from any source. Whatever fails here, the shift still ends. */
-async function collectLastFixes() {
-  let stopWatching;
-  const answered = new Promise((resolve) => {
-    stopWatching = watchTracking({ onTrack: ({ track }) => finalPointOf(track) && resolve() });
-    requestFinalFix(resolve);
-  });
-  await withTimeout(answered, FINAL_FIX_WAIT).catch(() => {});
-  stopWatching();
-  await sleep(WAIT_FOR_STRAGGLERS);
-}
-
-async function saveEndAndLastFixes(pickedEnd) {
-  const { live, askForEnd } = await saveOwedStop();
-  const endsNow = live && !askForEnd && live.track.stoppedAt - live.shift.endAt < FINAL_FIX_WINDOW;
-  if (endsNow && pickedEnd === undefined && canTrack(trackingStatus().access)) {
-    await collectLastFixes();
-  }
-  return askForEnd;
-}
+});
 
 /**
- * Ends the shift now, or at `pickedEnd`. The end is saved first, so a kill during the wait for the
- * final fix still ends it then. Returns `{ isSaved }`, or `{ askForEnd }` with the reason. An end
- * that cannot be saved is kept, and every alignment tries it again.
+ * Ends the shift now, or at `pickedEnd`, unless an earlier Stop of it is still unsaved. Resolves to
+ * `{ isSaved }`, or to `{ askForEnd }` with the reason.
  */
-export const stopShift = oneAtATime(async (shiftId, pickedEnd) => {
-  oweStop({ shiftId, at: Date.now(), pickedEnd });
-  const askForEnd = await keepingGpsOn(() => saveEndAndLastFixes(pickedEnd)).catch(() => null);
-  await alignTracking();
-  return askForEnd ? { askForEnd } : { isSaved: trackingStatus().unsavedEnd === null };
-});
+export const stopShift = (shiftId, pickedEnd) =>
+  carryOutStop(
+    memory.unsavedStop?.shiftId === shiftId
+      ? memory.unsavedStop
+      : { shiftId, at: Date.now(), pickedEnd },
+  );
