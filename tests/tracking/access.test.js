@@ -216,6 +216,19 @@ describe('the chip', () => {
     expect(liveKm()).toBe(0);
   });
 
+  test.each([
+    ['a read fails', (phone) => phone.database.failAt(/FROM shifts/)],
+    ['the phone does not answer', (phone) => phone.gps.hangs.add('hasServicesEnabledAsync')],
+  ])('goes on saying Tracking when %s once', async (_, fail) => {
+    const { phone, go } = await onShift();
+    await go(drive(500));
+    fail(phone);
+    await phone.pass(16 * SECOND);
+    phone.gps.hangs.clear();
+    await go(drive(500));
+    expectStatus('tracking');
+  });
+
   test('says when km cannot be saved, and the fixes are saved once they can be', async () => {
     const { phone, go } = await onShift();
     phone.database.failWrites();

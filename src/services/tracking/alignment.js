@@ -45,7 +45,7 @@ async function align(restart) {
 
 /** Never rejects. Resolves to the active shift, if there is one and it could be read. */
 export const alignTracking = ({ restart = false } = {}) =>
-  inTurn(() => align(restart)).catch(() => updateStatus({ startFailed: true }));
+  inTurn(() => align(restart)).catch(() => updateStatus({ startFailed: !memory.started }));
 
 /** Runs `job` with GPS off, and with no alignment able to switch it on meanwhile. */
 export function withGpsOff(job) {
