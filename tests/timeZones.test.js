@@ -50,18 +50,18 @@ test.each(['2026-10-05', '2027-04-05'])(
         const worked = [];
         for (const { zone: here, pause, minutes } of shifts) {
           phone.locale.timeZone = here;
-          phone.setClock(Date.now() + pause * MINUTE);
+          phone.skipTo(Date.now() + pause * MINUTE);
           const start = shownAt(Date.now(), here);
           await phone.run(async () => {
             const { id } = await startShift(null, { defaultKmRate: '0' });
-            phone.setClock(Date.now() + minutes * MINUTE);
+            phone.skipTo(Date.now() + minutes * MINUTE);
             await stopShift(id);
           });
           worked.push({ date: start.slice(0, 10), start, end: shownAt(Date.now(), here) });
         }
 
         await step.buyPro(phone);
-        phone.setClock(Date.parse(monday) + 72 * HOUR);
+        phone.skipTo(Date.parse(monday) + 72 * HOUR);
         for (const [weeksBack, here] of exportZones.entries()) {
           await travelTo(phone, here);
           await phone.tap('Summary');

@@ -2,6 +2,9 @@
 import { bytesOf } from './files';
 
 const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT|BACKUP)/;
+const GROWS = /^\s*(INSERT|UPDATE|DELETE FROM|CREATE|VACUUM|BACKUP)/;
+/** What a statement adds to the write-ahead log: a row's page, and its indexes'. */
+const PAGES_A_WRITE = 4;
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'busy_timeout'];
 const FOLDER = 'file:///documents/SQLite';
 const LOG = `${FOLDER}/shift-log.db`;
@@ -28,8 +31,9 @@ function disconnect(file) {
   file.sqlite.run(CONNECTION_PRAGMAS.map((name) => `PRAGMA ${name} = 0`).join(';'));
 }
 
-/** The databases among a phone's `stored` files. `onKill` is told when a trap has killed the app. */
-export function createDatabase(stored, bytes, onKill) {
+/** The databases among a phone's `files`. `onKill` is told when a trap has killed the app. */
+export function createDatabase(files, bytes, onKill) {
+  const { stored } = files;
   stored.set(LOG, { bytes: bytes ?? [] });
   const log = () => stored.get(LOG);
   let traps = [];
@@ -103,7 +107,8 @@ export function createDatabase(stored, bytes, onKill) {
         return never();
       }
       if (trap) throw new Error(trap.message);
-      if (writesFail && WRITE.test(sql)) throw new Error('database or disk is full');
+      const lacksRoom = GROWS.test(sql) && !files.takeRoom(PAGES_A_WRITE * 4096);
+      if (lacksRoom || (writesFail && WRITE.test(sql))) throw new Error('database or disk is full');
       return run();
     },
 

@@ -12,6 +12,9 @@ export const MONDAY_9AM = Date.UTC(2026, 9, 11, 22);
 /** A longer wait skips ahead, and runs the timers only for this last part. */
 const TIMERS_RUN_FOR = 20_000;
 
+/** Off screen a phone sleeps for this share of the time, and its uptime stands still meanwhile. */
+const ASLEEP = 0.9;
+
 const ACCESS = {
   always: { permission: 'always' },
   foreground: { permission: 'foreground' },
@@ -42,10 +45,19 @@ export function createDevice({
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   let runtime = null;
   let appState = 'background';
+  let heldJobs = null;
+  let notUptime = now;
+  performance.now = () => Date.now() - notUptime;
+
+  function skipTo(time) {
+    if (time <= Date.now()) return;
+    if (appState === 'background') notUptime += ASLEEP * (time - Date.now());
+    jest.setSystemTime(time);
+  }
 
   const gps = createLocation(os, () => appState !== 'background');
   const files = createFiles(os);
-  const database = createDatabase(files.stored, databaseBytes, () => phone.kill());
+  const database = createDatabase(files, databaseBytes, () => phone.kill());
   const storage = new Map(onboarded ? [['shift-log.db/onboarded', 'yes']] : []);
 
   const run = async (work) => {
@@ -120,6 +132,7 @@ export function createDevice({
   }
 
   function sendToTask(event) {
+    if (heldJobs) return heldJobs.push(event);
     if (!runtime && gps.wakesWithoutJs) return gps.backlog.push(event);
     if (!runtime) phone.startRuntime();
     const task = runtime.tasks.get(gps.taskName);
@@ -134,7 +147,7 @@ export function createDevice({
   async function passTime(ms) {
     // Timers are frozen off screen.
     const running = appState === 'background' ? 0 : Math.min(ms, TIMERS_RUN_FOR);
-    jest.setSystemTime(Date.now() + ms - running);
+    skipTo(Date.now() + ms - running);
     if (running > 0) await jest.advanceTimersByTimeAsync(running);
   }
 
@@ -207,7 +220,7 @@ export function createDevice({
     /** At worst the same as a force-quit, with the phone off for a minute. */
     reboot() {
       phone.forceQuit();
-      jest.setSystemTime(Date.now() + 60_000);
+      skipTo(Date.now() + 60_000);
     },
 
     background: () => run(() => changeAppState('background')),
@@ -219,17 +232,31 @@ export function createDevice({
       }),
     setAppState: (state) => run(() => changeAppState(state)),
 
+    /** From now on nothing can be written, except into the room that a deleted file leaves. */
+    fillStorage() {
+      files.room = 0;
+    },
+    freeStorage() {
+      files.room = Infinity;
+    },
+
     setAccess(name) {
       Object.assign(gps, { precise: true, switchedOn: true, ...ACCESS[name] });
     },
-    setClock: (time) => jest.setSystemTime(time),
+    /** The worker changes the date or the time. No time passes. */
+    setClock(time) {
+      notUptime += time - Date.now();
+      jest.setSystemTime(time);
+    },
+    /** Time passes, and no timer runs. */
+    skipTo,
     pass: (ms) => run(() => passTime(ms)),
 
     /** The receiver gets each fix at its time, and passes it on if the app has asked for it. */
     travel: (fixes, { afterBatch } = {}) =>
       run(async () => {
         for (const fix of fixes) {
-          jest.setSystemTime(Math.max(Date.now(), fix.t));
+          skipTo(fix.t);
           const batch = gps.receive(fix);
           if (batch.length > 0) sendFixes(batch);
           await promisesSettled();
@@ -244,6 +271,18 @@ export function createDevice({
       run(async () => {
         for (const fix of fixes) await sendFixes([fix]);
       }),
+    /** Android holds the task's jobs back until `runHeldJobs`, which runs them one by one. */
+    holdJobs() {
+      heldJobs ??= [];
+    },
+    async runHeldJobs({ afterJob } = {}) {
+      const jobs = heldJobs ?? [];
+      heldJobs = null;
+      for (const job of jobs) {
+        await run(() => void sendToTask(job));
+        afterJob?.();
+      }
+    },
     deliverError: () => run(() => sendToTask({ data: {}, error: { code: 0 } })),
 
     dispose() {

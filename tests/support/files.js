@@ -32,10 +32,14 @@ export function createFiles(os) {
     /** `{ uri, text, bytes, ...options }` for each share sheet opened, as the file was then. */
     shared: [],
     writesFail: false,
+    /** The bytes that are free. */
+    room: Infinity,
+    takeRoom: (bytes) => files.room >= bytes && (files.room -= bytes) >= 0,
     /** The bytes of the file that the worker picks next, or null to cancel. */
     toPick: null,
-    /** The app's files that are not its log. */
-    others: () => [...stored.keys()].filter((uri) => !/SQLite\/shift-log\.db$|^content:/.test(uri)),
+    /** The app's files that are not its log or its reserve. */
+    others: () =>
+      [...stored.keys()].filter((uri) => !/SQLite\/shift-log\.db$|reserve$|^content:/.test(uri)),
 
     /** `step(name, run)` lets a test fail or kill the app at a change to a file. */
     modulesFor(step) {
@@ -50,7 +54,12 @@ export function createFiles(os) {
         delete() {
           if (!this.exists) throw new Error(`${this.uri} does not exist`);
           step('DELETE FILE', () =>
-            [this.uri, ...inside(this.uri)].forEach((uri) => stored.delete(uri)),
+            [this.uri, ...inside(this.uri)]
+              .filter((uri) => stored.has(uri))
+              .forEach((uri) => {
+                files.room += bytesOf(stored.get(uri)).length;
+                stored.delete(uri);
+              }),
           );
         }
       }
@@ -64,7 +73,7 @@ export function createFiles(os) {
       }
 
       function put(uri, file, { overwrite } = {}) {
-        if (files.writesFail) throw new Error('No space left on device');
+        if (files.writesFail || files.room === 0) throw new Error('No space left on device');
         if (stored.has(uri) && !overwrite) throw new Error(`${uri} already exists`);
         stored.set(uri, file);
       }
@@ -77,8 +86,10 @@ export function createFiles(os) {
           stored.set(uri, { bytes: files.toPick });
           return { result: new File(uri), canceled: false };
         }
-        write(text) {
-          put(this.uri, { text }, { overwrite: true });
+        write(content) {
+          put(this.uri, typeof content === 'string' ? { text: content } : { bytes: content }, {
+            overwrite: true,
+          });
         }
         async copy(to, options) {
           const uri = to instanceof Directory ? join([to, this.name]) : to.uri;

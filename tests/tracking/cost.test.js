@@ -79,7 +79,7 @@ test('cost: an hour’s backlog, one event at a time, takes at most 10 commits',
   withShift(async (phone) => {
     const { fixes } = driving(60);
     phone.kill();
-    phone.setClock(fixes.at(-1).t);
+    phone.skipTo(fixes.at(-1).t);
     const before = commitsOf(phone);
     await phone.deliverEach(fixes);
     expect(commitsOf(phone) - before).toBeLessThanOrEqual(10);

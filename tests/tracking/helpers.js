@@ -81,7 +81,7 @@ export const inBatchesOf = (size, fixes) =>
   );
 
 export async function send(phone, batch) {
-  phone.setClock(Math.max(Date.now(), ...batch.map(({ t }) => t)));
+  phone.skipTo(Math.max(...batch.map(({ t }) => t)));
   await phone.deliver(batch);
 }
 

@@ -21,7 +21,7 @@ async function withNoScreen(os) {
 
 /** Lets the time of the fixes pass, then hands them over as one batch. */
 function deliverAfterwards(phone, fixes, change = (fix) => fix) {
-  phone.setClock(Math.max(Date.now(), fixes.at(-1).t));
+  phone.skipTo(fixes.at(-1).t);
   return phone.deliver(fixes.map(change));
 }
 
