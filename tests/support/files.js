@@ -86,6 +86,9 @@ export function createFiles(os) {
           stored.set(uri, { bytes: files.toPick });
           return { result: new File(uri), canceled: false };
         }
+        get size() {
+          return this.exists ? bytesOf(stored.get(this.uri)).length : 0;
+        }
         write(content) {
           put(this.uri, typeof content === 'string' ? { text: content } : { bytes: content }, {
             overwrite: true,

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
 import { strings } from '../../src/i18n/strings';
+import { reads } from '../screens/steps';
 import { MONDAY_9AM, openApp } from '../support/phone';
 import { EAST, NORTH, SOUTH } from '../support/traces';
 import { expectKm, journey, latestShift, PLATFORMS, storedPoints } from './helpers';
@@ -287,7 +288,7 @@ describe('the question about a quiet shift', () => {
     await go(drive(1000));
     phone.kill();
     const backlog = route.next((leg) => leg.stay(7200, { every: 60 }).drive(3000));
-    phone.setClock(backlog.at(-1).t);
+    phone.skipTo(backlog.at(-1).t);
     await phone.launch();
     expect(isAskingIfStillGoing()).toBe(true);
     await phone.deliver(backlog);
@@ -352,6 +353,36 @@ describe('when a write fails', () => {
     await phone.tap('Stop shift');
     expect(latestShift(phone)).toMatchObject({ status: 'completed', endAt: confirmedAt });
     expectKm(latestShift(phone), 1);
+  });
+
+  test('Stop finds room in full storage, for its end and for the fixes that wait', async () => {
+    const { phone, go } = await onShift();
+    phone.fillStorage();
+    await go((route) => route.drive(5000).stay(3300, { every: 60 }));
+    await confirmStop(phone, 2 * SECOND);
+    reads('paid-hours', /1\.00 h/);
+    expectKm(latestShift(phone), 5);
+
+    phone.freeStorage();
+    await phone.tap('Back');
+    await phone.tap('Start shift');
+    phone.fillStorage();
+    await confirmStop(phone, 2 * SECOND);
+    expect(phone.shifts()).toMatchObject([{ status: 'completed' }, { status: 'completed' }]);
+  });
+
+  test('a Stop that the log refuses outlasts the app', async () => {
+    const { phone, go } = await onShift();
+    await go((route) => route.drive(5000).stay(3300, { every: 60 }));
+    phone.database.failWrites();
+    await confirmStop(phone, 0);
+    const confirmedAt = Date.now();
+    phone.kill();
+    phone.database.clearFaults();
+    await go((route) => route.stay(120).drive(18_000, { every: 30 }).stay(9600, { every: 600 }));
+    expect(phone.gps.isOn()).toBe(false);
+    expect(latestShift(phone)).toMatchObject({ status: 'completed', endAt: confirmedAt });
+    expectKm(latestShift(phone), 5);
   });
 
   test('after the end was saved, that end stands', async () => {

@@ -21,6 +21,7 @@ export const memory = {
   mayHaveShift: true,
   /** False until this runtime first notes a sign of life. The time before that was an absence. */
   hasShownLife: false,
+  hasRecalledStop: false,
 };
 
 export function forgetShift() {

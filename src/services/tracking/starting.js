@@ -1,4 +1,5 @@
 import { withDb } from '../../db/connection';
+import { keepReserve } from '../../db/reserve';
 import { insertShift } from '../../db/shifts';
 import { newShift } from '../../domain/newShift';
 import { oneAtATime } from '../../utils/async';
@@ -13,6 +14,7 @@ import { announceLogChanged, trackingStatus } from './status';
 async function beginTracking() {
   forgetShift();
   await alignTracking({ restart: true });
+  keepReserve().catch(() => {});
   // Onboarding was skipped, or a permission given for one time has lapsed.
   if (trackingStatus().access === 'undetermined') await requestAccess('foreground');
 }

@@ -1,5 +1,7 @@
 // Stop, from the worker's confirmation to a completed shift.
 import { withTransaction } from '../../db/connection';
+import { refusedStop } from '../../db/flags';
+import { freeReserve } from '../../db/reserve';
 import { canTrack } from '../../domain/tracking/plan';
 import { FINAL_FIX_WINDOW } from '../../domain/tracking/track';
 import { oneAtATime, withRetries } from '../../utils/async';
@@ -36,11 +38,16 @@ async function endShift(stop) {
 export const carryOutStop = oneAtATime(async (stop) => {
   memory.awaitsFinalFix = true;
   try {
-    const outcome = await endShift(stop);
+    const outcome = await endShift(stop).catch(async () => {
+      memory.unsavedStop = stop;
+      await freeReserve();
+      return endShift(stop);
+    });
+    if (memory.unsavedStop) await refusedStop.clear().catch(() => {});
     memory.unsavedStop = null;
     return outcome;
   } catch {
-    memory.unsavedStop = stop;
+    await refusedStop.set(JSON.stringify(stop)).catch(() => {});
     updateStatus({ unsavedEnd: stop.pickedEnd ?? stop.at });
     return { isSaved: false };
   } finally {
@@ -59,3 +66,10 @@ export const stopShift = (shiftId, pickedEnd) =>
       ? memory.unsavedStop
       : { shiftId, at: Date.now(), pickedEnd },
   );
+
+/** Takes up a Stop that an earlier runtime could not save. */
+export async function recallStop() {
+  if (memory.hasRecalledStop) return;
+  const stop = JSON.parse(await refusedStop.read());
+  Object.assign(memory, { unsavedStop: memory.unsavedStop ?? stop, hasRecalledStop: true });
+}

@@ -9,12 +9,13 @@ import { isOnScreen } from './gpsSwitch';
 import { saveWaitingFixes } from './inbox';
 import { memory } from './memory';
 import { noteSign } from './signsOfLife';
-import { carryOutStop } from './stopping';
+import { carryOutStop, recallStop } from './stopping';
 
 /** Android's quick settings switch location on and off without the app leaving the screen. */
 const POLL = 10 * SECOND;
 
 export async function keepUp(options) {
+  await recallStop().catch(() => {});
   if (memory.unsavedStop) await carryOutStop(memory.unsavedStop);
   await saveWaitingFixes().catch(() => {});
   const shift = await alignTracking(options);
