@@ -6,9 +6,12 @@ const MOST_SET_OFFS = 3;
 
 /**
  * Returns `{ at, reason }`, latest first. None comes before logged work or after `until`. `lastFixAt`
- * is given where tracking went quiet, and `oldClockAt` where the phone's clock was set back.
+ * is given where tracking went quiet, and `oldClockAt` and `phoneClockAt` where the clock was changed.
  */
-export function endOffers({ startAt }, { trips, activities, until, lastFixAt, oldClockAt }) {
+export function endOffers(
+  { startAt },
+  { trips, activities, until, lastFixAt, oldClockAt, phoneClockAt },
+) {
   const lastWorkAt = Math.max(startAt, ...activities.map(({ at }) => at));
   const isPossible = ({ at }) =>
     clockMinutesBetween(startAt, at) > 0 &&
@@ -22,6 +25,7 @@ export function endOffers({ startAt }, { trips, activities, until, lastFixAt, ol
     .filter(isPossible);
   return [
     { at: oldClockAt, reason: 'oldClock' },
+    { at: phoneClockAt, reason: 'phoneClock' },
     { at: lastFixAt, reason: 'lastSign' },
     ...setOffs.slice(-MOST_SET_OFFS),
     { at: lastWorkAt, reason: 'lastActivity' },

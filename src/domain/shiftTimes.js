@@ -45,9 +45,9 @@ export function doubtAboutTimes({ startAt, endAt }, now) {
   return now - startAt > OLD ? 'old' : null;
 }
 
-/** Reads the answer to "When did the shift end?". A clock that was set back has no say in it. */
+/** Reads the answer to "When did the shift end?". A clock that was changed has no say in it. */
 export function readEndForm({ endAt }, { startAt, zone }, now, reason) {
-  const inFuture = endAt > now && reason !== 'clockSetBack';
+  const inFuture = endAt > now && reason !== 'clockChanged';
   const message = endError(startAt, endAt, zone) ?? (inFuture && errors.endInFuture);
   return message ? { errors: { endAt: message } } : { errors: {}, data: { endAt } };
 }

@@ -10,7 +10,7 @@ const USUAL_SHIFT = 12 * HOUR;
 export function reasonToAskForEnd({ startAt }, track, phoneTime) {
   const now = shiftTime(track, phoneTime);
   if (isTooLong(startAt, now)) return 'tooLong';
-  return now !== phoneTime || now < startAt ? 'clockSetBack' : null;
+  return now !== phoneTime || now < startAt ? 'clockChanged' : null;
 }
 
 /** "confirm", or the reason for asking when the shift ended. */

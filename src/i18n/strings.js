@@ -207,7 +207,7 @@ export const strings = {
     reasons: {
       long: (start) => `It started ${start}, more than 12 hours ago.`,
       tooLong: (start) => `It started ${start}, more than 24 hours ago.`,
-      clockSetBack: (start) => `It started ${start}, and the clock has been set back since.`,
+      clockChanged: (start) => `It started ${start}, and the clock has been changed since.`,
       quiet: (start) =>
         `It started ${start}, and tracking went quiet. The phone may have closed the app.`,
     },
@@ -216,6 +216,7 @@ export const strings = {
     stopNow: (length) => `Stop now, after ${length}`,
     offers: {
       oldClock: (time) => `${time}, which is now by the clock it started on`,
+      phoneClock: (time) => `${time}, which is now by this phone’s clock`,
       lastSign: (time) => `${time}, the last sign of the shift`,
       lastActivity: (time) => `${time}, your last activity`,
       lastSetOff: (time) => `${time}, when you last set off`,

@@ -205,7 +205,7 @@ describe.each(PLATFORMS)('%s', (os) => {
     await go((route) => route.drive(1000).stay(3600, { every: 300 }));
     phone.setClock(MONDAY_9AM + 10 * MINUTE);
     await confirmStop(phone);
-    expect(screen.getByText(/the clock has been set back/)).toBeOnTheScreen();
+    expect(screen.getByText(/the clock has been changed/)).toBeOnTheScreen();
     await phone.tap(ending.pick);
     await phone.pick('End time', '10:05');
     await phone.tap('Stop');
@@ -403,7 +403,7 @@ describe('when a write fails', () => {
     await phone.pass(25 * HOUR);
     await phone.tap('Stop shift');
     await phone.pick('End time', '17:00');
-    phone.database.failAt(/^UPDATE shifts SET status/, { times: 3 });
+    phone.database.failAt(/^UPDATE shifts SET status/, { times: 6 });
     await phone.tap('Stop', { wait: 11 * SECOND });
     await phone.tap('Start shift');
     expect(phone.shifts()).toMatchObject([{ status: 'completed' }, { status: 'active' }]);

@@ -1,11 +1,12 @@
-// Puts fixes on the phone's clock. Android's can carry satellite time, which may be minutes from it.
-// A clock is `{ offset, rival }`: what to add to a fix's time, and another offset that is on trial.
+// Puts fixes on shift time. Android's can carry satellite time, which may be minutes from it.
+// A dating is `{ offset, rival }`: what to add to a fix's time, and another offset that is on trial.
+// Lateness alone never changes the offset, since the phone can hold its deliveries back.
 import { HOUR, SECOND } from '../time';
 
 /** A fix may seem this far ahead of its delivery, or this far behind, on a clock that is right. */
 export const AHEAD = 5 * SECOND;
 const BEHIND = 15 * SECOND;
-/** A late batch lags once. Another clock lags by the same amount again, this much later. */
+/** Held jobs run within this time of each other. An offset shows as the same lag after it. */
 const TRIAL = 8 * SECOND;
 const MOST_HELD = 60;
 
@@ -27,29 +28,37 @@ export function toFix({ timestamp, coords }, now) {
 
 export const dated = ({ offset }, fix) => (offset ? { ...fix, t: fix.t + offset } : fix);
 
+/** A rival has the least lag of the latest burst of deliveries, and of the burst `before`. */
+function nextRival(rival, latest) {
+  if (!rival) return latest;
+  const { lag, at, isNeeded } = rival;
+  if (Math.abs(latest.at - at) >= TRIAL) return { ...latest, before: { lag, isNeeded } };
+  return latest.lag < lag ? { ...rival, ...latest, at } : rival;
+}
+
 /**
- * `lag` is how old the freshest of `fixes` seemed when it was delivered. Returns the next clock, the
- * same object if unchanged, and the fixes to use now. While an offset is on trial, the fixes that
- * `mustWait` are held back until it is known when they were taken.
+ * `newest` is the freshest of `fixes`, which came at `now`. Returns the next `dating`, the same
+ * object if unchanged, the `fixes` to use, and the `delay` where they come steadily late. Fixes
+ * whose date `cannotBeRight` are held back until it is known when they were taken.
  */
-export function afterDelivery(dating, { fixes, lag, now }, mustWait) {
-  const { offset, rival } = dating;
-  const held = rival?.held ?? [];
+export function afterDelivery(dating, { fixes, newest, now }, cannotBeRight) {
+  const { offset } = dating;
+  const all = [...(dating.rival?.held ?? []), ...fixes];
+  const lag = now - newest.t;
   if (lag >= offset - AHEAD && lag <= offset + BEHIND) {
-    return { dating: rival ? { offset, rival: null } : dating, fixes: [...held, ...fixes] };
+    return { dating: dating.rival ? { offset, rival: null } : dating, fixes: all };
   }
-  const isDue = !rival || now - rival.at >= TRIAL;
-  if (rival && isDue && Math.abs(lag - rival.lag) <= AHEAD) {
-    const proven = { offset: Math.min(lag, rival.lag), rival: null };
-    return { dating: proven, fixes: [...held, ...fixes] };
+  const isNeeded = cannotBeRight(newest);
+  const rival = nextRival(dating.rival, { lag, at: now, isNeeded });
+  if (lag === rival.lag && Math.abs(lag - rival.before?.lag) <= AHEAD) {
+    if (rival.before.isNeeded) {
+      return { dating: { offset: Math.min(lag, rival.before.lag), rival: null }, fixes: all };
+    }
+    if (!isNeeded && all.length === fixes.length) return { dating, fixes, delay: lag - offset };
   }
-  const waits = (fix) => mustWait(dated(dating, fix));
-  const waiting = fixes.filter(waits);
-  if (!isDue && waiting.length === 0) return { dating, fixes };
-  const onTrial = isDue ? { lag, at: now } : rival;
-  const queue = [...held, ...waiting];
+  const held = isNeeded ? all.filter(cannotBeRight).slice(-MOST_HELD) : [];
   return {
-    dating: { offset, rival: { ...onTrial, held: queue.slice(-MOST_HELD) } },
-    fixes: [...queue.slice(0, -MOST_HELD), ...fixes.filter((fix) => !waits(fix))],
+    dating: { offset, rival: { ...rival, held } },
+    fixes: all.filter((fix) => !held.includes(fix)),
   };
 }

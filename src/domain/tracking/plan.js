@@ -1,10 +1,14 @@
 // What GPS should be doing. docs/tracking.md has this as a table.
 import { isRunning, isTooLong } from '../shiftTimes';
+import { mayHaveWrongDate } from './shiftTime';
 
 export const canTrack = (access) => access === 'always' || access === 'foreground';
 
-export const needsGps = (shift, now, awaitsFinalFix) =>
-  shift !== null && (isRunning(shift) ? !isTooLong(shift.startAt, now) : awaitsFinalFix);
+export function needsGps({ shift, track }, now, awaitsFinalFix) {
+  if (!isRunning(shift)) return awaitsFinalFix;
+  // Once it is off, nothing wakes the app to switch it on again.
+  return !isTooLong(shift.startAt, now) || mayHaveWrongDate(track, now);
+}
 
 /**
  * For a shift that needs GPS, returns the `mode`, and the `cause` where nothing will be tracked.

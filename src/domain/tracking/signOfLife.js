@@ -6,7 +6,7 @@ import { MINUTE } from '../time';
 //   quietFrom   the last fix before the latest quiet spell
 //   quietUntil  when that quiet spell ended, or null while the question awaits its answer
 
-const QUIET = 30 * MINUTE;
+export const QUIET = 30 * MINUTE;
 
 /** Opening the app wakes GPS too, so a quiet spell that ended this recently was ended by the launch. */
 const WAKE_UP = 2 * MINUTE;

@@ -10,7 +10,7 @@ import { isUsableFix, newestPoints, newMeter, sortFixes } from '../meter';
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { MINUTE, SECOND } from '../time';
 import { afterDelivery, AHEAD, dated, newDating } from './dating';
-import { shiftTime } from './shiftTime';
+import { afterClockJump, shiftTime, wholeHoursIn } from './shiftTime';
 import { afterFix, newLife } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 
@@ -37,7 +37,7 @@ export const finalPointOf = (track) =>
   newestPoints(track.meter).find((point) => isFinalFix(track, point));
 
 /**
- * Dates fixes by the shift's clock, and sorts its own into the `current` and the `late`. Tracking
+ * Dates fixes in shift time, and sorts its own into the `current` and the `late`. Tracking
  * began at `createdAt`, whatever the start was later corrected to, so fixes from before the tap are
  * `earlier`: a cached one, or the last shift's.
  */
@@ -65,16 +65,31 @@ export function claimFixes(shift, track, fixes, now) {
   };
 }
 
-/** Sets the active shift's clock by `deliveries`, each `{ fixes, at }`. Returns the fixes to use. */
-export function afterDeliveries(shift, track, deliveries) {
-  const now = shiftTime(track, lastOf(deliveries).at);
-  const lag = deliveries
-    .flatMap(({ fixes, at }) => fixes.map(({ t }) => shiftTime(track, at) - t))
-    .reduce((a, b) => Math.min(a, b));
-  const isOutside = ({ t }) => t > now + AHEAD || t < shift.createdAt;
-  const delivered = deliveries.flatMap((delivery) => delivery.fixes);
-  const { dating, fixes } = afterDelivery(track.dating, { fixes: delivered, lag, now }, isOutside);
-  return { track: { ...track, dating }, fixes, now };
+/**
+ * Sets the active shift's dating by `deliveries`, each `{ fixes, at }`. Fixes up to the time
+ * `seenBefore` were taken before this shift for certain. Returns the `track`, the `fixes` to use, the
+ * shift time `now`, and the `delay` with which fixes steadily come.
+ */
+export function afterDeliveries(shift, track, deliveries, seenBefore) {
+  const { fixes: latest, at } = lastOf(deliveries);
+  const now = shiftTime(track, at);
+  const timeOf = (fix) => dated(track.dating, fix).t;
+  const goesBack = (fix) => timeOf(fix) < track.life.lastFixAt;
+  // Otherwise a fix that goes back is a repeated or an overtaken one.
+  const mayBeOnAnotherClock = (fix) =>
+    track.dating.offset !== track.correction || wholeHoursIn(now - timeOf(fix)) > 0;
+  const cannotBeRight = (fix) =>
+    timeOf(fix) > now + AHEAD ||
+    (timeOf(fix) < shift.createdAt && fix.t > seenBefore) ||
+    (goesBack(fix) && mayBeOnAnotherClock(fix));
+
+  const newest = latest.reduce((a, b) => (b.t > a.t ? b : a));
+  const delivery = { fixes: deliveries.flatMap((one) => one.fixes), newest, now };
+  const { dating, fixes, delay = 0 } = afterDelivery(track.dating, delivery, cannotBeRight);
+  // Satellite time went on as before, so it was the phone's clock that jumped.
+  const jump = goesBack(newest) ? 0 : wholeHoursIn(delay);
+  const next = jump > 0 ? afterClockJump(track, jump, at) : track;
+  return { track: { ...next, dating }, fixes, now: shiftTime(next, at), delay };
 }
 
 /** Notes signs of life, given in order. `isRevival` is for the first since the app began. */

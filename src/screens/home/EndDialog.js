@@ -10,6 +10,7 @@ import { endOffers } from '../../domain/endOffers';
 import { isTooLong, readEndForm } from '../../domain/shiftTimes';
 import { clockMinutesBetween, MINUTE, startOfClockMinute } from '../../domain/time';
 import { measureShift } from '../../domain/trips/measurement';
+import { useNow } from '../../hooks/useNow';
 import { useReadShiftTime, useShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
 import { selectLiveTrack } from '../../store/liveSlice';
@@ -25,12 +26,13 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
   const readShiftTime = useReadShiftTime();
   const activities = useSelector((state) => state.live.activities);
   const now = useShiftTime(startOfClockMinute);
+  const phoneNow = useNow(startOfClockMinute);
   const offers = endOffers(shift, {
     trips: track ? measureShift(shift, track).trips : [],
     activities,
-    until: now + MINUTE,
+    until: Math.max(now, phoneNow) + MINUTE,
     lastFixAt,
-    oldClockAt: track?.correction > 0 && now,
+    ...(now !== phoneNow && { oldClockAt: now, phoneClockAt: phoneNow }),
   });
   const message = ending.reasons[reason](timesIn(shift.zone).dayAndTime(shift.startAt));
   const close = () => stopping.ask(null);

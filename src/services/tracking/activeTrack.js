@@ -4,19 +4,10 @@ import { savePoints } from '../../db/points';
 import { getActiveShift, updateShift } from '../../db/shifts';
 import { readTrack, saveTrack } from '../../db/tracks';
 import { measuredFigures } from '../../domain/shiftKm';
-import { afterClockCheck, shiftTime } from '../../domain/tracking/shiftTime';
+import { shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
-import { memory } from './memory';
+import { checkClock } from './clockCheck';
 import { announceTrack } from './status';
-
-function checkClock(shift, track) {
-  const lastReading = memory.timeReading;
-  const ticks = performance.now();
-  const notBefore = lastReading?.id === shift.id ? lastReading.time + ticks - lastReading.ticks : 0;
-  const checked = afterClockCheck(track, Date.now(), notBefore);
-  memory.timeReading = { id: shift.id, ticks, time: shiftTime(checked, Date.now()) };
-  return checked;
-}
 
 /**
  * Returns null, or a record `{ shift, stored, track, pointChanges }`: the track as it is stored and
@@ -59,5 +50,5 @@ export async function changeActiveTrack(change) {
   if (live) announceTrack(live);
 }
 
-/** For a clock that `readActive` has found to be set back. */
+/** For a clock that `readActive` has found to be changed. */
 export const saveClockCheck = () => changeActiveTrack((track) => track);

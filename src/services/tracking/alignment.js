@@ -11,8 +11,9 @@ import { updateStatus } from './status';
 
 const inTurn = createQueue();
 
-/** `now` is the shift time. */
-export const wantsGps = (shift, now) => needsGps(shift, now, memory.awaitsFinalFix);
+/** `active` is a `{ shift, track }` or null, and `now` the shift time. */
+export const wantsGps = (active, now) =>
+  active !== null && needsGps(active, now, memory.awaitsFinalFix);
 
 // Where this fails, the next alignment tries again.
 const noteCause = (cause) =>
@@ -38,7 +39,7 @@ async function align(restart) {
   const active = await withDb(readActive);
   memory.mayHaveShift = active !== null;
   if (active && active.track !== active.stored) await saveClockCheck().catch(() => {});
-  const isWanted = active && wantsGps(active.shift, shiftTime(active.track, Date.now()));
+  const isWanted = wantsGps(active, shiftTime(active?.track, Date.now()));
   await (isWanted ? followPlan(active.track, restart) : switchGps('off'));
   return active?.shift;
 }

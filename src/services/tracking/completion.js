@@ -3,6 +3,7 @@
 import { lastSeenAt } from '../../domain/meter';
 import { isRunning } from '../../domain/shiftTimes';
 import { reasonToAskForEnd } from '../../domain/stopQuestion';
+import { clockMinutesBetween } from '../../domain/time';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { readActive, saveRecord } from './activeTrack';
@@ -17,7 +18,9 @@ export async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const askForEnd = pickedEnd === undefined && reasonToAskForEnd(shift, track, at);
   if (askForEnd) return { askForEnd, ...(await saveRecord(db, record)) };
   const endAt = pickedEnd ?? Math.max(at, shift.startAt + 1);
-  const stopped = { ...track, stoppedAt: shiftTime(track, Date.now()) };
+  // An end that is now by a changed clock cuts no travel off, although it is earlier in shift time.
+  const isPhonesNow = track.correction !== 0 && Math.abs(clockMinutesBetween(endAt, at)) <= 1;
+  const stopped = { ...track, stoppedAt: isPhonesNow ? endAt : shiftTime(track, Date.now()) };
   return saveRecord(db, { ...record, track: stopped }, { endAt, updatedAt: at });
 }
 

@@ -39,11 +39,13 @@ async function requestFinalFix(giveUp) {
 }
 
 /** Waits for the first usable fix from any source, and for batches on their way. It never rejects. */
-export async function collectLastFixes() {
+export async function collectLastFixes(ended) {
   const deadline = Date.now() + FINAL_FIX_WAIT;
   await waitUntil(deadline, (end) => {
+    const onTrack = ({ track }) => finalPointOf(track) && end();
+    onTrack(ended);
     requestFinalFix(end);
-    return { onTrack: ({ track }) => finalPointOf(track) && end() };
+    return { onTrack };
   });
   await waitUntil(Math.min(Date.now(), deadline) + WAIT_FOR_STRAGGLERS);
 }

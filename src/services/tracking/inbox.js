@@ -19,9 +19,9 @@ const PROBE = 10;
 /** An older fix is no sign of a signal now, and may be one of a backlog. */
 const RECENT = MINUTE;
 
-function report({ signs, now, saved, pastChanged }, deliveries) {
+function report({ signs, now, delay, saved, pastChanged }, deliveries) {
   const count = deliveries.reduce((sum, { fixes }) => sum + fixes.length, 0);
-  const fresh = signs.filter(({ t }) => now - t <= RECENT);
+  const fresh = signs.filter(({ t }) => now - delay - t <= RECENT);
   updateStatus({
     ...(signs.length > 0 && { paused: false }),
     signal: signalAfter(trackingStatus().signal, { count, taken: signs.length, fresh }, Date.now()),

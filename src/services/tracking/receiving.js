@@ -11,8 +11,8 @@ const RECHECK_ACCESS_EVERY = 30 * SECOND;
 // By the stored times, since Android may start a new runtime for each fix.
 const periodOf = (time) => Math.floor(time / RECHECK_ACCESS_EVERY);
 
-const needsAligning = ({ shift, now, saved, heardBefore }) =>
-  !wantsGps(shift, now) ||
+const needsAligning = ({ active, now, saved, heardBefore }) =>
+  !wantsGps(active, now) ||
   (saved && periodOf(saved.track.life.lastFixAt) !== periodOf(heardBefore));
 
 // Deliveries that were saved together share an outcome, and need this once.

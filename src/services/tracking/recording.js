@@ -4,7 +4,15 @@ import { listPoints, listPointsAround } from '../../db/points';
 import { listLastStoppedShifts } from '../../db/shifts';
 import { readTrack } from '../../db/tracks';
 import { lastOf } from '../../domain/lists';
-import { addFixes, addLatePoints, isUsableFix, REMEMBERED, thinLate } from '../../domain/meter';
+import {
+  addFixes,
+  addLatePoints,
+  isUsableFix,
+  lastSeenAt,
+  REMEMBERED,
+  thinLate,
+} from '../../domain/meter';
+import { dated } from '../../domain/tracking/dating';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import {
   afterDeliveries,
@@ -41,11 +49,28 @@ export function withCurrentFixes(record, current, finalFix) {
 const withClaim = async (db, record, { late, current, finalFix }) =>
   withCurrentFixes(await withLateFixes(db, record, late), current, finalFix);
 
+/** Its time as the phone gave it. It matters only to fixes that seem older than the active shift. */
+async function lastFixOfEarlierShifts(db, { shift, track }, deliveries) {
+  const seemsEarlier = (fix) => dated(track.dating, fix).t < shift.createdAt;
+  const [last] = lastOf(deliveries).fixes.some(seemsEarlier) ? await listLastStoppedShifts(db) : [];
+  if (!last) return -Infinity;
+  const { meter, dating } = (await readTrack(db, last)).track;
+  return lastSeenAt(meter) - dating.offset;
+}
+
 async function measureActive(db, record, deliveries) {
-  const { track, fixes, now } = afterDeliveries(record.shift, record.track, deliveries);
+  const seenBefore = await lastFixOfEarlierShifts(db, record, deliveries);
+  const { track, fixes, now, delay } = afterDeliveries(
+    record.shift,
+    record.track,
+    deliveries,
+    seenBefore,
+  );
+  // That reading was taken on a clock which the fixes have shown to be wrong.
+  if (track.correction !== record.track.correction) memory.timeReading = null;
   const claim = claimFixes(record.shift, track, fixes, now);
   const signed = { ...record, track: afterSigns(track, claim.signs, now, !memory.hasShownLife) };
-  return { ...claim, now, record: await withClaim(db, signed, claim) };
+  return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
 }
 
 /** Android can deliver a batch after Stop, even during the next shift. */
@@ -63,9 +88,9 @@ async function measureStopped(db, fixes, now) {
 }
 
 /**
- * Gives each fix to the shift that its time falls in. Returns the active `shift`, the `signs` that
- * were its own and the `newest` usable one, the shift time `now`, what was `saved` for it, and
- * whether a past shift changed.
+ * Gives each fix to the shift that its time falls in. Returns the `active` record, the `signs` that
+ * were its own and the `newest` usable one, the shift time `now`, their steady `delay`,
+ * what was `saved` for it, and whether a past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
   const before = await readActive(db);
@@ -82,11 +107,12 @@ export async function recordDeliveries(db, deliveries) {
     });
   }
   return {
-    shift: before?.shift ?? null,
+    active: active?.record ?? null,
     heardBefore: before?.stored.life.lastFixAt,
     newest: active?.current.findLast(isUsableFix),
     signs: active?.signs ?? [],
     now: active?.now ?? lastOf(deliveries).at,
+    delay: active?.delay,
     saved,
     pastChanged: past.length > 0,
   };

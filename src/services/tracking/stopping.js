@@ -26,7 +26,7 @@ async function endShift(stop) {
   if (ended) announceTrack(ended);
   if (ended?.askForEnd) return { askForEnd: ended.askForEnd };
 
-  if (ended && wantsFinalFix(stop, ended)) await collectLastFixes();
+  if (ended && wantsFinalFix(stop, ended)) await collectLastFixes(ended);
   await saveWaitingFixes();
   const completed = await withRetries(() => withTransaction(saveCompletion));
   if (completed) logEvent('shift_stopped', { measured: completed.shift.gpsKm > 0 });

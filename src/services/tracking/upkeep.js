@@ -5,6 +5,7 @@ import { isRunning } from '../../domain/shiftTimes';
 import { SECOND } from '../../domain/time';
 import { afterLaunch, afterSign } from '../../domain/tracking/signOfLife';
 import { alignTracking } from './alignment';
+import { noteMaySleep } from './clockCheck';
 import { isOnScreen } from './gpsSwitch';
 import { saveWaitingFixes } from './inbox';
 import { memory } from './memory';
@@ -38,6 +39,7 @@ export function followAppState() {
   }
 
   function onChange() {
+    noteMaySleep();
     if (launched || isOnScreen()) noteVisit().catch(() => {});
     keepUp({ restart: true });
   }
