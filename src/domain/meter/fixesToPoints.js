@@ -1,6 +1,7 @@
 // Chooses the fixes that become points. Every choice rests on saved state alone, so a fix that
 // changes nothing needs no write, and a restart changes no result.
 import { lastOf } from '../lists';
+import { withoutMisdated } from './deliveriesToFixes';
 import {
   isBeyondNoise,
   isElsewhere,
@@ -87,7 +88,7 @@ export function thinLate(points, fixes) {
   const kept = [];
   let thinner = newThinner();
   let next = 0;
-  for (const fix of fixes.filter((late) => !isRough(late))) {
+  for (const fix of withoutMisdated(points, fixes).filter((late) => !isRough(late))) {
     while (points[next]?.t <= fix.t) thinner = afterPoint(thinner, points[next++]);
     const last = lastOf(thinner.recent);
     if (last?.t === fix.t || repeatsRecent(thinner, fix)) continue;
