@@ -4,9 +4,11 @@ import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { MINUTE } from '../src/domain/time';
 import * as step from './screens/steps';
 import { reads, shows, typedIn } from './screens/steps';
 import { openApp } from './support/phone';
+import { storedPoints } from './tracking/helpers';
 
 // A release build with no store module keeps the stored Pro status.
 beforeEach(() => jest.replaceProperty(global, '__DEV__', false));
@@ -85,6 +87,17 @@ describe('a log of schema version 1, left mid-drive', () => {
     await phone.travel(step.journey({ origin }).drive(2000).fixes);
     await step.stopShift(phone);
     expect(Number(typedIn('Km'))).toBeCloseTo(5.04, 1);
+  });
+
+  test('keeps a completed shift’s km when a late batch comes for it', async () => {
+    const phone = await open();
+    const before = phone.shifts()[0];
+    const [{ t, lat, lon }] = storedPoints(phone, before).filter(
+      (point, i, all) => all[i + 1]?.t - point.t >= 20_000,
+    );
+    await phone.pass(5 * MINUTE);
+    await phone.deliver([{ t: t + 10_000, lat: lat + 0.001, lon, accuracy: 5 }]);
+    expect(phone.shifts()[0]).toEqual(before);
   });
 
   test('keeps km that the first meter got wrong, until the worker resets them', async () => {

@@ -104,3 +104,18 @@ test('forty trips begin as a short list, and no trips as none', async () => {
   await phone.tap('Show 34 more');
   expect(tripLines()).toHaveLength(40);
 });
+
+test('a walk can be switched on after all walking was left out', async () => {
+  const { phone, go } = await exactShift();
+  await go((day) =>
+    day
+      .stay(15)
+      .walk(1500)
+      .stay(...STAY)
+      .walk(600),
+  );
+  await stopShift(phone);
+  await phone.tap('Leave out walking');
+  await phone.tap(/On foot · 1\.5 km$/);
+  expect(Number(typedIn('Km'))).toBeCloseTo(1.5, 1);
+});

@@ -110,6 +110,14 @@ describe.each(PLATFORMS)('%s', (os) => {
     expectKm(latestShift(phone), route.km());
   });
 
+  test('without a final fix, Stop counts up to the last fix that was delivered', async () => {
+    const { phone, go } = await onShift({ os }, { noise: 0, every: 1, heading: NORTH });
+    await go(drive(1050));
+    phone.gps.here = null;
+    await confirmStop(phone);
+    expect(latestShift(phone).km).toBe('1.05');
+  });
+
   test('Stop asks for a fresh fix, and does not settle for a stale one', async () => {
     const { phone, go } = await onShift({ os }, { noise: 0, heading: NORTH });
     await go(drive(1000));
