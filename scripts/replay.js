@@ -1,20 +1,22 @@
-// Measures recorded traces with the app's meter: npm run -s replay -- [--trips] FILE...
+// Measures recorded traces with the app's meter: npm run -s replay -- [--trips | --parts] FILE...
 import { measureTrace } from './measureTrace';
 import { readTrace } from './readTrace';
 
 const inKm = (km) => km.toFixed(3);
 
-const showsTrips = process.argv.includes('--trips');
-const files = process.argv.slice(2).filter((word) => word !== '--trips');
+const FLAGS = ['--trips', '--parts'];
+const [showsTrips, showsParts] = FLAGS.map((flag) => process.argv.includes(flag));
+const files = process.argv.slice(2).filter((word) => !FLAGS.includes(word));
 
 function linesFor(file) {
   const { gpsKm, trips } = measureTrace(readTrace(file));
-  if (!showsTrips) return [[inKm(gpsKm), file]];
-  return trips.map(({ metres, mode, from, to }) => [inKm(metres / 1000), mode, from, to, file]);
+  if (!showsTrips && !showsParts) return [[inKm(gpsKm), file]];
+  const lines = showsParts ? trips.flatMap((trip) => trip.parts ?? trip) : trips;
+  return lines.map(({ metres, mode, from, to }) => [inKm(metres / 1000), mode, from, to, file]);
 }
 
 if (!files.length) {
-  console.error('Usage: npm run -s replay -- [--trips] FILE...');
+  console.error('Usage: npm run -s replay -- [--trips | --parts] FILE...');
   process.exitCode = 2;
 }
 for (const file of files) {

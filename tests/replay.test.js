@@ -100,3 +100,13 @@ test.each([
 test('explains its use when given no file', () => {
   expect(replay()).toMatchObject({ status: 2, stderr: expect.stringContaining('Usage') });
 });
+
+test('--parts prints a trip cut at its halt', () => {
+  const file = save('drop-off.csv', toCsv(trace().drive(6000).stay(75).drive(11_000).fixes));
+  const kmOf = (flag) =>
+    replay(flag, file)
+      .stdout.trim()
+      .split('\n')
+      .map((line) => Math.round(parseFloat(line)));
+  expect([kmOf('--trips'), kmOf('--parts')]).toEqual([[17], [6, 11]]);
+});

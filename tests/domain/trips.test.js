@@ -60,3 +60,50 @@ test('a trip has the times of its travel, not of the stays around it', () => {
   expect(Math.abs(trip.from - from)).toBeLessThan(60_000);
   expect(Math.abs(trip.to - to)).toBeLessThan(60_000);
 });
+
+const [north, east, west] = [NORTH, EAST, 270].map((heading) => ({ heading }));
+const hops = (t, count, metres, wait) =>
+  t.repeat(count, () => t.drive(metres, { ...north, kmh: 22 }).stay(wait));
+
+test.each([
+  ['a red light at every block is a drive', ['vehicle'], (t) => hops(t, 12, 170, 70)],
+  [
+    'so is a jam at a walker’s mean pace',
+    ['vehicle'],
+    (t) => hops(t.drive(2000), 30, 60, 35).drive(2000),
+  ],
+  ['and a queue out of a car park', ['vehicle'], (t) => hops(t, 5, 85, 45).drive(3000)],
+  [
+    'and a crawl with spurts in it',
+    ['vehicle'],
+    (t) =>
+      t
+        .drive(2000)
+        .repeat(8, () => t.drive(100, { ...north, kmh: 4 }).drive(55, { ...north, kmh: 16 }))
+        .drive(2000),
+  ],
+  [
+    'and the street along which GPS slept',
+    ['vehicle'],
+    (t) => t.stay(3000, { silent: true }).drive(190, { silent: true }).drive(3000, north),
+  ],
+  [
+    'popping in on foot ends a drive',
+    ['vehicle', 'foot', 'vehicle'],
+    (t) =>
+      t
+        .drive(2000)
+        .repeat(3, () => t.walk(130, east).walk(130, west).stay(50))
+        .drive(20_000),
+  ],
+  [
+    'however short the walk is',
+    ['vehicle', 'foot', 'vehicle'],
+    (t) => t.drive(2000).walk(100, east).stay(200).walk(100, west).drive(2000),
+  ],
+])('%s', (_, modes, draw) => {
+  for (const [seed, every] of [1, 1, 5, 5].entries()) {
+    const { trips } = measure(draw(trace({ seed, every }).stay(60)).stay(STAY).fixes);
+    expect(trips.map(({ mode }) => mode)).toEqual(modes);
+  }
+});

@@ -3,6 +3,7 @@
 import { lastOf } from '../lists';
 import { withoutMisdated } from './deliveriesToFixes';
 import {
+  FAST_MPS,
   isBeyondNoise,
   isElsewhere,
   isRepeat,
@@ -15,8 +16,6 @@ import {
 
 /** Caps travel at 800 points an hour, yet keeps every fix of an uneven 5 s cadence. */
 const INTERVAL_S = 4.5;
-/** Faster than walking. Error changes slowly, so it adds little to steps at this pace. */
-const RIDING_MPS = 3;
 /** On foot, quicker steps mostly add up noise, and a later one is drift after a halt. */
 const ON_FOOT_S = { least: 25, most: 75 };
 /** In worse accuracy, short steps are as likely to be drift. */
@@ -47,7 +46,7 @@ function isWorthKeeping({ recent }, fix) {
   if (isBeyondNoise(last, fix)) return seconds >= INTERVAL_S;
   if (!before || !isStepApart(before, last)) return false;
   if (!isStepApart(last, fix)) return isElsewhere(before, last) && seconds >= WITNESS_S;
-  if (paceBetween(last, fix) >= RIDING_MPS) return seconds >= INTERVAL_S;
+  if (paceBetween(last, fix) >= FAST_MPS) return seconds >= INTERVAL_S;
   return seconds >= ON_FOOT_S.least && seconds <= ON_FOOT_S.most && fix.accuracy <= OUTDOORS_M;
 }
 

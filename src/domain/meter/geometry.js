@@ -20,11 +20,22 @@ const DRIFT_PER_ACCURACY = 1.25;
 
 /** Phones that save power report every 30 to 60 s, which still follows the road. */
 export const SILENCE_S = 75;
+/** A still phone's place is noted this often. It must be well under a silence. */
+export const SIGHTING_S = 45;
 /** Over a shorter time, pace is mostly noise. */
 const MIN_PACE_S = 2;
 
 /** A step may be this much faster than the one before without raising doubt. */
 export const PACE_MARGIN = 1.5;
+
+/** Faster than anyone walks, with room for error. */
+export const FAST_MPS = 2.7;
+/** In accuracy this good, a bend in the fixes is a bend in the way. */
+export const CLEAR_M = 12;
+/** In worse accuracy than this, short steps are as likely to be drift. */
+export const OUTDOORS_M = 22;
+/** A shorter move that GPS did not see is not worth a question, or a part of its own. */
+export const NOTABLE_M = 300;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const isWithin = (value, limit) => Number.isFinite(value) && Math.abs(value) <= limit;

@@ -1,6 +1,6 @@
 // All that the rest of the app may know of the meter. A meter's own fields are private to this folder.
 export { sortFixes } from './deliveriesToFixes';
-export { isUsableFix, metresBetween } from './geometry';
+export { isUsableFix, metresBetween, NOTABLE_M } from './geometry';
 export {
   addFixes,
   addLatePoints,
@@ -11,5 +11,4 @@ export {
   readMeter,
   rebuildMeter,
 } from './meter';
-export { LEAST_DOUBT_M } from './verdictsToPath';
 export { REMEMBERED, thinLate } from './fixesToPoints';

@@ -16,7 +16,7 @@ import { BRISK_MPS2, secondsAt, travels } from './pointsToClusters';
 /** Slower than this is standing about. */
 const MOVING_MPS = 0.7;
 /** A car gains town speed briskly, then more only as the road allows. */
-const TOWN_MPS = 10;
+export const TOWN_MPS = 10;
 const OPEN_ROAD_MPS2 = 0.5;
 /** From one standstill to another, a trip takes this long plus its distance at this pace. */
 const DOOR_TO_DOOR_S = 30;
@@ -122,5 +122,5 @@ export function isWitnessed(from, to) {
   const isBrief = secondsBetween(left, reached) <= DROPOUT_S;
   const pace = paceOfLink(from, to);
   const isNear = metresBetween(left, reached) <= pace * DROPOUT_S;
-  return !isElsewhere(left, reached) || (pace >= MOVING_MPS && (isBrief || isNear));
+  return pace >= MOVING_MPS && (isBrief || isNear);
 }

@@ -14,9 +14,9 @@ import { byTime, lastOf } from '../lists';
 import { judgeClusters } from './clustersToVerdicts';
 import { afterPoint, newThinner, repeatsRecent, thin } from './fixesToPoints';
 import { isRough } from './geometry';
+import { tripsOf } from './legsToTrips';
 import { addToClusters, continues, travels } from './pointsToClusters';
 import { afterRoughPoint, newRoughSpells } from './roughSpells';
-import { tripsOf } from './stepsToLegs';
 import { applyVerdict, closePath, endOf, extendPath, newPath, withDropped } from './verdictsToPath';
 
 /** Raise this with any change to a meter's shape, or to what it makes of the same points. */

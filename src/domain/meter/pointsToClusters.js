@@ -11,17 +11,16 @@ import {
   paceBetween,
   secondsBetween,
 } from './geometry';
+import { TRAIL_S } from './pathToSteps';
 
 /** Room to start walking, or to speed up, between two points. */
 const SLACK_M = 15;
 /** After a longer silence the last pace reaches far enough to cover a false position. */
 const PACE_MEMORY_S = 40;
 /** Of two steps in a row on one journey, neither is this many times as fast as the other. */
-const PACE_RATIO = 3;
+export const PACE_RATIO = 3;
 /** A car gains or loses speed no faster than this. */
 export const BRISK_MPS2 = 3;
-/** Older points of a still cluster cannot be part of a departure from it. */
-const KEPT_S = 300;
 
 const newCluster = (point, rough) => ({ points: [point], until: point.t, rough });
 
@@ -45,11 +44,13 @@ function isOnward(a, b, c) {
   const isSteady =
     faster <= PACE_RATIO * slower && faster - slower <= (BRISK_MPS2 * secondsBetween(a, c)) / 2;
   const isFurther = metresBetween(a, c) > Math.max(metresBetween(a, b), metresBetween(b, c));
-  return isSteady && isFurther && !isTooFast(a, b) && !isTooFast(b, c);
+  // Otherwise any jump after a wait has the pace of some drive.
+  const isOneCadence = secondsBetween(a, b) <= PACE_RATIO * secondsBetween(b, c);
+  return isSteady && isOneCadence && isFurther && !isTooFast(a, b) && !isTooFast(b, c);
 }
 
 function extend(cluster, point) {
-  const isKept = (old, i) => i === 0 || secondsBetween(old, point) <= KEPT_S;
+  const isKept = (old, i) => i === 0 || secondsBetween(old, point) <= TRAIL_S;
   const older = cluster.points.slice(0, -2).filter(isKept);
   return { ...cluster, points: [...older, ...cluster.points.slice(-2), point], until: point.t };
 }

@@ -1,39 +1,46 @@
-// Groups the odometer's steps into drives and walks. A leg holds:
+// Folds steps into legs. No leg has a halt inside it, and a gap is a leg of its own. A leg holds:
 //   from, to     its times
 //   start, end   its first and last place
-//   metres       its length
+//   metres       its length, of which `fast` and `slow` were clearly faster than a walk, and at a walk's pace
 //   byMinute     the metres that were seen being made in each clock minute from `from` on
-//   gaps         `{ from, to, metres, isTimed }` for each straight line across a silence
+//   gap          `{ from, isTimed }` if it is a straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one
+//   isAfterHalt  whether the worker stood for about a minute or more before it
+//   going        on the last leg, what is needed to tell whether the next step ends a halt
 import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
-import { SIGHTING_S } from './fixesToPoints';
-import { isGap, metresBetween } from './geometry';
+import {
+  FAST_MPS,
+  isGap,
+  metresBetween,
+  noiseMetres,
+  NOTABLE_M,
+  paceBetween,
+  secondsBetween,
+  SIGHTING_S,
+} from './geometry';
+import { TOWN_MPS } from './links';
+import { PACE_RATIO } from './pointsToClusters';
 
 /** The mean pace of a walk, with its short waits. */
-const WALK_MPS = { least: 0.85, usual: 1.2, most: 1.8 };
-/** Faster than anyone walks, with room for error. */
-const FAST_MPS = 2.7;
+const WALK_MPS = { least: 0.85, most: 1.8 };
 /** A walker's position can leap this far at a vehicle's pace. */
-const DRIVE_M = 200;
+export const DRIVE_M = 200;
 /** A longer pause ends a trip. Red lights and pick-ups are shorter. */
-const STAY = 4.5 * MINUTE;
+export const STAY = 4.5 * MINUTE;
+/** A minute's halt costs this much, less what the step before it may hide. */
+const HALT_S = 55;
 /** A still phone's last sighting is old, so setting off is dated from the first point on the way. */
 const FIRST_STEP = 5 * SECOND;
-/** This much slow going at either end of a drive is parking. */
-const PARKING_M = 240;
-/** This much slow going between two drives is always traffic. */
-const QUEUE_M = 300;
-/** A silent trip at an unknown pace is put down to a vehicle from this length. */
-const SILENT_DRIVE_M = 400;
-/** A longer one at a walking pace is as likely to be a drive and a stay. */
+/** A longer gap at a walking pace is as likely to be a drive and a stay. */
 const SILENT_WALK_M = 1000;
-/** A silent drive is taken to be at least this fast, and the rest of the silence to be a stay. */
-const SILENT_DRIVE_MPS = 8;
 
-const paceOf = ({ metres, from, to }) => (metres * SECOND) / (to - from);
-const isWalkingPace = (pace) => pace >= WALK_MPS.least && pace <= WALK_MPS.most;
-const placeOf = ({ lat, lon }) => ({ lat, lon });
+export const paceOf = ({ metres, from, to }) => (metres * SECOND) / (to - from);
+export const isWalkingPace = (pace) => pace >= WALK_MPS.least && pace <= WALK_MPS.most;
+export const touches = (a, b) => Boolean(a && b) && b.from - a.to < STAY;
+
+/** To the metre, which keeps a stored meter small. */
+const placeOf = ({ lat, lon }) => ({ lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) });
 const minuteOf = (time) => Math.floor(time / MINUTE);
 
 function spreadOverMinutes(metres, from, to) {
@@ -45,16 +52,39 @@ function spreadOverMinutes(metres, from, to) {
   return byMinute;
 }
 
-function legOf({ start, end, setOffAt }) {
+/** A halt is time lost against the pace before. Noise can split it over several short steps. */
+function goingAfter(before, { start, end }) {
+  const pace = Math.max(paceBetween(start, end), (before?.pace ?? 0) / PACE_RATIO);
+  const since = before?.since ?? start;
+  const seconds = secondsBetween(since, end);
+  const lost = before ? seconds - metresBetween(since, end) / before.pace : 0;
+  const isAfterHalt = lost >= HALT_S - (before?.hides ?? 0);
+  const mayBeHalting =
+    !isAfterHalt && lost > seconds / 2 && metresBetween(since, end) < 2 * noiseMetres(since, end);
+  const hides = pace < FAST_MPS ? 0 : Math.min(secondsBetween(start, end), HALT_S / 2);
+  return { isAfterHalt, going: mayBeHalting ? { ...before, since } : { pace, hides } };
+}
+
+/** Whatever the error of its two ends, and any wait between them. */
+const isFasterThanWalking = (a, b) =>
+  metresBetween(a, b) - (a.accuracy + b.accuracy) / 2 > WALK_MPS.most * secondsBetween(a, b);
+
+function legOf(step, last) {
+  const { start, end, setOffAt } = step;
+  const { isAfterHalt, going } = goingAfter(last?.going, step);
   const metres = metresBetween(start, end);
   const pace = paceOf({ metres, from: setOffAt, to: end.t });
   const isSilent = isGap({ ...start, t: end.previousAt }, end);
   const hasStay = end.t - setOffAt > STAY && !(isWalkingPace(pace) && metres < SILENT_WALK_M);
-  const isFast = pace >= FAST_MPS || (hasStay && isSilent && metres >= SILENT_DRIVE_M);
-  const needed = Math.round((metres * SECOND) / (isFast ? SILENT_DRIVE_MPS : WALK_MPS.usual));
+  const isFast = pace >= FAST_MPS || (hasStay && isSilent && metres >= NOTABLE_M);
   const isSettingOff = setOffAt !== start.t;
-  const taken = isSettingOff && !isSilent ? FIRST_STEP : hasStay ? needed : Infinity;
-  const from = Math.max(setOffAt, end.t - taken);
+  const hasWait = isSilent ? hasStay : isSettingOff || isAfterHalt;
+  // An unseen drive is taken to be at town speed, and the rest of its time to be a wait.
+  const needed = (metres * SECOND) / (isFast || !isSilent ? TOWN_MPS : WALK_MPS.most);
+  const from = hasWait
+    ? Math.max(setOffAt, end.t - Math.max(FIRST_STEP, Math.round(needed)))
+    : setOffAt;
+  const seemsDriven = isFasterThanWalking(start, end);
   // A still phone is seen more often than its sightings are saved.
   const silentFrom = end.previousAt + (isSettingOff ? SIGHTING_S * SECOND : 0);
   return {
@@ -63,76 +93,57 @@ function legOf({ start, end, setOffAt }) {
     start: placeOf(start),
     end: placeOf(end),
     metres,
-    byMinute: isSilent ? [] : spreadOverMinutes(metres, from, end.t),
-    gaps: isSilent ? [{ from: silentFrom, to: end.t, metres, isTimed: from === setOffAt }] : [],
+    fast: seemsDriven ? Math.round(metres) : 0,
+    slow: seemsDriven || hasWait || pace < WALK_MPS.least ? 0 : Math.round(metres),
+    ...(isSilent
+      ? { gap: { from: silentFrom, isTimed: from === setOffAt } }
+      : { byMinute: spreadOverMinutes(metres, from, end.t) }),
     isFast,
+    isAfterHalt,
+    going,
   };
 }
 
-function join(a, b, isFast) {
+function join(a, b) {
   const byMinute = [...a.byMinute];
   const offset = minuteOf(b.from) - minuteOf(a.from);
   while (byMinute.length < offset + b.byMinute.length) byMinute.push(0);
   b.byMinute.forEach((metres, i) => (byMinute[offset + i] += metres));
-  return {
-    ...a,
-    to: b.to,
-    end: b.end,
-    metres: a.metres + b.metres,
-    byMinute,
-    gaps: [...a.gaps, ...b.gaps],
-    isFast,
-  };
+  const { from, start, isAfterHalt } = a;
+  const [metres, fast, slow] = ['metres', 'fast', 'slow'].map((kind) => a[kind] + b[kind]);
+  return { ...b, from, start, isAfterHalt, metres, fast, slow, byMinute };
 }
 
 const isDrive = (leg) => leg.isFast && leg.metres >= DRIVE_M;
 
-const touches = (a, b) => Boolean(a && b) && b.from - a.to < STAY;
+const canJoin = (a, b) => touches(a, b) && !b.isAfterHalt && !a.gap && !b.gap;
 
-/** Slow going between two drives is traffic, unless it is a steady walk or comes back on itself. */
-function isTraffic(slow) {
-  const goesOn = metresBetween(slow.start, slow.end) > slow.metres / 2;
-  return slow.metres < QUEUE_M || (goesOn && !isWalkingPace(paceOf(slow)));
-}
-
+/** The step that ends a wait has no pace of its own, so it goes with the steps after it. */
 function append(legs, next) {
   const last = lastOf(legs);
-  if (!touches(last, next) || last.isFast !== next.isFast) return [...legs, next];
-  return [...legs.slice(0, -1), join(last, next, next.isFast)];
+  const isAlike =
+    canJoin(last, next) && (last.isFast === next.isFast || last.fast + last.slow === 0);
+  if (isAlike) return [...legs.slice(0, -1), join(last, next)];
+  return last ? [...legs.slice(0, -1), { ...last, going: undefined }, next] : [next];
 }
 
 /** A burst of speed that has ended without becoming a drive joins the slow going around it. */
-function endBurst(legs) {
+export function endBurst(legs) {
   const last = lastOf(legs);
   if (!last?.isFast || isDrive(last)) return legs;
   return append(legs.slice(0, -1), { ...last, isFast: false });
 }
 
 export function addStep(legs, step) {
-  const next = legOf(step);
-  const goesOn = next.isFast && touches(lastOf(legs), next);
-  const added = append(goesOn ? legs : endBurst(legs), next);
-  if (added.length < 3) return added;
+  const next = legOf(step, lastOf(legs));
+  const added = append(next.isFast && canJoin(lastOf(legs), next) ? legs : endBurst(legs), next);
+  // A brief slowing is folded into its drive at once, so that a day in traffic has few legs.
   const [before, slow, drive] = added.slice(-3);
-  const isHoldUp = touches(before, slow) && touches(slow, drive) && isTraffic(slow);
-  if (!(isDrive(before) && isDrive(drive) && isHoldUp)) return added;
-  return [...added.slice(0, -3), join(join(before, slow, true), drive, true)];
-}
-
-/** Slow going that follows a silence is the way out of a station or a basement, on foot. */
-const endsUnseen = ({ gaps, to }) => to - (lastOf(gaps)?.to ?? 0) < MINUTE;
-
-/** The legs as trips, each with a `mode`. Where the mode is in doubt, it is a vehicle. */
-export function tripsOf(legs) {
-  const ended = endBurst(legs);
-  const adjoinsDrive = (leg, i) =>
-    (touches(ended[i - 1], leg) && !endsUnseen(ended[i - 1])) || touches(leg, ended[i + 1]);
-  const isDriven = (leg, i) =>
-    leg.isFast || paceOf(leg) > FAST_MPS || (leg.metres < PARKING_M && adjoinsDrive(leg, i));
-  return ended
-    .map((leg, i) => ({ ...leg, isFast: isDriven(leg, i) }))
-    .reduce(append, [])
-    .map(({ from, to, metres, byMinute, gaps, isFast }) => {
-      return { from, to, metres, byMinute, gaps, mode: isFast ? 'vehicle' : 'foot' };
-    });
+  const isBrief =
+    canJoin(before, slow) &&
+    canJoin(slow, drive) &&
+    touches(before, drive) &&
+    slow.metres < DRIVE_M;
+  if (!(isBrief && isDrive(before) && isDrive(drive))) return added;
+  return [...added.slice(0, -3), join(join(before, slow), drive)];
 }

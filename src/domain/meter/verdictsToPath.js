@@ -1,11 +1,8 @@
 // The part of a shift that is decided for good: its trusted points, measured.
 import { lastOf } from '../lists';
-import { isTooFast, metresBetween, paceBetween } from './geometry';
+import { isTooFast, metresBetween, NOTABLE_M, paceBetween } from './geometry';
 import { advance, closeOdometer, newOdometer } from './pathToSteps';
 import { addStep } from './stepsToLegs';
-
-/** A shorter jump is the receiver correcting itself, and not worth a question. */
-export const LEAST_DOUBT_M = 300;
 
 /**
  * `end` holds the last two trusted points, and `doubts` the trips that may have happened.
@@ -45,7 +42,7 @@ export const closePath = (path, accepted) =>
   path.odometer ? withSteps(path, closeOdometer(path.odometer), accepted) : path;
 
 const withDoubt = (path, doubt) =>
-  doubt.metres < LEAST_DOUBT_M ? path : { ...path, doubts: [...path.doubts, doubt] };
+  doubt.metres < NOTABLE_M ? path : { ...path, doubts: [...path.doubts, doubt] };
 
 /** The jump is no part of the distance. It is a doubt if the phone could have been stuck. */
 function jumpTo(open, landing, accepted) {

@@ -3,7 +3,7 @@ import { MOST_KM } from '../limits';
 import { readMeter } from '../meter';
 import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
 import { isTripOn } from './tripChoices';
-import { tripsWithin } from './tripsWithin';
+import { gapsOf, silenceOf, tripsWithin } from './tripsWithin';
 
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
 const NOTABLE = 2 * MINUTE;
@@ -31,7 +31,7 @@ function withinLimit(trips) {
 
 /** A span that still lasts has a `to` of Infinity. */
 function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells }) {
-  const gaps = trips.flatMap((trip) => trip.gaps);
+  const gaps = gapsOf(trips).map(silenceOf);
   const times = { from: shift.startAt, to: shift.endAt ?? Infinity };
   const spans = [
     { from: -Infinity, to: shift.createdAt, cause: 'beforeStart' },

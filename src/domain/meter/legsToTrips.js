@@ -1,0 +1,72 @@
+// Gives legs their mode, and groups them into trips `{ mode, parts }`. A part is a list of legs.
+// Lost car km cost more than a short walk inside a drive, so doubt goes to the vehicle.
+import { groupRuns, lastOf, sum } from '../lists';
+import { MINUTE } from '../time';
+import { metresBetween, NOTABLE_M } from './geometry';
+import { endBurst, isWalkingPace, paceOf, touches } from './stepsToLegs';
+
+/** This much slow going at either end of a drive is parking, and between two it is traffic. */
+const PARKING_M = 240;
+/** Slow going is a queue if this share of it was fast, by the number of drives that it adjoins. */
+const QUEUE_SHARE = [0.6, 0.5, 0.15];
+
+const totalOf = (legs, kind) => sum(legs.map((leg) => leg[kind]));
+
+const asOneLeg = (legs) => ({
+  ...lastOf(legs),
+  from: legs[0].from,
+  start: legs[0].start,
+  metres: totalOf(legs, 'metres'),
+  fast: totalOf(legs, 'fast'),
+  slow: totalOf(legs, 'slow'),
+  legs,
+});
+
+/** A way with a corner in it goes on. One round three sides of a block does not. */
+const goesOn = ({ start, end, metres }) => metresBetween(start, end) > 0.6 * metres;
+
+/** The vehicle stood for a stay's length, while the worker walked about and came back to it. */
+const isPopIn = (before, slow, after) => !touches(before, after) && !goesOn(slow);
+
+function isDriven(going, before, after) {
+  if (going.isFast) return true;
+  const drives = Number(touches(before, going)) + Number(touches(going, after));
+  const isBetween = drives === 2;
+  const share = going.fast / (going.fast + going.slow);
+  if (isBetween && isPopIn(before, going, after)) return share >= QUEUE_SHARE[0];
+  if (share >= QUEUE_SHARE[drives]) return true;
+  if (isBetween) return going.slow < PARKING_M || (goesOn(going) && !isWalkingPace(paceOf(going)));
+  // Slow going that follows a silence is the way out of a station or a basement, on foot.
+  const isWayOut =
+    touches(before, going) && before.legs.some(({ gap, to }) => gap && before.to - to < MINUTE);
+  return drives > 0 && !isWayOut && going.metres < PARKING_M;
+}
+
+const isLongGap = ({ gap, metres }) => Boolean(gap) && metres >= NOTABLE_M;
+
+const inOnePart = (a, b) => !b.isAfterHalt && !isLongGap(a) && !isLongGap(b);
+
+/** Where GPS wakes at speed, the gap before it was the start of the drive. */
+const withPaceOfNext = (leg, i, legs) =>
+  leg.gap?.isTimed === false && legs[i + 1]?.isFast && legs[i + 1].from === leg.to
+    ? { ...leg, isFast: true }
+    : leg;
+
+export function tripsOf(legs) {
+  const goings = groupRuns(
+    endBurst(legs).map(withPaceOfNext),
+    (a, b) => touches(a, b) && a.isFast === b.isFast,
+  )
+    .map(asOneLeg)
+    .map((going, i, all) => ({
+      ...going,
+      mode: isDriven(going, all[i - 1], all[i + 1]) ? 'vehicle' : 'foot',
+    }));
+  return groupRuns(goings, (a, b) => touches(a, b) && a.mode === b.mode).map((trip) => ({
+    mode: trip[0].mode,
+    parts: groupRuns(
+      trip.flatMap((going) => going.legs),
+      inOnePart,
+    ),
+  }));
+}
