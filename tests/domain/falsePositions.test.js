@@ -201,3 +201,19 @@ test('a first place to one side of the drive that follows is not billed as its s
   expectNear(shift.metres, 5000, 0.03);
   expect(unconfirmedMetres(shift)).toEqual([expect.closeTo(900, -2)]);
 });
+
+test.each([
+  [
+    'on arrival',
+    (t) =>
+      placed(t.stay(MIN).drive(4000).stay(100, SILENT), 1500, 40)
+        .stay(200, SILENT)
+        .stay(10 * MIN),
+  ],
+  ['just before leaving', (t) => placed(atClient(t).stay(100, SILENT), 700, 10).fix()],
+])('a place that is away and back to the same spot, %s, is not billed', (_, draw) => {
+  for (const [seed, every] of [1, 1, 1, 5, 5, 5].entries()) {
+    const day = draw(trace({ seed, every })).drive(4000, { heading: 270 });
+    expectNear(measure(day.fixes).metres, 8000);
+  }
+});

@@ -1,6 +1,13 @@
 // Decides which clusters the worker really visited. The rest were false positions.
-import { lastOf } from '../lists';
-import { driftMetres, isElsewhere, metresBetween } from './geometry';
+import { groupRuns, lastOf } from '../lists';
+import {
+  driftMetres,
+  isElsewhere,
+  metresBetween,
+  NOTABLE_M,
+  secondsBetween,
+  SILENCE_S,
+} from './geometry';
 import { isPossible, isWitnessed, withPaceFrom } from './links';
 import { secondsAt, travels } from './pointsToClusters';
 
@@ -58,24 +65,45 @@ function detourMetres(before, cluster, after) {
 const wasUntracked = (untracked, before, after) =>
   untracked.some(({ from, to }) => from < after.points[0].t && (to ?? Infinity) > before.until);
 
+/** Being on the move just before is no evidence for a trip that ends on the spot where it began. */
+function isShown(before, place, after) {
+  const [left, reached, next] = [lastOf(before.points), place.points[0], after.points[0]];
+  const away = metresBetween(left, reached);
+  const isRoundTrip = 2 * away >= NOTABLE_M && metresBetween(left, next) < away / 4;
+  const hasSilence =
+    secondsBetween(left, reached) > SILENCE_S || (next.t - place.until) / 1000 > SILENCE_S;
+  if (isRoundTrip && hasSilence && !isStray(place)) return false;
+  return isWitnessed(before, place) || isWitnessed(withPaceFrom(before, place), after);
+}
+
+/** Drift can cut the time at one place into several clusters. */
+const placesOf = (chain) =>
+  groupRuns(chain, (a, b) => isSamePlace(a, b) && !travels(b)).map((clusters) => ({
+    points: [clusters[0].points[0], lastOf(lastOf(clusters).points)],
+    ...(clusters.length === 1 && clusters[0]),
+    until: lastOf(clusters).until,
+    clusters,
+  }));
+
 function judge(from, chain, untracked) {
   let before = from;
-  return chain.map((cluster, i) => {
-    const after = chain[i + 1];
-    const metres = before && after ? detourMetres(before, cluster, after) : 0;
+  return placesOf(chain).flatMap((place, i, places) => {
+    const after = places[i + 1];
+    const metres = before && after ? detourMetres(before, place, after) : 0;
     const isExplained =
       metres === 0 ||
-      isWitnessed(before, cluster) ||
-      isWitnessed(withPaceFrom(before, cluster), after) ||
-      (wasUntracked(untracked, before, cluster) && wasUntracked(untracked, cluster, after));
+      isShown(before, place, after) ||
+      (wasUntracked(untracked, before, place) && wasUntracked(untracked, place, after));
     if (!isExplained) {
       const doubt = { from: before.until, to: after.points[0].t, metres, reason: 'detour' };
-      return isStray(cluster)
-        ? { cluster, verdict: 'false' }
-        : { cluster, verdict: 'doubt', doubt };
+      return {
+        cluster: lastOf(place.clusters),
+        verdict: isStray(place) ? 'false' : 'doubt',
+        doubt,
+      };
     }
-    before = withPaceFrom(before, cluster);
-    return { cluster, verdict: 'visited' };
+    before = withPaceFrom(before, place);
+    return place.clusters.map((cluster) => ({ cluster, verdict: 'visited' }));
   });
 }
 
