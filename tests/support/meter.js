@@ -20,6 +20,7 @@ export function deliver(batches, shift = {}, { isStopped } = {}) {
   const { untracked = [], points: stored = [] } = shift;
   const rows = new Map(stored.map((point) => [point.t, { ...point }]));
   const inOrder = () => [...rows.values()].sort(byTime);
+  let { passed = [] } = shift;
   let meter = shift.meter ?? newMeter();
 
   function save({ points, accept, reject, ...changed }) {
@@ -31,12 +32,14 @@ export function deliver(batches, shift = {}, { isStopped } = {}) {
 
   for (const batch of batches) {
     const now = batch.reduce((newest, { t }) => Math.max(newest, t), lastSeenAt(meter));
-    const { current, late } = sortFixes(meter, batch, now);
+    const { current, late } = sortFixes(meter, [...passed, ...batch], now);
     const filling = late.length > 0 ? thinLate(inOrder(), late) : [];
     if (filling.length > 0) save(addLatePoints(meter, inOrder(), filling, untracked));
-    save(addFixes(meter, current, untracked, isStopped && current.at(-1)));
+    const added = addFixes(meter, current, untracked, isStopped && current.at(-1));
+    save(added);
+    passed = added.passed;
   }
-  return { meter, untracked, points: inOrder() };
+  return { meter, untracked, passed, points: inOrder() };
 }
 
 /** What a shift that `deliver` returned measures, between any `times`. */

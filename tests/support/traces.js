@@ -30,6 +30,7 @@ function seededGaussian(seed) {
  *
  * Options, for the whole trace or for one leg: `every` (seconds between fixes), `accuracy`
  * (metres), `noise` (error per axis as a share of accuracy; 0 is exact), `silent` (no fixes),
+ * `memory` (seconds that an error lasts),
  * `off` (metres east of the truth), `alter(fix, n)` (returns fields to overwrite in the nth fix).
  * Moving legs also take `heading` (degrees) and `kmh`. A drive that is seen and has no heading goes
  * north, then east, so that a straight line over it comes out short. `metres` and `now` are the true distance
@@ -41,7 +42,15 @@ export function trace({
   origin = MELBOURNE,
   ...rest
 } = {}) {
-  const defaults = { every: 5, accuracy: 6, noise: 0.5, silent: false, off: 0, ...rest };
+  const defaults = {
+    every: 5,
+    accuracy: 6,
+    noise: 0.5,
+    silent: false,
+    off: 0,
+    memory: ERROR_MEMORY_S,
+    ...rest,
+  };
   const gaussian = seededGaussian(seed);
   const place = { east: 0, north: 0 };
   const error = { east: gaussian(), north: gaussian() };
@@ -54,7 +63,7 @@ export function trace({
   }
 
   function leg(seconds, metres, options) {
-    const { every, accuracy, noise, silent, heading, turns, off, alter } = {
+    const { every, accuracy, noise, silent, heading, turns, off, alter, memory } = {
       ...defaults,
       ...options,
     };
@@ -67,15 +76,15 @@ export function trace({
     if (self.now === startAt && !self.fixes.length) reportHere(0);
 
     const ticks = Math.max(1, Math.round(seconds / every));
-    const memory = Math.exp(-seconds / ticks / ERROR_MEMORY_S);
+    const kept = Math.exp(-seconds / ticks / memory);
     const legStart = self.now;
     for (let tick = 1; tick <= ticks; tick++) {
       const bearing = heading ?? (turns && !silent && tick > ticks / 2 ? EAST : NORTH);
       self.now = legStart + Math.round((1000 * seconds * tick) / ticks);
       place.east += (metres / ticks) * Math.sin((bearing * Math.PI) / 180);
       place.north += (metres / ticks) * Math.cos((bearing * Math.PI) / 180);
-      error.east = memory * error.east + Math.sqrt(1 - memory ** 2) * gaussian();
-      error.north = memory * error.north + Math.sqrt(1 - memory ** 2) * gaussian();
+      error.east = kept * error.east + Math.sqrt(1 - kept ** 2) * gaussian();
+      error.north = kept * error.north + Math.sqrt(1 - kept ** 2) * gaussian();
       reportHere(tick);
     }
     self.metres += metres;

@@ -1,7 +1,7 @@
 import { fill } from '../screens/steps';
 import { NORTH, SOUTH } from '../support/traces';
 import { expectKm, latestShift, PLATFORMS } from './helpers';
-import { confirmStop, onShift, untrackedLines } from './screens';
+import { confirmStop, expectStatus, onShift, untrackedLines } from './screens';
 
 const drive = (metres, options) => (route) => route.drive(metres, options);
 const ROUGH = { accuracy: 90, heading: NORTH };
@@ -44,6 +44,15 @@ describe.each(PLATFORMS)('on %s a shift says when it was not tracked', (os) => {
     const { phone, go } = await onShift({ os });
     await go((route) => route.drive(2000, ROUGH).drive(5000).drive(2000, ROUGH));
     await expectLines(phone, /^09:00–09:0[12].*too rough/, /^09:07–09:0[89].*too rough/);
+  });
+
+  test('a position that froze at speed, which the chip says at the time', async () => {
+    const { phone, go } = await onShift({ os });
+    await go((route) => route.drive(2000).drive(8000, route.stuck()));
+    expectStatus('weak', 'frozen');
+    await go(drive(1000));
+    expectStatus('tracking');
+    await expectLines(phone, /^09:02–09:10.*stuck on one spot/);
   });
 
   test('times widened afterwards, but not an ordinary visit', async () => {

@@ -1,29 +1,30 @@
-// Chooses the fixes that become points. Every choice rests on saved state alone, so a fix that
-// changes nothing needs no write, and a restart changes no result.
-import { lastOf } from '../lists';
+// Chooses the fixes that become points. Whether to keep one rests on saved state alone, so a fix that
+// changes nothing needs no write. Only a turn is picked from the fixes that were passed over.
+import { lastOf, median } from '../lists';
 import { withoutMisdated } from './deliveriesToFixes';
+import { freezesAtSpeed } from './frozenSpells';
 import {
+  CLEAR_M,
   FAST_MPS,
   isBeyondNoise,
   isElsewhere,
   isRepeat,
   isRough,
   isStepApart,
+  OUTDOORS_M,
   paceBetween,
   secondsBetween,
+  SIGHTING_S,
   SILENCE_S,
 } from './geometry';
+import { turnBetween } from './turns';
 
 /** Caps travel at 800 points an hour, yet keeps every fix of an uneven 5 s cadence. */
 const INTERVAL_S = 4.5;
 /** On foot, quicker steps mostly add up noise, and a later one is drift after a halt. */
 const ON_FOOT_S = { least: 25, most: 75 };
-/** In worse accuracy, short steps are as likely to be drift. */
-const OUTDOORS_M = 22;
 /** After a move, the next fix this much later is kept, to show whether the phone stayed there. */
 const WITNESS_S = 14;
-/** A still phone's place is noted this often. It must be well under a silence. */
-export const SIGHTING_S = 45;
 /** A still phone leaves a point this often. */
 const STILL_INTERVAL_S = 300;
 /** A phone that replays an old position is recognised for this many points. */
@@ -39,34 +40,63 @@ export const afterPoint = ({ recent }, point) => ({
 
 export const repeatsRecent = ({ recent }, fix) => recent.some((point) => isRepeat(point, fix));
 
+/** Unlike the last point, the middle of the recent ones stays put while fixes scatter. */
+function middleOf(points) {
+  const [{ lon: meridian, accuracy }] = points;
+  const eastward = ({ lon }) => ((lon - meridian + 540) % 360) - 180;
+  return {
+    lat: median(points.map(({ lat }) => lat)),
+    lon: meridian + median(points.map(eastward)),
+    accuracy,
+  };
+}
+
 function isWorthKeeping({ recent }, fix) {
-  const [last, before] = recent.filter((point) => !isRough(point)).reverse();
+  const usable = recent.filter((point) => !isRough(point)).reverse();
+  const [last, before] = usable;
   if (!last) return true;
   const seconds = secondsBetween(last, fix);
-  if (isBeyondNoise(last, fix)) return seconds >= INTERVAL_S;
+  if (seconds < INTERVAL_S) return false;
+  if (!isStepApart(last, fix))
+    return Boolean(before) && isElsewhere(before, last) && seconds >= WITNESS_S;
+  // A walker who turns back passes the middle too, but in a signal that shows it.
+  const mayBeScatter =
+    !isElsewhere(last, fix) && (fix.accuracy >= CLEAR_M || seconds < ON_FOOT_S.least);
+  if (mayBeScatter && !isBeyondNoise(middleOf(usable), fix)) return false;
+  if (isBeyondNoise(last, fix)) return true;
   if (!before || !isStepApart(before, last)) return false;
-  if (!isStepApart(last, fix)) return isElsewhere(before, last) && seconds >= WITNESS_S;
-  if (paceBetween(last, fix) >= FAST_MPS) return seconds >= INTERVAL_S;
+  if (paceBetween(last, fix) >= FAST_MPS) return true;
   return seconds >= ON_FOOT_S.least && seconds <= ON_FOOT_S.most && fix.accuracy <= OUTDOORS_M;
 }
 
 /**
- * Returns the next thinner and the new points: none, the fix, or the last sighting and the fix.
+ * Returns the next thinner and the new points: the fix or none, after the last sighting or a turn
+ * among the `passed` fixes.
  * The final fix is always kept. The thinner is the same object where nothing needs saving.
  */
-export function thin(thinner, fix, isFinal) {
+export function thin(thinner, fix, { isFinal, passed }) {
   const { recent, seen } = thinner;
   if (!seen) return { thinner: afterPoint(thinner, fix), points: [fix] };
   const last = lastOf(recent);
   const isDue = secondsBetween(seen, fix) >= SIGHTING_S;
   const isStale = secondsBetween(last, fix) >= STILL_INTERVAL_S;
 
+  const stuck = lastOf(passed);
+  if (stuck && freezesAtSpeed([...recent, stuck], fix)) return keep(thinner, stuck, false);
   if (isRepeat(seen, fix) || repeatsRecent(thinner, fix)) {
     // Kept now and then, to show how long the phone went on claiming that place.
-    return isStale || isFinal ? keep(thinner, fix, true) : { thinner, points: [] };
+    const isKept = isStale || isFinal || (isDue && freezesAtSpeed(recent, fix));
+    return isKept ? keep(thinner, fix, true) : { thinner, points: [] };
   }
   const hasMoved = isRough(fix) ? isDue && isBeyondNoise(last, fix) : isWorthKeeping(thinner, fix);
-  if (hasMoved || isFinal || (isDue && isStale)) {
+  const turn = hasMoved && !isRough(fix) && turnBetween(last, passed, fix);
+  if (turn) {
+    // A fix too close to the turn could not be counted, and would take the place of one that can.
+    const points = isFinal || isStepApart(turn, fix) ? [turn, fix] : [turn];
+    return { thinner: points.reduce(afterPoint, thinner), points };
+  }
+  const thaws = recent.length > 1 && isRepeat(last, recent[recent.length - 2]);
+  if (hasMoved || isFinal || thaws || (isDue && isStale)) {
     return keep(thinner, fix, isBeyondNoise(seen, fix));
   }
   return { thinner: isDue ? { recent, seen: fix } : thinner, points: [] };

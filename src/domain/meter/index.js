@@ -5,6 +5,7 @@ export {
   addFixes,
   addLatePoints,
   isCurrentMeter,
+  isFrozen,
   lastSeenAt,
   newestPoints,
   newMeter,

@@ -7,12 +7,14 @@
 //            path     what is decided for good, and measured (verdictsToPath.js)
 //            clusters     the points since, which later ones may show to be false (pointsToClusters.js)
 //            rough    what the rough points showed (roughSpells.js)
+//            frozen   when the position was stuck (frozenSpells.js)
 //            usable   how many points are accurate enough to measure
 //
 // A meter is a cache: `rebuildMeter` makes it again from the points.
 import { byTime, lastOf } from '../lists';
 import { judgeClusters } from './clustersToVerdicts';
-import { afterPoint, newThinner, repeatsRecent, thin } from './fixesToPoints';
+import { afterPoint, newThinner, REMEMBERED, repeatsRecent, thin } from './fixesToPoints';
+import { frozenAfter, isInSpell } from './frozenSpells';
 import { isRough } from './geometry';
 import { tripsOf } from './legsToTrips';
 import { addToClusters, continues, travels } from './pointsToClusters';
@@ -25,12 +27,16 @@ const METER_VERSION = 3;
 /** Beyond this many open clusters, the older half is decided, so that a meter stays small. */
 const MOST_CLUSTERS = 8;
 
+/** At a fix a second, enough for a U-turn that ends where the last point was. */
+const MOST_PASSED = 2 * REMEMBERED;
+
 export const newMeter = () => ({
   version: METER_VERSION,
   thinner: newThinner(),
   path: newPath(),
   clusters: [],
   rough: newRoughSpells(),
+  frozen: [],
   usable: 0,
 });
 
@@ -38,6 +44,8 @@ export const isCurrentMeter = (meter) => meter.version === METER_VERSION;
 
 /** The time of the newest fix that the meter has taken note of. */
 export const lastSeenAt = ({ thinner }) => thinner.seen?.t ?? -Infinity;
+
+export const isFrozen = (meter) => isInSpell(meter.frozen);
 
 export const newestPoints = ({ thinner }) => thinner.recent;
 
@@ -72,6 +80,7 @@ function place(meter, point, context) {
 const addPoint = (meter, point, context) => ({
   ...place(meter, point, context),
   thinner: afterPoint(meter.thinner, point),
+  frozen: frozenAfter(meter.frozen, meter.thinner.recent, point),
   usable: meter.usable + Number(!isRough(point)),
 });
 
@@ -91,26 +100,31 @@ function provisionalTimes(meter, untracked) {
 
 /**
  * Measures valid fixes that are in order, and newer than any seen. Returns the meter, which is the
- * same object if nothing needs saving, the new `points`, and the times to `accept` and to `reject`.
+ * same object if nothing needs saving, the new `points`, the times to `accept` and to `reject`, and the
+ * newest fixes that were `passed` over. Give those again with the next fixes: a turn may be among them.
  */
 export function addFixes(before, fixes, untracked, finalFix) {
   const context = { untracked, accepted: new Set() };
   const points = [];
   let meter = before;
+  let passed = [];
   for (const fix of fixes) {
-    const kept = thin(meter.thinner, fix, fix === finalFix);
+    const kept = thin(meter.thinner, fix, { isFinal: fix === finalFix, passed });
+    if (!isRough(fix)) passed = [...passed.slice(1 - MOST_PASSED), fix];
+    passed = passed.filter(({ t }) => t > kept.thinner.seen.t);
     if (kept.thinner === meter.thinner) continue;
     for (const point of kept.points) meter = addPoint(meter, point, context);
     meter = { ...meter, thinner: kept.thinner };
     points.push(...kept.points);
   }
-  if (points.length === 0) return { meter, points, accept: [], reject: [] };
+  if (points.length === 0) return { meter, points, passed, accept: [], reject: [] };
 
   const held = provisionalTimes(before, untracked);
   const accepted = new Set([...context.accepted, ...provisionalTimes(meter, untracked)]);
   return {
     meter,
     points,
+    passed,
     accept: [...accepted].filter((t) => !held.has(t)),
     reject: [...held].filter((t) => !accepted.has(t)),
   };
@@ -141,5 +155,11 @@ export function readMeter(meter, untracked) {
   const { legs, doubts } = settledPath(meter, { untracked, accepted: new Set() });
   // A single point has no distance, so it is no measurement.
   const measured = meter.usable > 1;
-  return { measured, trips: tripsOf(legs), doubts, roughSpells: meter.rough.spells };
+  return {
+    measured,
+    trips: tripsOf(legs),
+    doubts,
+    roughSpells: meter.rough.spells,
+    frozenSpells: meter.frozen,
+  };
 }

@@ -18,7 +18,11 @@ export function signalAfter(signal, { count, taken, fresh }, now) {
 }
 
 /** The chip, and the cause to explain. Only a usable fix that really arrived gives "tracking". */
-export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, isPastLimit, now) {
+export function gpsStatus(
+  { access, startFailed, saveFailed, paused, signal },
+  { isPastLimit, isFrozen },
+  now,
+) {
   const isFresh = (at) => at !== null && Math.abs(now - at) <= FRESH;
   const foregroundOnly = access === 'foreground' ? 'foregroundOnly' : null;
 
@@ -28,6 +32,7 @@ export function gpsStatus({ access, startFailed, saveFailed, paused, signal }, i
   if (saveFailed) return { chip: 'paused', cause: 'saveFailed' };
   if (signal.misdated >= MISDATED_IN_A_ROW) return { chip: 'weak', cause: 'wrongDate' };
   if (paused && foregroundOnly) return { chip: 'paused', cause: foregroundOnly };
+  if (isFrozen) return { chip: 'weak', cause: 'frozen' };
   if (isFresh(signal.usableAt)) return { chip: 'tracking', cause: foregroundOnly ?? 'none' };
   if (isFresh(signal.inaccurateAt)) return { chip: 'weak', cause: 'inaccurate' };
   return { chip: 'weak', cause: signal.usableAt === null ? 'searching' : 'stale' };

@@ -39,9 +39,9 @@ export const finalPointOf = (track) =>
 /**
  * Dates fixes in shift time, and sorts its own into the `current` and the `late`. Tracking
  * began at `createdAt`, whatever the start was later corrected to, so fixes from before the tap are
- * `earlier`: a cached one, or the last shift's.
+ * `earlier`: a cached one, or the last shift's. `passed` are dated already, and are given again.
  */
-export function claimFixes(shift, track, fixes, now) {
+export function claimFixes(shift, track, fixes, now, passed = []) {
   const stopped = track.stoppedAt === null ? Infinity : track.stoppedAt + FINAL_FIX_WINDOW;
   const last = Math.min(
     finalPointOf(track)?.t ?? stopped,
@@ -49,7 +49,7 @@ export function claimFixes(shift, track, fixes, now) {
     now + AHEAD,
   );
   const timely = fixes.map((fix) => dated(track.dating, fix)).filter(({ t }) => t <= last);
-  const sorted = sortFixes(track.meter, timely, now);
+  const sorted = sortFixes(track.meter, [...passed, ...timely], now);
   const isOwn = ({ t }) => t >= shift.createdAt;
   const current = sorted.current.filter(isOwn);
   const finalAt = current.findIndex((fix) => isFinalFix(track, fix));

@@ -8,6 +8,9 @@ import { gapsOf, silenceOf, tripsWithin } from './tripsWithin';
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
 const NOTABLE = 2 * MINUTE;
 
+/** These causes are only given for travel, so they matter however brief. */
+const SEEN_MOVING = ['weak', 'frozen'];
+
 const kmOf = (trips) => trips.reduce((sum, { metres }) => sum + metres, 0) / 1000;
 
 /** An end in the minute of Stop keeps the final fix, also when that minute was picked again. */
@@ -30,12 +33,15 @@ function withinLimit(trips) {
 }
 
 /** A span that still lasts has a `to` of Infinity. */
-function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells }) {
+function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells, frozenSpells }) {
   const gaps = gapsOf(trips).map(silenceOf);
   const times = { from: shift.startAt, to: shift.endAt ?? Infinity };
   const spans = [
     { from: -Infinity, to: shift.createdAt, cause: 'beforeStart' },
-    ...untracked.map((span) => ({ ...span, to: span.to ?? stoppedAt ?? Infinity })),
+    ...[...untracked, ...frozenSpells].map((span) => ({
+      ...span,
+      to: span.to ?? stoppedAt ?? Infinity,
+    })),
     ...(stoppedAt === null || shift.endAt === null
       ? []
       : [{ from: stoppedAt, to: Infinity, cause: 'afterStop' }]),
@@ -44,14 +50,14 @@ function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells }
   const unbridged = roughSpells.filter((spell) => !gaps.some((gap) => overlaps(gap, spell)));
   return [...spans, ...unbridged]
     .map((span) => ({ ...cutTo(span, times), cause: span.cause }))
-    .filter(({ from, to, cause }) => to - from >= (cause === 'weak' ? 1 : NOTABLE))
+    .filter(({ from, to, cause }) => to - from >= (SEEN_MOVING.includes(cause) ? 1 : NOTABLE))
     .sort((a, b) => a.from - b.from);
 }
 
 /**
  * Measures a shift from its track, its times and its `tripChoices`. Returns:
  *   measured   whether GPS measured the shift at all
- *   trips      `{ from, to, whole, mode, metres, straightMetres, reason, isOn }`, oldest first
+ *   trips      `{ from, to, whole, mode, metres, straightMetres, reason, parts, isOn }`, oldest first
  *   untracked  `{ from, to, cause }` for its time without tracking
  *   gpsKm      the sum of the trips in a vehicle and on foot
  *   chosenKm   the sum of the trips that are switched on

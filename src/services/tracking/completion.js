@@ -1,14 +1,13 @@
 // The two writes that end a shift: its end, when the worker confirms, and then its completion.
 // Each belongs inside a transaction, and does nothing where it has been made already.
-import { lastSeenAt } from '../../domain/meter';
+import { lastOf } from '../../domain/lists';
 import { isRunning } from '../../domain/shiftTimes';
 import { reasonToAskForEnd } from '../../domain/stopQuestion';
 import { clockMinutesBetween } from '../../domain/time';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { readActive, saveRecord } from './activeTrack';
-import { memory } from './memory';
-import { withCurrentFixes } from './recording';
+import { passedSince, withCurrentFixes } from './recording';
 
 /** Returns the `{ shift, track }` as saved, with the reason to `askForEnd` where it has no end yet. */
 export async function saveEnd(db, { shiftId, at, pickedEnd }) {
@@ -30,8 +29,7 @@ export async function saveCompletion(db) {
   const stoppedAt = record.track.stoppedAt ?? record.shift.endAt;
   const track = { ...record.track, stoppedAt, life: afterAnswer(record.track.life) };
   // Without a final fix, the last one delivered ends the last trip.
-  const last = memory.lastUsable;
-  const isUnsaved = last?.t > lastSeenAt(track.meter);
-  const closed = withCurrentFixes({ ...record, track }, isUnsaved ? [last] : [], last);
+  const passed = passedSince(track.meter);
+  const closed = withCurrentFixes({ ...record, track }, passed, lastOf(passed));
   return saveRecord(db, closed, { status: 'completed', updatedAt: Date.now() });
 }

@@ -44,7 +44,7 @@ async function saveOldest(count) {
   const outcome = await withRetries(() => withDb((db) => recordDeliveries(db, deliveries)));
   memory.waiting.splice(0, deliveries.length);
   if (outcome.signs.length > 0) memory.hasShownLife = true;
-  if (outcome.newest?.t > (memory.lastUsable?.t ?? 0)) memory.lastUsable = outcome.newest;
+  memory.passed = outcome.active?.passed ?? [];
   report(outcome, deliveries);
   return outcome;
 }

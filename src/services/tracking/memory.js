@@ -2,8 +2,8 @@
 import { FRESH_STATUS, updateStatus } from './status';
 
 const ofOneShift = () => ({
-  /** The newest usable fix, which the meter may have passed over. */
-  lastUsable: null,
+  /** The last few seconds' fixes that the meter passed over. A turn, or the end, may be among them. */
+  passed: [],
   /** The shift time at the last reading of the phone's uptime. */
   timeReading: null,
   /** A confirmed Stop, `{ shiftId, at, pickedEnd }`, that could not be saved. */

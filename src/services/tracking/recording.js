@@ -4,14 +4,7 @@ import { listPoints, listPointsAround } from '../../db/points';
 import { listLastStoppedShifts } from '../../db/shifts';
 import { readTrack } from '../../db/tracks';
 import { lastOf } from '../../domain/lists';
-import {
-  addFixes,
-  addLatePoints,
-  isUsableFix,
-  lastSeenAt,
-  REMEMBERED,
-  thinLate,
-} from '../../domain/meter';
+import { addFixes, addLatePoints, lastSeenAt, REMEMBERED, thinLate } from '../../domain/meter';
 import { dated } from '../../domain/tracking/dating';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import {
@@ -40,10 +33,12 @@ async function withLateFixes(db, record, late) {
   return withMeter(record, addLatePoints(track.meter, stored, points, track.untracked), []);
 }
 
+export const passedSince = (meter) => memory.passed.filter(({ t }) => t > lastSeenAt(meter));
+
 export function withCurrentFixes(record, current, finalFix) {
   const { meter, untracked } = record.track;
-  const added = addFixes(meter, current, untracked, finalFix);
-  return added.meter === meter ? record : withMeter(record, added);
+  const { passed, ...added } = addFixes(meter, current, untracked, finalFix);
+  return { ...(added.meter === meter ? record : withMeter(record, added)), passed };
 }
 
 const withClaim = async (db, record, { late, current, finalFix }) =>
@@ -68,7 +63,7 @@ async function measureActive(db, record, deliveries) {
   );
   // That reading was taken on a clock which the fixes have shown to be wrong.
   if (track.correction !== record.track.correction) memory.timeReading = null;
-  const claim = claimFixes(record.shift, track, fixes, now);
+  const claim = claimFixes(record.shift, track, fixes, now, passedSince(track.meter));
   const signed = { ...record, track: afterSigns(track, claim.signs, now, !memory.hasShownLife) };
   return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
 }
@@ -89,7 +84,7 @@ async function measureStopped(db, fixes, now) {
 
 /**
  * Gives each fix to the shift that its time falls in. Returns the `active` record, the `signs` that
- * were its own and the `newest` usable one, the shift time `now`, their steady `delay`,
+ * were its own, the shift time `now`, their steady `delay`,
  * what was `saved` for it, and whether a past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
@@ -109,7 +104,6 @@ export async function recordDeliveries(db, deliveries) {
   return {
     active: active?.record ?? null,
     heardBefore: before?.stored.life.lastFixAt,
-    newest: active?.current.findLast(isUsableFix),
     signs: active?.signs ?? [],
     now: active?.now ?? lastOf(deliveries).at,
     delay: active?.delay,
