@@ -107,3 +107,15 @@ test.each([
     expect(trips.map(({ mode }) => mode)).toEqual(modes);
   }
 });
+
+test('a very slow walk is a walk, with a dash in it or a drive after it', () => {
+  const slowly = { kmh: 2 };
+  const { fixes } = trace()
+    .walk(400, slowly)
+    .walk(60, { kmh: 14 })
+    .walk(400, slowly)
+    .stay(STAY)
+    .walk(600, slowly)
+    .drive(2000);
+  expect(measure(fixes).trips.map(({ mode }) => mode)).toEqual(['foot', 'foot', 'vehicle']);
+});

@@ -32,7 +32,8 @@ function isDriven(going, before, after) {
   if (going.isFast) return true;
   const drives = Number(touches(before, going)) + Number(touches(going, after));
   const isBetween = drives === 2;
-  const share = going.fast / (going.fast + going.slow);
+  // Creeping is what a queue and a frail walker both do, so it says less than a walker's pace.
+  const share = going.fast / Math.max(going.fast + going.slow, going.metres / 2);
   if (isBetween && isPopIn(before, going, after)) return share >= QUEUE_SHARE[0];
   if (share >= QUEUE_SHARE[drives]) return true;
   if (isBetween) return going.slow < PARKING_M || (goesOn(going) && !isWalkingPace(paceOf(going)));

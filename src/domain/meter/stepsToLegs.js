@@ -100,7 +100,7 @@ function legOf(step, last) {
       : { byMinute: spreadOverMinutes(metres, from, end.t) }),
     isFast,
     isAfterHalt,
-    going,
+    going: { ...going, endsWait: hasWait },
   };
 }
 
@@ -121,8 +121,7 @@ const canJoin = (a, b) => touches(a, b) && !b.isAfterHalt && !a.gap && !b.gap;
 /** The step that ends a wait has no pace of its own, so it goes with the steps after it. */
 function append(legs, next) {
   const last = lastOf(legs);
-  const isAlike =
-    canJoin(last, next) && (last.isFast === next.isFast || last.fast + last.slow === 0);
+  const isAlike = canJoin(last, next) && (last.isFast === next.isFast || last.going?.endsWait);
   if (isAlike) return [...legs.slice(0, -1), join(last, next)];
   return last ? [...legs.slice(0, -1), { ...last, going: undefined }, next] : [next];
 }
