@@ -11,7 +11,7 @@ const files = process.argv.slice(2).filter((word) => !FLAGS.includes(word));
 function linesFor(file) {
   const { gpsKm, trips } = measureTrace(readTrace(file));
   if (!showsTrips && !showsParts) return [[inKm(gpsKm), file]];
-  const lines = showsParts ? trips.flatMap((trip) => trip.parts ?? trip) : trips;
+  const lines = showsParts ? trips.flatMap((trip) => trip.parts) : trips;
   return lines.map(({ metres, mode, from, to }) => [inKm(metres / 1000), mode, from, to, file]);
 }
 

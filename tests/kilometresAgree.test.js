@@ -1,9 +1,10 @@
 // Seeded days of driving, typing, switching, retiming and restarts, through the real screens.
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
+import { sum } from '../src/domain/lists';
 import { MINUTE } from '../src/domain/time';
-import { fill, openNewestShift, stopShift, typedIn } from './screens/steps';
+import { fill, openNewestShift, shown, stopShift, typedIn } from './screens/steps';
 import { inBatchesOf, latestShift, send } from './tracking/helpers';
 import { liveKm, onShift } from './tracking/screens';
 
@@ -12,6 +13,11 @@ const LEGS = {
   walk: (day, size) => day.walk(300 + 4 * size, { every: 30 }),
   silent: (day, size) => day.drive(2000 + 40 * size, { silent: true }).stay(60, { every: 20 }),
   falsePlace: (day, size) => day.stay(300, { off: 500 + 50 * size, every: 30 }).stay(60),
+  dropOff: (day, size) =>
+    day
+      .drive(900)
+      .stay(90, { every: 15 })
+      .drive(500 + 20 * size),
   stay: (day) => day.stay(420, { every: 60 }),
 };
 
@@ -19,27 +25,80 @@ const clockOf = (time) => new Date(time).toTimeString().slice(0, 5);
 const gpsKmShown = () => within(screen.getByTestId('gps-km')).getByText(/^[\d.]+ km$/);
 const minuteAt = (share, from, to) => clockOf(from + (share / 100) * (to - from));
 
+const RESET = 'Reset km to GPS value';
+const nameOf = ({ props }) => props.accessibilityLabel;
+const isOn = ({ props }) => props.accessibilityState.checked;
+const hundredthsIn = (text) => Math.round(100 * text.match(/[+−]?\d+\.\d\d/)[0].replace('−', '-'));
+
+function expectLinesToAddUp() {
+  if (screen.queryAllByTestId('trip').length === 0) return;
+  const lines = [
+    ...screen.queryAllByTestId('trip').filter(isOn).map(nameOf),
+    ...screen.queryAllByLabelText(/^Show \d+ more/).map(nameOf),
+    ...screen.queryAllByText(/^[+−][\d.]+ km$/).map(({ children }) => children[0]),
+  ];
+  expect(sum(lines.map(hundredthsIn))).toBe(Math.round(100 * typedIn('Km')));
+  expect(
+    screen.queryAllByLabelText(/ 0\.00 km$/).filter(({ props }) => props.role === 'switch'),
+  ).toEqual([]);
+}
+
+/** Makes a change, undoes it, and makes it again. */
+async function undoably(change, undo) {
+  const figures = [];
+  for (const step of [change, undo, change]) {
+    figures.push(Number(typedIn('Km')));
+    await step();
+  }
+  expect([figures[2], Number(typedIn('Km'))]).toEqual(figures.slice(0, 2));
+}
+
+async function openAll(phone) {
+  const closed = screen
+    .queryAllByTestId('open-parts')
+    .filter(({ props }) => !props.accessibilityState.expanded);
+  await phone.run(() => closed.forEach(fireEvent.press));
+}
+
+async function switchOne(phone, size, testId) {
+  const count = screen.queryAllByTestId(testId).length;
+  const press = () =>
+    phone.run(() => void fireEvent.press(screen.getAllByTestId(testId)[size % count]));
+  if (count > 0) await undoably(press, press);
+}
+
+function retime(phone, label, time) {
+  const before = shown(new RegExp(`^${label}: `)).slice(-5);
+  return undoably(
+    () => fill(phone, { [label]: time }),
+    () => fill(phone, { [label]: before }),
+  );
+}
+
 const EDITS = {
   type: (phone, size) => fill(phone, { Km: String(size) }),
-  async switch(phone, size) {
-    const trips = screen.queryAllByTestId('trip');
-    if (trips.length > 0) await phone.tap(trips[size % trips.length].props.accessibilityLabel);
+  switch: (phone, size) => switchOne(phone, size, 'trip'),
+  async part(phone, size) {
+    await openAll(phone);
+    await switchOne(phone, size, 'part');
   },
   async reset(phone) {
-    await phone.tap('Reset km to GPS value');
+    if (screen.queryByText(RESET)) await phone.tap(RESET);
     expect(gpsKmShown()).toHaveTextContent(`${typedIn('Km')} km`);
   },
   start(phone, size) {
     const { createdAt, endAt } = latestShift(phone);
     const middle = (createdAt + (endAt ?? Date.now())) / 2 - MINUTE;
-    return fill(phone, { 'Start time': minuteAt(size, createdAt - MINUTE, middle) });
+    return retime(phone, 'Start time', minuteAt(size, createdAt - MINUTE, middle));
   },
   end(phone, size) {
     const { startAt, endAt } = latestShift(phone);
     if (endAt === null) return undefined;
-    return fill(phone, {
-      'End time': minuteAt(size, (startAt + endAt) / 2 + MINUTE, endAt + 9 * MINUTE),
-    });
+    return retime(
+      phone,
+      'End time',
+      minuteAt(size, (startAt + endAt) / 2 + MINUTE, endAt + 9 * MINUTE),
+    );
   },
 };
 
@@ -72,17 +131,22 @@ test.each(days)('day %d: Home, Stop, the form and Save agree on the km', async (
     await openNewestShift(phone);
     expect(typedIn('Km')).toBe(latestShift(phone).km);
 
-    for (const [kind, size] of edits) await EDITS[kind](phone, size);
+    for (const [kind, size] of edits) {
+      await EDITS[kind](phone, size);
+      expectLinesToAddUp();
+    }
     // These arrive while the form is open.
     const fixes = route.next((leg) => legs.forEach(([kind, size]) => LEGS[kind](leg, size)));
-    for (const some of isRunning ? inBatchesOf(batch, fixes) : []) await send(phone, some);
-    const shown = Number(typedIn('Km'));
+    const [late = [], ...prompt] = inBatchesOf(batch, fixes);
+    for (const some of isRunning ? [...prompt, late] : []) await send(phone, some);
+    expectLinesToAddUp();
+    const figure = Number(typedIn('Km'));
     const gpsKm = parseFloat(gpsKmShown().children[0]);
     await phone.tap('Save');
-    expect(Number(latestShift(phone).km)).toBe(shown);
+    expect(Number(latestShift(phone).km)).toBe(figure);
     expect(Math.abs(latestShift(phone).gpsKm - gpsKm)).toBeLessThanOrEqual(0.005);
 
     await phone.tap('Home');
-    if (isRunning) expect(liveKm()).toBe(shown);
+    if (isRunning) expect(liveKm()).toBe(figure);
   }
 });

@@ -55,7 +55,7 @@ describe('a log of schema version 1', () => {
     const phone = await open();
     await phone.tap('Shifts');
     await phone.tap(/^Client A, .*15\.00 km/);
-    reads('trip', /Vehicle · 9\.0 km5\.\d km as a straight line/);
+    reads('trip', /Vehicle · 9\.00 km5\.\d\d km as a straight line/);
     await phone.tap('Reset km to GPS value');
     expect(typedIn('Km')).toBe('9.00');
     await step.fill(phone, { 'End time': '09:30' });
@@ -106,7 +106,10 @@ describe('a log of schema version 1, left mid-drive', () => {
     await phone.tap(/11\.00 km/);
     expect(typedIn('Km')).toBe('11.00');
     reads('gps-km', /It was 11\.00 km.*5\.00 km/);
-    reads('trip', /Vehicle · 5\.0 km/);
+    reads('trip', /Vehicle · 5\.00 km/);
+    reads('difference', /earlier version.*\+6\.00 km/);
+    await phone.tap(/Vehicle · 5\.00 km$/);
+    await phone.tap(/Vehicle · 5\.00 km$/);
     await step.fill(phone, { Notes: 'Checked' });
     await phone.tap('Save');
     expect(phone.shifts()[0]).toMatchObject({ km: '11.00', gpsKm: expect.closeTo(11, 2) });

@@ -110,6 +110,8 @@ const MIGRATIONS = [
   `
   ALTER TABLE tracks RENAME COLUMN setBack TO correction;
   ALTER TABLE tracks RENAME COLUMN clock TO dating;
+  ALTER TABLE shifts ADD COLUMN kmBasis TEXT;
+  ALTER TABLE settings ADD COLUMN leavesOutWalking INTEGER NOT NULL DEFAULT 0;
   `,
 ];
 

@@ -1,6 +1,6 @@
 import { updateRow, withBooleans } from './rows';
 
-const toSettings = withBooleans('diagnosticsEnabled', 'isPro', 'isSetUp');
+const toSettings = withBooleans('diagnosticsEnabled', 'isPro', 'isSetUp', 'leavesOutWalking');
 
 export const getSettings = async (db) =>
   toSettings(await db.getFirstAsync('SELECT * FROM settings'));

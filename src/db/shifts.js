@@ -5,7 +5,12 @@ import { FURTHEST_OFFSET, wallStartOf } from '../domain/zones';
 import { insertRows, updateRow } from './rows';
 
 const toShift = (row) =>
-  row && { ...row, kmEdited: row.kmEdited === 1, tripChoices: JSON.parse(row.tripChoices) };
+  row && {
+    ...row,
+    kmEdited: row.kmEdited === 1,
+    kmBasis: JSON.parse(row.kmBasis),
+    tripChoices: JSON.parse(row.tripChoices),
+  };
 
 const SHIFTS = `
   SELECT shifts.*, (SELECT name FROM clients WHERE id = clientId) AS clientName FROM shifts`;

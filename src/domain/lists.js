@@ -2,6 +2,8 @@ export const lastOf = (list) => list[list.length - 1];
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+export const sumOf = (items, field) => sum(items.map((item) => item[field]));
+
 export const byTime = (a, b) => a.t - b.t;
 
 /** Cuts a list wherever two neighbours do not `belongTogether`. */

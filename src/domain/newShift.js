@@ -1,6 +1,7 @@
 import { dayOf } from './calendar';
 import { ratesFor } from './pay';
 import { HOUR } from './time';
+import { withWalkingSwitched } from './trips/tripChoices';
 import { wallOf } from './zones';
 
 export function newShift({ id, client, settings, now, zone }) {
@@ -16,8 +17,9 @@ export function newShift({ id, client, settings, now, zone }) {
     gpsKm: 0,
     km: '0.00',
     kmEdited: false,
+    kmBasis: null,
     kmTypedAt: null,
-    tripChoices: [],
+    tripChoices: withWalkingSwitched([], !settings.leavesOutWalking),
     notes: '',
     createdAt: now,
     updatedAt: now,

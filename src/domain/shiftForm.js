@@ -23,8 +23,8 @@ const WITH_NOTES = FIGURES.extend({ notes: textField(MOST_NOTES) });
 
 /**
  * `km` is null while it follows the trips, so that an open form has no old figure to write back.
- * `kmTypedAt` is when it was typed, if the shift was running then. `isRemeasured` is set once the
- * worker has switched a trip or reset the km.
+ * `kmTypedAt` is when it was typed, if the shift was running then. `isRemeasured` is set by Reset,
+ * and `leavesOutWalking` by the walking button, for new shifts to begin with.
  */
 export const formOfShift = (shift, activities) => ({
   clientId: shift.clientId,
@@ -33,9 +33,11 @@ export const formOfShift = (shift, activities) => ({
   breakMinutes: String(shift.breakMinutes),
   ...rateFields(shift),
   km: shift.kmEdited ? shift.km : null,
+  kmBasis: shift.kmBasis,
   kmTypedAt: shift.kmTypedAt,
   tripChoices: shift.tripChoices,
   isRemeasured: false,
+  leavesOutWalking: null,
   notes: shift.notes,
   activities,
 });
@@ -45,11 +47,16 @@ const rateFields = ({ hourlyRate, kmRate }) => ({
   kmRate: rateText(kmRate),
 });
 
-export const withClient = (values, client, settings) => ({
-  ...values,
-  clientId: client?.id ?? null,
-  ...rateFields(ratesFor(client, settings)),
-});
+/** Another client brings their rates. The `saved` shift's own client brings back the shift's. */
+export function withClient(values, client, { settings, saved }) {
+  const clientId = client?.id ?? null;
+  if (clientId === values.clientId) return values;
+  return {
+    ...values,
+    clientId,
+    ...rateFields(clientId === saved.clientId ? saved : ratesFor(client, settings)),
+  };
+}
 
 /** Sets `times`, and brings along the activities that a change of date would leave behind. */
 export function withTimes(values, times, zone) {
@@ -74,25 +81,6 @@ export function withStartAndEndDay(values, startAt, zone) {
   );
   return withTimes(values, { startAt, endAt }, zone);
 }
-
-export const withTypedKm = (values, km, now) => ({
-  ...values,
-  km,
-  kmTypedAt: isRunning(values) ? now : null,
-});
-
-export const withTripChoices = (values, tripChoices) => ({
-  ...values,
-  km: null,
-  kmTypedAt: null,
-  tripChoices,
-  isRemeasured: true,
-});
-
-export const withKmReset = (values) => withTripChoices(values, []);
-
-/** The typed figure as it would be saved, or undefined where there is none that can be read. */
-export const typedKmOf = ({ km }) => kmField.safeParse(km).data;
 
 function timeErrors(values, { savedStartAt, zone, now }) {
   const { startAt, endAt } = values;

@@ -1,25 +1,29 @@
 // Which kilometres a shift is paid: the typed figure, or else the trips that are switched on.
+import isEqual from 'fast-deep-equal';
+
 import { kmText } from './decimals';
 
 /** A typed figure this many times the measured one, or as many times less, may be a slip. */
 const FAR_RATIO = 3;
 const FAR_KM = 5;
 
-/** The shift's `gpsKm` and `km` once it has been measured again. */
-export const measuredFigures = (shift, { gpsKm, chosenKm }) => ({
+/** The shift's `gpsKm`, `km` and switches once it has been measured again. */
+export const measuredFigures = (shift, { gpsKm, chosenKm, tripChoices }) => ({
   gpsKm,
+  tripChoices,
   km: shift.kmEdited ? shift.km : kmText(chosenKm),
 });
 
 /**
  * The figures for a shift with `edits`, whose `km` is null unless typed. The form shows these, and
- * Save stores them. A completed shift keeps its own until its times or trips are touched, so a newer
+ * Save stores them. A completed shift keeps its own while its times and switches are as saved, so a newer
  * meter never changes them by itself.
  */
 export function figuresFor(shift, edits, measurement) {
   const isKept =
     shift.status === 'completed' &&
     !edits.isRemeasured &&
+    isEqual(edits.tripChoices, shift.tripChoices) &&
     edits.startAt === shift.startAt &&
     edits.endAt === shift.endAt;
   const kmEdited = edits.km !== null;

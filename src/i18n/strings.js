@@ -1,5 +1,10 @@
 const counted = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
 
+const hoursAndMinutes = (minutes) => `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+
+const stay = ({ minutes, isAtStart }) =>
+  `${minutes < 60 ? `${minutes} min` : hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
+
 export const strings = {
   appName: 'Shift Log',
   noClient: 'No client',
@@ -158,6 +163,7 @@ export const strings = {
     editShift: 'Edit this shift',
     since: (time) => `Since ${time}`,
     distance: 'Distance',
+    drivenDistance: 'Without walking',
     typedDistance: 'Distance, as typed',
     gpsBeside: (km) => `GPS has measured ${km}`,
     thisWeek: 'This week',
@@ -259,7 +265,8 @@ export const strings = {
     timeOf: (name) => `${name} time`,
     breakMinutes: 'Break (minutes)',
     paidHours: 'Paid hours',
-    inHoursAndMinutes: (minutes) => `${Math.floor(minutes / 60)} h ${minutes % 60} min`,
+    inHoursAndMinutes: hoursAndMinutes,
+    ratesRefilled: 'The hourly rate and the km rate have changed with the client.',
     hourlyRate: 'Hourly rate',
     kmRate: 'Km rate',
     km: 'Km',
@@ -295,10 +302,25 @@ export const strings = {
   },
 
   trips: {
-    title: 'Trips',
+    purpose: 'Switch off what you do not claim.',
     modes: { vehicle: 'Vehicle', foot: 'On foot', unconfirmed: 'Unconfirmed' },
     straight: (km) => `${km} as a straight line`,
-    reasons: {
+    stayed: (one) => `Stayed ${stay(one)}`,
+    stopped: (one) => `Stopped ${stay(one)}`,
+    stops: (number) => `${counted(number, 'stop')} on the way`,
+    parts: (number) => counted(number, 'part'),
+    part: (number) => `Part ${number}`,
+    partOf: (on, all) => `${on} of ${all}`,
+    differences: {
+      added: 'Added by you',
+      takenOff: 'Taken off by you',
+      earlierMeter: 'As an earlier version measured it',
+    },
+    doubts: {
+      unseen:
+        'GPS did not see this trip, so it may not have happened. Switch it off if it did not.',
+      unseenEnd:
+        'GPS did not see its last part, which may not have happened. Switch that off if it did not.',
       detour: 'GPS saw a place, but not the way there or back. Switch on if you went.',
       jump: 'GPS jumped here and may have been stuck. Switch on if you travelled.',
       undated: 'GPS was silent, so this may lie outside the shift. Switch on if it was inside.',
@@ -318,7 +340,7 @@ export const strings = {
     },
     leaveOutWalking: 'Leave out walking',
     countWalking: 'Count walking',
-    showAll: (number) => `Show ${number} more`,
+    showAll: (number, km) => `Show ${number} more, ${km}`,
   },
 
   shifts: {

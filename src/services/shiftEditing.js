@@ -1,5 +1,6 @@
 import { replaceActivities } from '../db/activities';
 import { deleteDraft } from '../db/drafts';
+import { updateSettings } from '../db/settings';
 import { getShift, insertShift, updateShift } from '../db/shifts';
 import { readTrack } from '../db/tracks';
 import { draftName } from '../domain/drafts';
@@ -13,7 +14,10 @@ import { measureShift } from '../domain/trips/measurement';
 export async function saveShiftEdits(db, opened, form, now) {
   const stored = await getShift(db, opened.id);
   const shift = stored ?? opened;
-  const { activities, isRemeasured, ...fields } = { ...form, endAt: form.endAt ?? shift.endAt };
+  const { activities, isRemeasured, leavesOutWalking, ...fields } = {
+    ...form,
+    endAt: form.endAt ?? shift.endAt,
+  };
   const { track } = await readTrack(db, shift);
   const figures = figuresFor(shift, form, measureShift({ ...shift, ...fields }, track));
   const edits = { ...fields, ...figures, updatedAt: now };
@@ -21,5 +25,6 @@ export async function saveShiftEdits(db, opened, form, now) {
   if (stored) await updateShift(db, opened.id, edits);
   else await insertShift(db, { ...opened, ...edits });
   await replaceActivities(db, opened.id, activities);
+  if (leavesOutWalking !== null) await updateSettings(db, { leavesOutWalking });
   await deleteDraft(db, draftName(stored?.id));
 }

@@ -13,7 +13,8 @@ const slice = createSlice({
     },
     trackChanged(live, { payload: { shift, track } }) {
       if (live.shift?.id !== shift.id) return;
-      Object.assign(live.shift, { gpsKm: shift.gpsKm, km: shift.km, endAt: shift.endAt });
+      const { gpsKm, km, tripChoices, endAt } = shift;
+      Object.assign(live.shift, { gpsKm, km, tripChoices, endAt });
       live.track = track;
     },
     activityLogged(live, { payload: activity }) {

@@ -100,11 +100,11 @@ describe('a worker who forgot to stop and drove home', () => {
     expect(await save(phone, { 'Start time': '09:30' })).toMatchObject({ km: '9.00' });
   });
 
-  test('keeps a km that they typed', async () => {
+  test('does not have the drive home taken off a typed figure twice', async () => {
     const phone = await drivenShift(visitThenHome);
     await stopShift(phone);
     const shift = await save(phone, { Km: '4', 'End time': '10:00' });
-    expect(shift).toMatchObject({ km: '4.00', gpsKm: expect.closeTo(3, 2) });
+    expect(shift).toMatchObject({ km: '3.00', gpsKm: expect.closeTo(3, 2) });
   });
 });
 
@@ -131,7 +131,7 @@ test('a gap while moving is bridged and pointed out, but sitting still is no gap
   await stopShift(phone);
 
   expect(typedIn('Km')).toBe('9.00');
-  reads('trip', /10:0[12]–10:11Vehicle · 9\.0 km5\.1 km as a straight line/);
+  reads('trip', /10:0[12]–10:11Vehicle · 9\.00 km5\.08 km as a straight line/);
 });
 
 test('moving a running shift’s start past a silent drive gives Home and Stop the same km', async () => {
@@ -155,7 +155,7 @@ test.each([4, 14])('an end corrected to 09:09 cuts a drive stopped at 09:10:%d',
 test('the figure in the field is the figure saved, also where it equals GPS', async () => {
   const phone = await drivenShift((trip) => trip.drive(3000).stay(3600).drive(9000));
   await stopShift(phone);
-  await fill(phone, { Km: '12', 'End time': '10:00' });
+  await fill(phone, { 'End time': '10:00', Km: '12' });
   expect(typedIn('Km')).toBe('12');
   expect(await save(phone, {})).toMatchObject({ km: '12.00', gpsKm: expect.closeTo(3, 2) });
   await phone.tap('Shifts');
@@ -180,8 +180,9 @@ test('km typed for a late start are shown beside GPS, and topped up in one tap a
   const phone = await openApp();
   await phone.tap('Start shift');
   await phone.tap('Edit this shift');
+  await fill(phone, { Km: '3' });
   reads('field Km', /Typed km stay as they are/);
-  await save(phone, { Km: '3' });
+  await save(phone, {});
   await phone.travel(journey().drive(14_000, { heading: EAST }).fixes);
   reads('live-km', '3.00 km');
   reads('live-gps-km', 'GPS has measured 14.00 km');

@@ -24,14 +24,14 @@ test('switches decide the km and the earnings, outlast a restart, and yield to R
   await stopShift(phone);
   await fill(phone, { 'Km rate': '1' });
   expect(tripLines().map((line) => line.slice(11))).toEqual([
-    'Vehicle · 11.0 km',
-    'On foot · 1.5 km',
-    'Vehicle · 13.0 km',
-    'Vehicle · 11.0 km',
+    'Vehicle · 11.00 km',
+    'On foot · 1.50 km',
+    'Vehicle · 13.01 km',
+    'Vehicle · 11.02 km',
   ]);
 
   await phone.tap('Leave out walking');
-  await phone.tap(/Vehicle · 13\.0 km$/);
+  await phone.tap(/Vehicle · 13\.0\d km$/);
   expect(Number(typedIn('Km'))).toBeCloseTo(22, 1);
   reads('earnings', new RegExp(`\\$${typedIn('Km')}$`));
   await phone.tap('Save');
@@ -40,10 +40,10 @@ test('switches decide the km and the earnings, outlast a restart, and yield to R
   await phone.launch();
   await openNewestShift(phone);
   await fill(phone, { 'Start time': '09:30' });
-  expect(screen.getByLabelText(/13\.0 km$/)).not.toBeChecked();
+  expect(screen.getByLabelText(/13\.0\d km$/)).not.toBeChecked();
   await fill(phone, { 'Start time': '09:00', Km: '30' });
   await phone.tap('Count walking');
-  expect(Number(typedIn('Km'))).toBeCloseTo(23.5, 1);
+  expect(Number(typedIn('Km'))).toBeCloseTo(31.5, 1);
   await phone.tap('Reset km to GPS value');
   expect(Number(typedIn('Km'))).toBeCloseTo(36.5, 1);
 });
@@ -58,7 +58,7 @@ test('an errand switched off as it runs stays off to its end, and later trips co
       .drive(2000),
   );
   await phone.tap('Edit this shift');
-  await phone.tap(/Vehicle · 2\.0 km$/);
+  await phone.tap(/Vehicle · 2\.0\d km$/);
   await phone.tap('Save');
   const late = route.next((day) =>
     day.drive(1000, { heading: SOUTH }).drive(1000, { heading: EAST }),
@@ -87,7 +87,7 @@ test('an unconfirmed trip starts off, says why, and is paid once switched on', a
   await stopShift(phone);
   expect(typedIn('Km')).toBe('0.00');
   shows(/but not the way there or back/);
-  await phone.tap(/Unconfirmed · 10\.0 km$/);
+  await phone.tap(/Unconfirmed · 10\.0\d km$/);
   await phone.tap('Save');
   expect(latestShift(phone)).toMatchObject({ km: '10.00', gpsKm: 0, kmEdited: 0 });
 });
@@ -96,13 +96,21 @@ test('forty trips begin as a short list, and no trips as none', async () => {
   const { phone, go } = await exactShift();
   await go((day) => day.stay(60));
   await phone.tap('Edit this shift');
-  lacks('Trips');
+  lacks(/^Switch off/);
   await phone.background();
   await go((day) => day.repeat(40, () => day.drive(1000).stay(360, { every: 120 })));
   await phone.foreground();
-  expect(tripLines()).toHaveLength(6);
-  await phone.tap('Show 34 more');
+  expect(tripLines()).toHaveLength(4);
+  await phone.tap(/^Show 36 more, 3\d\.\d\d km$/);
   expect(tripLines()).toHaveLength(40);
+
+  const name = screen.getAllByTestId('trip')[30].props.accessibilityLabel;
+  await phone.tap(name);
+  await phone.tap('Save');
+  await phone.tap('Edit this shift');
+  expect(tripLines()).toHaveLength(5);
+  await phone.tap(name);
+  expect(screen.getByLabelText(name)).toBeChecked();
 });
 
 test('a walk can be switched on after all walking was left out', async () => {
@@ -116,6 +124,6 @@ test('a walk can be switched on after all walking was left out', async () => {
   );
   await stopShift(phone);
   await phone.tap('Leave out walking');
-  await phone.tap(/On foot · 1\.5 km$/);
+  await phone.tap(/On foot · 1\.5\d km$/);
   expect(Number(typedIn('Km'))).toBeCloseTo(1.5, 1);
 });

@@ -45,7 +45,7 @@ export function deliver(batches, shift = {}, { isStopped } = {}) {
 /** What a shift that `deliver` returned measures, between any `times`. */
 export function reading({ meter, untracked = [] }, times) {
   const shift = { createdAt: 0, startAt: 0, endAt: null, tripChoices: [], ...times };
-  const measurement = measureShift(shift, { meter, untracked, stoppedAt: null });
+  const measurement = measureShift(shift, { meter, untracked, stoppedAt: null, life: {} });
   return { ...measurement, metres: measurement.gpsKm * 1000 };
 }
 

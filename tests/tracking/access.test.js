@@ -159,7 +159,9 @@ describe.each(PLATFORMS)('%s', (os) => {
     expectStatus('paused', 'foregroundOnly');
     await go(drive(500));
     await confirmStop(phone);
-    expect(tripLines()).toEqual(['09:00–09:06Vehicle · 5.9 km5.0 km as a straight line']);
+    expect(tripLines()).toEqual([
+      expect.stringMatching(/^09:00–09:06Vehicle · 5\.9\d km5\.0\d km as a straight line$/),
+    ]);
     expect(untrackedLines()).toEqual([expect.stringMatching(/^09:00–09:05.*Paused/)]);
   });
 });

@@ -5,7 +5,7 @@ import { Row, Share } from '../Row';
 import { useAnnouncement } from '../useAnnouncement';
 
 /** The Save button, with `children` beside it and the reason for a failed save above. */
-export function FormFooter({ form, label = strings.common.save, children }) {
+export function FormFooter({ form, label = strings.common.save, childrenWidth, children }) {
   const { notSaved, checkFields } = strings.errors;
   const problem = form.refused ? checkFields : form.failed && notSaved;
   useAnnouncement(problem);
@@ -17,7 +17,7 @@ export function FormFooter({ form, label = strings.common.save, children }) {
         </AppText>
       )}
       <Row>
-        {children && <Share>{children}</Share>}
+        {children && <Share least={childrenWidth}>{children}</Share>}
         <Share>
           <ActionButton mode="filled" label={label} {...form.submitButton} />
         </Share>

@@ -82,7 +82,8 @@ export function thin(thinner, fix, { isFinal, passed }) {
   const isStale = secondsBetween(last, fix) >= STILL_INTERVAL_S;
 
   const stuck = lastOf(passed);
-  if (stuck && freezesAtSpeed([...recent, stuck], fix)) return keep(thinner, stuck, false);
+  if (stuck && !isFinal && freezesAtSpeed([...recent, stuck], fix))
+    return keep(thinner, stuck, false);
   if (isRepeat(seen, fix) || repeatsRecent(thinner, fix)) {
     // Kept now and then, to show how long the phone went on claiming that place.
     const isKept = isStale || isFinal || (isDue && freezesAtSpeed(recent, fix));

@@ -13,3 +13,4 @@ export {
   rebuildMeter,
 } from './meter';
 export { REMEMBERED, thinLate } from './fixesToPoints';
+export { STAY } from './stepsToLegs';

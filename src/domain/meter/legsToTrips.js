@@ -1,6 +1,6 @@
 // Gives legs their mode, and groups them into trips `{ mode, parts }`. A part is a list of legs.
 // Lost car km cost more than a short walk inside a drive, so doubt goes to the vehicle.
-import { groupRuns, lastOf, sum } from '../lists';
+import { groupRuns, lastOf, sumOf } from '../lists';
 import { MINUTE } from '../time';
 import { metresBetween, NOTABLE_M } from './geometry';
 import { endBurst, isWalkingPace, paceOf, touches } from './stepsToLegs';
@@ -10,15 +10,13 @@ const PARKING_M = 240;
 /** Slow going is a queue if this share of it was fast, by the number of drives that it adjoins. */
 const QUEUE_SHARE = [0.6, 0.5, 0.15];
 
-const totalOf = (legs, kind) => sum(legs.map((leg) => leg[kind]));
-
 const asOneLeg = (legs) => ({
   ...lastOf(legs),
   from: legs[0].from,
   start: legs[0].start,
-  metres: totalOf(legs, 'metres'),
-  fast: totalOf(legs, 'fast'),
-  slow: totalOf(legs, 'slow'),
+  metres: sumOf(legs, 'metres'),
+  fast: sumOf(legs, 'fast'),
+  slow: sumOf(legs, 'slow'),
   legs,
 });
 

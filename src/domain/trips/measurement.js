@@ -1,9 +1,10 @@
 // The one definition of a shift's GPS kilometres. The task, Stop, the form, Save and replay use it.
-import { MOST_KM } from '../limits';
-import { readMeter } from '../meter';
+import { lastOf, sumOf } from '../lists';
+import { readMeter, STAY } from '../meter';
 import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
-import { isTripOn } from './tripChoices';
-import { gapsOf, silenceOf, tripsWithin } from './tripsWithin';
+import { gapsOf, silenceOf } from './legMetres';
+import { withReach } from './tripChoices';
+import { claimedKmOf, tripsWithin } from './tripsWithin';
 
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
 const NOTABLE = 2 * MINUTE;
@@ -11,25 +12,10 @@ const NOTABLE = 2 * MINUTE;
 /** These causes are only given for travel, so they matter however brief. */
 const SEEN_MOVING = ['weak', 'frozen'];
 
-const kmOf = (trips) => trips.reduce((sum, { metres }) => sum + metres, 0) / 1000;
-
 /** An end in the minute of Stop keeps the final fix, also when that minute was picked again. */
 function measuredTimes({ startAt, endAt }, { stoppedAt }) {
   const keepsAll = endAt === null || (stoppedAt !== null && endAt >= startOfClockMinute(stoppedAt));
   return { from: startOfClockMinute(startAt), to: keepsAll ? Infinity : endAt };
-}
-
-/** A trip that would take the shift past the limit waits for the worker's word. */
-function withinLimit(trips) {
-  let metres = 0;
-  return trips.map((trip) => {
-    if (trip.mode === 'unconfirmed') return trip;
-    if (metres + trip.metres > MOST_KM * 1000) {
-      return { ...trip, mode: 'unconfirmed', reason: 'overLimit' };
-    }
-    metres += trip.metres;
-    return trip;
-  });
 }
 
 /** A span that still lasts has a `to` of Infinity. */
@@ -54,31 +40,54 @@ function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells, 
     .sort((a, b) => a.from - b.from);
 }
 
+/** The meter's reading, with the trip that is `underWay`, if any. */
+function readTrips({ meter, untracked, stoppedAt, life }) {
+  const reading = readMeter(meter, untracked);
+  const last = lastOf(reading.trips);
+  const goesOn =
+    last && stoppedAt === null && life.lastFixAt - lastOf(lastOf(last.parts)).to < STAY;
+  return { ...reading, underWay: goesOn ? last : null };
+}
+
 /**
  * Measures a shift from its track, its times and its `tripChoices`. Returns:
- *   measured   whether GPS measured the shift at all
- *   trips      `{ from, to, whole, mode, metres, straightMetres, reason, parts, isOn }`, oldest first
- *   untracked  `{ from, to, cause }` for its time without tracking
- *   gpsKm      the sum of the trips in a vehicle and on foot
- *   chosenKm   the sum of the trips that are switched on
- *   kmSince    the part of `chosenKm` from a given time on
+ *   measured     whether GPS measured the shift at all
+ *   trips        oldest first (tripsWithin.js)
+ *   tripChoices  the shift's, closed where their trips have ended
+ *   untracked    `{ from, to, cause }` for its time without tracking
+ *   gpsKm        the sum of the trips in a vehicle and on foot
+ *   chosenKm     the sum of what is switched on
  */
 export function measureShift(shift, track) {
-  const reading = readMeter(track.meter, track.untracked);
-  const times = measuredTimes(shift, track);
-  const tripsFrom = (from) =>
-    withinLimit(tripsWithin(reading, { ...times, from })).map((trip) => ({
-      ...trip,
-      isOn: isTripOn(shift.tripChoices, trip),
-    }));
-  const chosenKmOf = (some) => kmOf(some.filter(({ isOn }) => isOn));
-  const trips = tripsFrom(times.from);
+  const reading = readTrips(track);
+  const tripChoices = withReach(shift.tripChoices, reading);
+  const trips = tripsWithin(reading, measuredTimes(shift, track), [tripChoices]);
   return {
     measured: reading.measured,
     trips,
+    // How far an open one reaches is not known for good until its trip has ended.
+    tripChoices: tripChoices.map((choice, i) => (choice.isOpen ? shift.tripChoices[i] : choice)),
     untracked: reading.measured ? untrackedWithin(shift, track, reading) : [],
-    gpsKm: kmOf(trips.filter(({ mode }) => mode !== 'unconfirmed')),
-    chosenKm: chosenKmOf(trips),
-    kmSince: (time) => chosenKmOf(tripsFrom(Math.max(time, times.from))),
+    gpsKm:
+      sumOf(
+        trips.filter(({ mode }) => mode !== 'unconfirmed'),
+        'metres',
+      ) / 1000,
+    chosenKm: claimedKmOf(trips),
   };
+}
+
+/** The km before `until` that are inside the times, and switched on, in all `versions` of a shift. */
+export function kmChosenIn(versions, track, until) {
+  const reading = readTrips(track);
+  const times = versions
+    .map((shift) => measuredTimes(shift, track))
+    .reduce(cutTo, { from: 0, to: until });
+  return claimedKmOf(
+    tripsWithin(
+      reading,
+      times,
+      versions.map((shift) => withReach(shift.tripChoices, reading)),
+    ),
+  );
 }

@@ -1,27 +1,56 @@
-// The worker's switches. A choice is `{ from, to, mode, isOn }`, and holds for each trip of that
-// mode that shares time with it. So it outlasts a trip growing, splitting or being cut.
+// The worker's switches. A choice is `{ from, to, mode, isOn }`, and is about the travel between its
+// two times, whatever trips that is later grouped into. `mode` is how it was listed when switched.
+// One that `isOpen` was made on a trip under way, and holds until that trip ends.
+import { lastOf } from '../lists';
 import { overlaps } from '../time';
 
-const ALL_TIME = { from: 0, to: Number.MAX_SAFE_INTEGER };
+const NO_WALKING = { from: 0, to: Number.MAX_SAFE_INTEGER, mode: 'foot', isOn: false };
 
-const holdsFor = (choice, trip) => choice.mode === trip.mode && overlaps(choice, trip.whole);
+const isForAllWalking = (choice) => choice.from === NO_WALKING.from;
+const isDoubt = ({ mode }) => mode === 'unconfirmed';
 
-/** The latest choice wins. */
-export const isTripOn = (choices, trip) =>
-  choices.findLast((choice) => holdsFor(choice, trip))?.isOn ?? trip.mode !== 'unconfirmed';
+const holdsFor = (choice, travel) =>
+  isForAllWalking(choice)
+    ? travel.mode === 'foot'
+    : isDoubt(choice) === isDoubt(travel) && overlaps(choice, travel.whole);
 
-export function withTripSwitched(choices, trip, isOn) {
-  const { from, to } = trip.whole;
-  const others = choices.filter(
-    (choice) => !(holdsFor(choice, trip) && choice.from >= from && choice.to <= to),
-  );
-  return isTripOn(others, trip) === isOn
-    ? others
-    : [...others, { from, to, mode: trip.mode, isOn }];
+const latestFor = (choices, travel) => choices.findLast((choice) => holdsFor(choice, travel));
+
+/** `travel` is `{ mode, whole }`. The latest choice wins. */
+export const isOnBy = (choices, travel) => latestFor(choices, travel)?.isOn ?? !isDoubt(travel);
+
+/** Switches a trip or a part. Switching it back takes that choice away, so its parts are as they were. */
+export function withSwitched(choices, line) {
+  const { whole, mode, isUnderWay } = line;
+  const latest = latestFor(choices, line);
+  const undoes =
+    latest?.from === whole.from && (latest.to === whole.to || (latest.isOpen && isUnderWay));
+  if (undoes) return choices.filter((choice) => choice !== latest);
+  return [...choices, { ...whole, mode, isOn: !line.isOn, ...(isUnderWay && { isOpen: true }) }];
 }
 
-/** Leaving walking out also holds for the walks still to come. */
-export function withWalkingSwitched(choices, isOn) {
+/** Also holds for walks to come, and for the present `walks` if they later pass for part of a drive. */
+export function withWalkingSwitched(choices, isOn, walks = []) {
   const others = choices.filter(({ mode }) => mode !== 'foot');
-  return isOn ? others : [...others, { ...ALL_TIME, mode: 'foot', isOn }];
+  if (isOn) return others;
+  return [
+    ...others,
+    ...walks.flatMap((walk) => withSwitched([], { ...walk, isOn: true })),
+    NO_WALKING,
+  ];
 }
+
+export const leavesOutWalking = (choices) => choices.some(isForAllWalking);
+
+/** Lets open choices reach as far as their trips have gone, and closes those whose trips have ended. */
+export const withReach = (choices, { trips, underWay }) =>
+  choices.map((choice) => {
+    if (!choice.isOpen) return choice;
+    const { isOpen, ...closed } = choice;
+    const trip = trips.findLast(({ parts }) => parts[0][0].from < choice.to);
+    const onward = (trip?.parts.flat() ?? []).filter(({ to }) => to > choice.to);
+    const isBeyond = (leg) => trip.mode !== choice.mode && (leg.isFast || choice.mode !== 'foot');
+    const end = onward.findIndex(isBeyond);
+    const to = lastOf(end < 0 ? onward : onward.slice(0, end))?.to ?? choice.to;
+    return { ...(end < 0 && trip && trip === underWay ? choice : closed), to };
+  });

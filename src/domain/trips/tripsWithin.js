@@ -1,72 +1,92 @@
-// Cuts a meter's trips down to what lies between a shift's times.
-import { lastOf, sum } from '../lists';
+// A meter's trips as a shift lists them. A trip, and each of its `parts`, is a line:
+//   from, to, whole   its times within the shift's, and uncut
+//   start, end        its first and last place
+//   mode, reason      vehicle, foot or unconfirmed, and why it is unconfirmed
+//   metres            its length, of which `straightMetres` lie across silences
+//   hundredths        its km as shown, of which `claimed` are switched on
+//   isOn, isUnderWay  whether any of it is on, and whether it may yet go on
+import { kmText } from '../decimals';
+import { MOST_KM } from '../limits';
+import { lastOf, sumOf } from '../lists';
 import { NOTABLE_M } from '../meter';
-import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
+import { cutTo, overlaps } from '../time';
+import { gapsOf, isUndatable, silenceOf } from './legMetres';
+import { partsWithin } from './partsWithin';
+import { isOnBy } from './tripChoices';
 
-/** Less than this left of a trip is no trip. */
-const LEAST_TRIP_M = 10;
+const hundredthsOf = (metres) => Math.round(100 * kmText(metres / 1000));
 
-function shareWithin(span, times) {
-  const { from, to } = cutTo(span, times);
-  return from < to ? (to - from) / (span.to - span.from) : 0;
-}
-
-function shareSeenWithin(leg, times) {
-  if (leg.from >= times.from && leg.to <= times.to) return 1;
-  const inside = leg.byMinute.map((metres, i) => {
-    const from = startOfClockMinute(leg.from) + i * MINUTE;
-    return metres && metres * shareWithin(cutTo({ from, to: from + MINUTE }, leg), times);
-  });
-  return sum(inside) / (sum(leg.byMinute) || 1);
-}
-
-export const gapsOf = (trips) =>
-  trips.flatMap(({ parts }) => parts.flat()).filter(({ gap }) => gap);
-
-export const silenceOf = ({ gap, to }) => ({ from: gap.from, to });
-
-/** A silence with a stay in it is not shared out: its trip was made on one side of the time. */
-const isUndatable = (leg, times) =>
-  leg.gap?.isTimed === false && shareWithin(silenceOf(leg), times) < 1;
-
-function metresWithin(leg, times) {
-  if (isUndatable(leg, times)) return 0;
-  return leg.metres * (leg.gap ? shareWithin(silenceOf(leg), times) : shareSeenWithin(leg, times));
-}
-
-/** `whole` keeps the uncut times, by which a trip is known whatever the shift's times. */
-const lineOf = (span, times, fields) => ({
-  ...cutTo(span, times),
-  whole: { from: span.from, to: span.to },
-  straightMetres: 0,
-  ...fields,
+const withFigures = (line, hundredths) => ({
+  ...line,
+  hundredths,
+  claimed: line.isOn ? hundredths : 0,
 });
 
-function lineOfLegs(legs, mode, times) {
-  const metresOf = (some) => sum(some.map((leg) => metresWithin(leg, times)));
-  return lineOf({ from: legs[0].from, to: lastOf(legs).to }, times, {
-    mode,
-    metres: metresOf(legs),
-    straightMetres: metresOf(legs.filter(({ gap }) => gap)),
-  });
-}
-
-const cutTrip = ({ mode, parts }, times) => ({
-  ...lineOfLegs(parts.flat(), mode, times),
-  parts: parts.map((legs) => lineOfLegs(legs, mode, times)).filter(({ metres }) => metres > 0),
+const tripOf = (parts) => ({
+  ...lastOf(parts),
+  from: parts[0].from,
+  start: parts[0].start,
+  whole: { from: parts[0].whole.from, to: lastOf(parts).whole.to },
+  isOn: parts.some(({ isOn }) => isOn),
+  ...Object.fromEntries(
+    ['metres', 'straightMetres', 'hundredths', 'claimed'].map((figure) => [
+      figure,
+      sumOf(parts, figure),
+    ]),
+  ),
+  parts,
 });
 
-/** Returns the trips, and the doubts as trips of the mode "unconfirmed", in order. */
-export function tripsWithin({ trips, doubts }, times) {
-  const undatable = gapsOf(trips)
+function unconfirmedTrip({ from, to, metres, reason }, times, switches) {
+  const line = {
+    ...cutTo({ from, to }, times),
+    whole: { from, to },
+    mode: 'unconfirmed',
+    reason,
+    metres,
+    straightMetres: 0,
+  };
+  return tripOf([withFigures({ ...line, isOn: switches.isOn(line) }, hundredthsOf(metres))]);
+}
+
+/** Returns the trips in order. Travel is on only if it is by every one of `choiceLists`. */
+export function tripsWithin(reading, times, choiceLists) {
+  const edges = choiceLists.flat().flatMap(({ from, to }) => [from, to]);
+  const switches = {
+    edges: [...new Set(edges)].sort((a, b) => a - b),
+    isOn: (travel) => choiceLists.every((choices) => isOnBy(choices, travel)),
+  };
+  const undatable = gapsOf(reading.trips)
     .filter((leg) => isUndatable(leg, times) && leg.metres >= NOTABLE_M)
     .map((leg) => ({ ...silenceOf(leg), metres: leg.metres, reason: 'undated' }));
-  const unconfirmed = [...doubts, ...undatable]
+  const doubts = [...reading.doubts, ...undatable];
+  const trips = [];
+  let counted = 0;
+
+  // Rounding the running total makes the lines add up to the rounded whole.
+  function count(part, isUnderWay) {
+    const before = hundredthsOf(counted);
+    counted += part.metres;
+    return withFigures({ ...part, isUnderWay }, hundredthsOf(counted) - before);
+  }
+
+  for (const trip of reading.trips) {
+    const parts = partsWithin(trip, times, switches);
+    const metres = sumOf(parts, 'metres');
+    if (counted + metres > MOST_KM * 1000) {
+      doubts.push({ ...tripOf(parts).whole, metres, reason: 'overLimit' });
+    } else if (parts.length > 0) {
+      trips.push(
+        tripOf(
+          parts.map((part) => count(part, trip === reading.underWay && part === lastOf(parts))),
+        ),
+      );
+    }
+  }
+  const unconfirmed = doubts
     .filter((doubt) => overlaps(doubt, times))
-    .map(({ metres, reason, ...span }) =>
-      lineOf(span, times, { mode: 'unconfirmed', metres, reason }),
-    );
-  return [...trips.map((trip) => cutTrip(trip, times)), ...unconfirmed]
-    .filter(({ metres }) => metres >= LEAST_TRIP_M)
-    .sort((a, b) => a.from - b.from);
+    .map((doubt) => unconfirmedTrip(doubt, times, switches));
+  return [...trips, ...unconfirmed].sort((a, b) => a.from - b.from);
 }
+
+export const claimedKmOf = (trips) => sumOf(trips, 'claimed') / 100;

@@ -10,6 +10,7 @@ import { IconAction } from '../../components/IconAction';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, radius, space } from '../../constants/theme';
 import { dayOf } from '../../domain/calendar';
+import { leavesOutWalking } from '../../domain/trips/tripChoices';
 import { wallOf } from '../../domain/zones';
 import { useShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
@@ -24,6 +25,11 @@ function Elapsed({ shift: { startAt, endAt, zone } }) {
   const { time, dayAndTime } = timesIn(zone);
   const label = home.since((dayOf(wallOf(startAt, zone)) === today ? time : dayAndTime)(startAt));
   return <Figure tone="blue" label={label} value={elapsed} testID="elapsed" {...cappedText} />;
+}
+
+function distanceLabel({ kmEdited, tripChoices }) {
+  if (kmEdited) return home.typedDistance;
+  return leavesOutWalking(tripChoices) ? home.drivenDistance : home.distance;
 }
 
 export function RunningCard({ shift, onEdit }) {
@@ -41,7 +47,7 @@ export function RunningCard({ shift, onEdit }) {
         <Elapsed shift={shift} />
         <Figure
           tone="amber"
-          label={shift.kmEdited ? home.typedDistance : home.distance}
+          label={distanceLabel(shift)}
           value={strings.figures.inKm(shift.km)}
           testID="live-km"
           {...cappedText}

@@ -6,9 +6,10 @@ import { inKm } from '../../components/figures';
 import { Notice } from '../../components/Notice';
 import { ValueRow } from '../../components/ValueRow';
 import { kmSum, kmText } from '../../domain/decimals';
-import { typedKmOf, withKmReset, withTripChoices, withTypedKm } from '../../domain/shiftForm';
+import { kmSinceTyped, typedKmOf, withKmReset, withTypedKm } from '../../domain/kmCorrections';
 import { isFarFromGps } from '../../domain/shiftKm';
 import { isRunning } from '../../domain/shiftTimes';
+import { withSwitched, withWalkingSwitched } from '../../domain/trips/tripChoices';
 import { useReadShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
 import { KmField } from './KmField';
@@ -16,29 +17,48 @@ import { TripList } from './TripList';
 
 const text = strings.shift;
 
+const isSwitched = ({ mode, claimed, hundredths }) =>
+  claimed !== (mode === 'unconfirmed' ? 0 : hundredths);
+
 function changeNote({ startAt, endAt }, shift, gpsKm) {
   const isRetimed = startAt !== shift.startAt || endAt !== shift.endAt;
   if (isRunning(shift) || inKm(gpsKm) === inKm(shift.gpsKm)) return undefined;
   return (isRetimed ? text.retimed : text.remeasured)(inKm(shift.gpsKm));
 }
 
-/** `gps` is the measurement for the form's times and switches, and `km` the figure to be saved. */
-export function KilometresCard({ form, gps, km, shift }) {
+/** `correct(change)` applies a change of switches to the form's values. */
+export function KilometresCard({ form, shift, track, correct }) {
   const readShiftTime = useReadShiftTime();
   const { values, setValues } = form;
+  const { gps, km } = form.reading;
   const type = (figure) => setValues(withTypedKm(values, figure, readShiftTime()));
-  const changeChoices = useCallback(
-    (change) => setValues((now) => withTripChoices(now, change(now.tripChoices))),
-    [setValues],
+  const switchLine = useCallback(
+    (line) => correct((now) => ({ ...now, tripChoices: withSwitched(now.tripChoices, line) })),
+    [correct],
   );
+  const switchWalking = (isOn, walks) =>
+    correct((now) => ({
+      ...now,
+      tripChoices: withWalkingSwitched(now.tripChoices, isOn, walks),
+      leavesOutWalking: !isOn,
+    }));
+  const isTyped = values.km !== null;
   const typed = typedKmOf(values);
   const isSettled = typed !== undefined && !isRunning(values);
-  const since = isSettled && values.kmTypedAt !== null ? gps.kmSince(values.kmTypedAt) : 0;
+  const since = isSettled ? kmSinceTyped(values, gps, track) : 0;
   const hasSince = kmText(since) !== kmText(0);
-  const isReset = values.km === null && values.tripChoices.length === 0 && km === kmText(gps.gpsKm);
+  const isReset = !isTyped && km === kmText(gps.gpsKm) && !gps.trips.some(isSwitched);
 
   return (
     <Card title={strings.figures.km}>
+      <TripList
+        {...{ gps, isTyped }}
+        km={isTyped ? typed : km}
+        startAt={values.startAt}
+        zone={shift.zone}
+        onSwitch={switchLine}
+        onSwitchWalking={switchWalking}
+      />
       <KmField {...{ form, km }} onType={type} />
       {hasSince && (
         <ActionButton
@@ -58,21 +78,14 @@ export function KilometresCard({ form, gps, km, shift }) {
         detail={gps.measured ? changeNote(values, shift, gps.gpsKm) : undefined}
         value={gps.measured ? inKm(gps.gpsKm) : text.notMeasured}
       />
-      {gps.measured && (
+      {gps.measured && !isReset && (
         <ActionButton
+          mode="text"
           icon="restore"
           label={text.resetKm}
-          disabled={isReset}
           onPress={() => setValues(withKmReset(values))}
         />
       )}
-      <TripList
-        trips={gps.trips}
-        untracked={gps.untracked}
-        startAt={values.startAt}
-        zone={shift.zone}
-        onChange={changeChoices}
-      />
     </Card>
   );
 }

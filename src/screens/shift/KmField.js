@@ -14,7 +14,7 @@ export function KmField({ form, km, onType }) {
   return (
     <TextField
       label={strings.shift.km}
-      hint={running ? strings.shift.typedWhileRunning : undefined}
+      hint={running && field.value !== null ? strings.shift.typedWhileRunning : undefined}
       {...NUMERIC}
       {...field}
       value={givesWay ? '' : km}

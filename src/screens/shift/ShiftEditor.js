@@ -4,14 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
-import { Figure } from '../../components/Figure';
 import { FormFooter } from '../../components/form/FormFooter';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { cappedText } from '../../constants/theme';
 import { earlierEnds } from '../../domain/endOffers';
 import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { figuresFor } from '../../domain/shiftKm';
@@ -19,7 +17,7 @@ import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
-import { useMoney } from '../../hooks/useMoney';
+import { useCorrection } from '../../hooks/useCorrection';
 import { useNow } from '../../hooks/useNow';
 import { useShiftDraft } from '../../hooks/useShiftDraft';
 import { useReadShiftTime } from '../../hooks/useShiftTime';
@@ -28,6 +26,7 @@ import { selectActivityTypes, selectSettings } from '../../store/logSlice';
 import { noticeShown, orNotify } from '../../store/noticeSlice';
 import { removeShift, saveShift } from '../../store/shiftActions';
 import { ActivitiesCard } from './ActivitiesCard';
+import { FooterFigures } from './FooterFigures';
 import { KilometresCard } from './KilometresCard';
 import { RatesCard } from './RatesCard';
 import { TimeCard } from './TimeCard';
@@ -38,7 +37,6 @@ const TIME_FIELDS = ['clientId', 'startAt', 'endAt', 'breakMinutes'];
 
 export function ShiftEditor({ record, isNew, onBack }) {
   const dispatch = useDispatch();
-  const money = useMoney();
   const { roundingMinutes } = useSelector(selectSettings);
   const types = useSelector(selectActivityTypes);
   // `record` follows the database, and loses its shift on delete. The form keeps its first view.
@@ -78,6 +76,10 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const draft = useShiftDraft(form, isNew ? undefined : shift.id);
   const running = isRunning(form.values);
   const { gps, km } = form.reading;
+  const correct = useCorrection(form, track);
+  // Trips are what a worker has to check, so they come first. The order then stays as it opened.
+  const [hasTrips] = useState(gps.trips.length > 0);
+  const kilometres = <KilometresCard {...{ form, shift, track, correct }} />;
   const now = useNow((time) => startOfClockMinute(shiftTime(track, time)));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
   const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
@@ -91,29 +93,22 @@ export function ShiftEditor({ record, isNew, onBack }) {
       title={isNew ? text.newTitle : running ? text.runningTitle : text.title}
       onBack={onBack}
       footer={
-        <FormFooter form={form}>
-          <Figure
-            centred={false}
-            variant="title"
-            tone="green"
-            testID="earnings"
-            {...cappedText}
-            label={running ? text.earningsSoFar : strings.figures.earnings}
-            value={pay ? money.amount(pay.cents) : strings.common.unknown}
-          />
+        <FormFooter form={form} childrenWidth={220}>
+          <FooterFigures pay={pay} isRunning={running} />
         </FormFooter>
       }
     >
       {draft.wasRestored && <Notice tone="blue" text={text.restored} />}
+      {hasTrips && kilometres}
       <TimeCard
-        {...{ now, isNew }}
+        {...{ now, isNew, correct }}
         fields={Object.fromEntries(TIME_FIELDS.map((name) => [name, form.field(name)]))}
         setValues={form.setValues}
         shift={opened.shift}
         offers={running || isNew ? [] : earlierEnds(form.values, gps.trips)}
         paidMinutes={pay?.minutes}
       />
-      <KilometresCard {...{ form, gps, km, shift }} />
+      {!hasTrips && kilometres}
       <RatesCard hourlyRate={form.field('hourlyRate')} kmRate={form.field('kmRate')} />
       <ActivitiesCard
         types={types}

@@ -29,7 +29,7 @@ function describeOverlap(other) {
 
 /** `fields` are the form's, `shift` is as the form opened it, and `now` is by its clock. */
 export const TimeCard = memoByValue(function TimeCard(props) {
-  const { fields, setValues, shift, offers, paidMinutes, now, isNew } = props;
+  const { fields, setValues, correct, shift, offers, paidMinutes, now, isNew } = props;
   const settings = useSelector(selectSettings);
   const values = { startAt: fields.startAt.value, endAt: fields.endAt.value };
   const { zone } = shift;
@@ -44,13 +44,13 @@ export const TimeCard = memoByValue(function TimeCard(props) {
 
   function changeClient(clientId) {
     const client = clients.find(({ id }) => id === clientId);
-    setValues((form) => withClient(form, client, settings));
+    setValues((form) => withClient(form, client, { settings, saved: shift }));
   }
   const changeStart = (startAt) =>
-    setValues((form) =>
+    correct((form) =>
       isNew ? withStartAndEndDay(form, startAt, zone) : withTimes(form, { startAt }, zone),
     );
-  const changeEnd = (endAt) => setValues((form) => withTimes(form, { endAt }, zone));
+  const changeEnd = (endAt) => correct((form) => withTimes(form, { endAt }, zone));
 
   return (
     <Card title={text.timeCard}>
@@ -58,6 +58,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
         label={text.client}
         options={clientOptions(clients)}
         value={fields.clientId.value}
+        hint={fields.clientId.value === shift.clientId ? undefined : text.ratesRefilled}
         onChange={changeClient}
       />
       <MomentField label={text.start} zone={zone} {...fields.startAt} onChange={changeStart} />

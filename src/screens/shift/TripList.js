@@ -1,61 +1,90 @@
-import { useState } from 'react';
+import { Big } from 'big.js';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { withWalkingSwitched } from '../../domain/trips/tripChoices';
+import { inKm } from '../../components/figures';
+import { kmText } from '../../domain/decimals';
+import { dayLines, firstLines } from '../../domain/trips/dayLines';
+import { claimedKmOf } from '../../domain/trips/tripsWithin';
 import { strings } from '../../i18n/strings';
+import { ListLine, Ruled } from './ListLine';
 import { TripRow, UntrackedRow } from './TripRow';
 
 const text = strings.trips;
 
-/** A long list begins with this many lines, so that the rest of the form stays near. */
-const FIRST_LINES = 6;
+/** What lies between the trips that are on and the figure `km`, so that the list adds up. */
+function Difference({ km, chosenKm, isTyped }) {
+  const amount = Big(km).minus(kmText(chosenKm));
+  if (amount.eq(0)) return null;
+  const kind = amount.gt(0) ? 'added' : 'takenOff';
+  return (
+    <Ruled>
+      <ListLine
+        isOn
+        testID="difference"
+        icon={isTyped ? 'pencil-outline' : 'history'}
+        title={text.differences[isTyped ? kind : 'earlierMeter']}
+        figure={`${amount.gt(0) ? '+' : '−'}${inKm(amount.abs())}`}
+      />
+    </Ruled>
+  );
+}
 
-/** `onChange` is given a function from the old choices to the new. */
-export function TripList({ trips, untracked, startAt, zone, onChange }) {
+/** `km` is undefined while what is typed cannot be read. */
+export function TripList({ gps, km, isTyped, startAt, zone, onSwitch, onSwitchWalking }) {
   const [showsAll, setShowsAll] = useState(false);
-  const lines = [...trips, ...untracked].sort((a, b) => a.from - b.from);
+  // A line that showed because it was off must not vanish under the thumb that switches it on.
+  const [switched, setSwitched] = useState([]);
+  const switchLine = useCallback(
+    (line) => {
+      setSwitched((others) => [...others, line]);
+      onSwitch(line);
+    },
+    [onSwitch],
+  );
+  const lines = dayLines(gps, startAt);
   if (lines.length === 0) return null;
 
-  const hidden = showsAll || lines.length <= FIRST_LINES + 2 ? 0 : lines.length - FIRST_LINES;
-  const walks = trips.filter(({ mode }) => mode === 'foot');
+  const shown = showsAll ? lines : firstLines(lines, switched);
+  const walks = gps.trips.filter(({ mode }) => mode === 'foot');
   const countsWalking = walks.some(({ isOn }) => isOn);
 
   return (
     <>
-      <AppText variant="strong" role="heading" aria-level={3}>
-        {text.title}
-      </AppText>
+      {gps.trips.length > 0 && <AppText tone="muted">{text.purpose}</AppText>}
       <View>
-        {lines
-          .slice(0, lines.length - hidden)
-          .map((line) =>
-            line.cause ? (
-              <UntrackedRow key={line.cause + line.from} span={line} {...{ startAt, zone }} />
-            ) : (
-              <TripRow
-                key={line.mode + line.whole.from}
-                trip={line}
-                {...{ startAt, zone }}
-                onChange={onChange}
-              />
-            ),
-          )}
+        {shown.map((line) =>
+          line.cause ? (
+            <UntrackedRow key={line.cause + line.from} span={line} {...{ startAt, zone }} />
+          ) : (
+            <TripRow
+              key={line.mode + line.whole.from}
+              trip={line}
+              {...{ startAt, zone }}
+              onSwitch={switchLine}
+            />
+          ),
+        )}
+        {shown.length < lines.length && (
+          <ActionButton
+            mode="text"
+            icon="chevron-down"
+            label={text.showAll(
+              lines.length - shown.length,
+              inKm(claimedKmOf(lines.filter((line) => !shown.includes(line)))),
+            )}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        {km !== undefined && <Difference {...{ km, isTyped }} chosenKm={gps.chosenKm} />}
       </View>
-      {hidden > 0 && (
-        <ActionButton
-          mode="text"
-          icon="chevron-down"
-          label={text.showAll(hidden)}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
       {walks.length > 0 && (
         <ActionButton
           icon="walk"
           label={countsWalking ? text.leaveOutWalking : text.countWalking}
-          onPress={() => onChange((choices) => withWalkingSwitched(choices, !countsWalking))}
+          onPress={() => onSwitchWalking(!countsWalking, walks)}
         />
       )}
     </>

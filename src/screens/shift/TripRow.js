@@ -1,25 +1,21 @@
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText';
+import { inKm } from '../../components/figures';
 import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { memoByValue } from '../../components/memoByValue';
-import { Fill } from '../../components/Row';
-import { DrawnSwitch } from '../../components/SettingRow';
 import { Touchable } from '../../components/Touchable';
 import { space } from '../../constants/theme';
-import { withTripSwitched } from '../../domain/trips/tripChoices';
+import { hundredthsText } from '../../domain/decimals';
+import { NOTABLE_M } from '../../domain/meter';
 import { strings } from '../../i18n/strings';
+import { ListLine, Ruled } from './ListLine';
 
 const text = strings.trips;
 
 const ICONS = { vehicle: 'car-outline', foot: 'walk', unconfirmed: 'help-circle-outline' };
-
-/** A shorter straight line is not worth a word. */
-const NOTABLE_M = 200;
-
-const roughKm = (metres) => strings.figures.inKm((metres / 1000).toFixed(1));
 
 function timesOf({ from, to }, startAt, zone) {
   const { timeFrom } = timesIn(zone);
@@ -27,76 +23,94 @@ function timesOf({ from, to }, startAt, zone) {
   return to === Infinity ? strings.home.since(start) : `${start}–${timeFrom(from, to)}`;
 }
 
-function Line({ icon, isOn, times, caption, trailing, children, ...props }) {
-  const Frame = props.onPress ? Touchable : View;
-  const borderColor = useTheme().palette.divider;
+function figureOf({ hundredths, claimed, isOn }) {
+  const all = strings.figures.inKm(hundredthsText(hundredths));
+  return isOn && claimed < hundredths ? text.partOf(hundredthsText(claimed), all) : all;
+}
+
+const captionOf = ({ doubt, straightMetres }) =>
+  text.doubts[doubt] ??
+  (straightMetres >= NOTABLE_M ? text.straight(inKm(straightMetres / 1000)) : undefined);
+
+function Travel({ line, startAt, zone, onSwitch, ...props }) {
   return (
-    <Frame style={[styles.line, { borderColor }]} {...props}>
-      <Icon name={icon} tone={isOn ? 'blue' : 'muted'} />
-      <Fill>
-        <AppText variant="strong" tone={isOn ? 'text' : 'muted'}>
-          {times}
-        </AppText>
-        <View style={styles.facts}>{children}</View>
-        {caption && (
-          <AppText variant="caption" tone="muted">
-            {caption}
-          </AppText>
+    <ListLine
+      title={timesOf(line, startAt, zone)}
+      figure={figureOf(line)}
+      caption={captionOf(line)}
+      isOn={line.isOn}
+      onPress={() => onSwitch(line)}
+      {...props}
+    />
+  );
+}
+
+function Stay({ words, stay, style }) {
+  return (
+    <AppText variant="caption" tone="muted" testID="stay" style={[styles.stay, style]}>
+      {words(stay)}
+    </AppText>
+  );
+}
+
+/** A trip, under the stay before it. One with parts opens to show them. */
+export const TripRow = memoByValue(function TripRow({ trip, ...shared }) {
+  const [isOpen, setOpen] = useState(false);
+  const { mode, parts, stay } = trip;
+  const stops = parts.slice(1).filter((part) => part.stay).length;
+  return (
+    <>
+      {stay && (
+        <Ruled>
+          <Stay words={text.stayed} stay={stay} style={styles.parts} />
+        </Ruled>
+      )}
+      <Ruled>
+        <Travel testID="trip" line={trip} icon={ICONS[mode]} label={text.modes[mode]} {...shared} />
+        {parts.length > 1 && (
+          <View style={styles.parts}>
+            <Touchable
+              aria-expanded={isOpen}
+              testID="open-parts"
+              style={styles.opener}
+              onPress={() => setOpen(!isOpen)}
+            >
+              <AppText tone="blue" style={styles.shrinks}>
+                {stops > 0 ? text.stops(stops) : text.parts(parts.length)}
+              </AppText>
+              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="blue" size={20} />
+            </Touchable>
+            {isOpen &&
+              parts.map((part, i) => (
+                <Fragment key={part.whole.from}>
+                  {i > 0 && part.stay && <Stay words={text.stopped} stay={part.stay} />}
+                  <Travel testID="part" line={part} label={text.part(i + 1)} {...shared} />
+                </Fragment>
+              ))}
+          </View>
         )}
-      </Fill>
-      {trailing}
-    </Frame>
+      </Ruled>
+    </>
   );
-}
-
-function Trip({ trip, startAt, zone, onChange }) {
-  const { mode, metres, straightMetres, reason, isOn } = trip;
-  const times = timesOf(trip, startAt, zone);
-  const straight = straightMetres >= NOTABLE_M ? text.straight(roughKm(straightMetres)) : undefined;
-  const caption = text.reasons[reason] ?? straight;
-  return (
-    <Line
-      testID="trip"
-      role="switch"
-      aria-checked={isOn}
-      label={[times, text.modes[mode], roughKm(metres)].join(' · ')}
-      accessibilityHint={caption}
-      icon={ICONS[mode]}
-      {...{ isOn, times, caption }}
-      trailing={<DrawnSwitch value={isOn} />}
-      onPress={() => onChange((choices) => withTripSwitched(choices, trip, !isOn))}
-    >
-      <AppText tone="muted">{`${text.modes[mode]} · `}</AppText>
-      <AppText variant="strong" tone={isOn ? 'amber' : 'muted'}>
-        {roughKm(metres)}
-      </AppText>
-    </Line>
-  );
-}
-
-export const TripRow = memoByValue(Trip);
+});
 
 export function UntrackedRow({ span, startAt, zone }) {
   return (
-    <Line
-      testID="untracked"
-      accessible
-      icon="crosshairs-off"
-      times={timesOf(span, startAt, zone)}
-      caption={text.causes[span.cause]}
-    >
-      <AppText tone="muted">{text.untracked}</AppText>
-    </Line>
+    <Ruled>
+      <ListLine
+        testID="untracked"
+        icon="crosshairs-off"
+        title={timesOf(span, startAt, zone)}
+        label={text.untracked}
+        caption={text.causes[span.cause]}
+      />
+    </Ruled>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap' },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xs,
-    paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  stay: { paddingVertical: space.xs },
+  parts: { paddingLeft: space.xl + space.xs },
+  opener: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.sm },
+  shrinks: { flexShrink: 1 },
 });

@@ -1,4 +1,6 @@
 // Reads and writes the active shift's track, and keeps the shift's kilometres in step with it.
+import isEqual from 'fast-deep-equal';
+
 import { inTransaction, withDb } from '../../db/connection';
 import { savePoints } from '../../db/points';
 import { getActiveShift, updateShift } from '../../db/shifts';
@@ -31,7 +33,7 @@ export async function saveRecord(db, { shift, track, pointChanges }, changes = {
   await saveTrack(db, shift.id, track);
   const changed = { ...shift, ...changes };
   const fields = { ...changes, ...measuredFigures(changed, measureShift(changed, track)) };
-  if (Object.keys(fields).some((name) => fields[name] !== shift[name])) {
+  if (Object.keys(fields).some((name) => !isEqual(fields[name], shift[name]))) {
     await updateShift(db, shift.id, fields);
   }
   return { shift: { ...shift, ...fields }, track };

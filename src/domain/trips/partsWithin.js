@@ -1,0 +1,55 @@
+// Cuts a trip's parts to a shift's times, and again wherever a switch begins or ends inside one.
+import { groupRuns, lastOf, sumOf } from '../lists';
+import { cutTo } from '../time';
+import { metresWithin, spanOf } from './legMetres';
+
+/** Less than this left of a part is nothing. */
+const LEAST_PART_M = 10;
+/** Late fixes, or a newer meter, can move a trip's end by this much past its switch. */
+const SLIVER_M = 60;
+
+function piecesOf(leg, mode, { edges, isOn }) {
+  const span = spanOf(leg);
+  // A trip in a silence is known only by when it had been made.
+  if (leg.gap?.isTimed === false)
+    return [{ whole: span, isOn: isOn({ mode, whole: { from: leg.to - 1, to: leg.to } }) }];
+  const cuts = [span.from, ...edges.filter((time) => time > span.from && time < span.to), span.to];
+  const spans = cuts.slice(1).map((to, i) => ({ from: cuts[i], to }));
+  const lengths = spans.map((whole) => metresWithin(leg, whole));
+  const longest = spans[lengths.indexOf(Math.max(...lengths))];
+  return spans.map((whole, i) => ({
+    whole,
+    isOn: isOn({ mode, whole: lengths[i] < SLIVER_M ? longest : whole }),
+  }));
+}
+
+/** `switches` has their sorted `edges`, and `isOn(travel)`. `whole` keeps a part's uncut times. */
+export const partsWithin = ({ mode, parts }, times, switches) =>
+  parts
+    .map((legs) =>
+      legs.flatMap((leg) =>
+        piecesOf(leg, mode, switches).map((piece) => ({
+          ...piece,
+          leg,
+          metres: metresWithin(leg, cutTo(piece.whole, times)),
+        })),
+      ),
+    )
+    .flatMap((pieces) => groupRuns(pieces, (a, b) => a.isOn === b.isOn))
+    .map((pieces) => {
+      const [first, last] = [pieces[0], lastOf(pieces)];
+      return {
+        ...cutTo({ from: Math.max(first.whole.from, first.leg.from), to: last.whole.to }, times),
+        whole: { from: first.whole.from, to: last.whole.to },
+        start: first.leg.start,
+        end: last.leg.end,
+        mode,
+        isOn: first.isOn,
+        metres: sumOf(pieces, 'metres'),
+        straightMetres: sumOf(
+          pieces.filter(({ leg }) => leg.gap),
+          'metres',
+        ),
+      };
+    })
+    .filter(({ metres }) => metres >= LEAST_PART_M);
