@@ -151,3 +151,35 @@ describe('a log of schema version 2', () => {
     shows(/^Add the 1\.0\d km measured since/);
   });
 });
+
+describe('a log of schema version 2, with switches', () => {
+  const open = () =>
+    openApp({
+      now: Date.parse('2026-10-11T23:13:17Z'),
+      databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-2-switches.db')),
+    });
+
+  test('keeps the same travel off, though a jam is now part of its drive', async () => {
+    const phone = await open();
+    await phone.tap('Shifts');
+    await phone.tap(/3\.02 km/);
+    expect(typedIn('Km')).toBe('3.02');
+    expect(screen.getByLabelText(/Vehicle · 3\.0\d of 6\.00 km$/)).toBeChecked();
+    expect(screen.getByLabelText(/Vehicle · 4\.00 km$/)).not.toBeChecked();
+  });
+
+  test('keeps typed km, which a switch then moves', async () => {
+    const phone = await open();
+    await phone.tap('Shifts');
+    await phone.tap(/9\.00 km/);
+    await phone.tap(/Vehicle · 2\.00 km$/);
+    expect(typedIn('Km')).toBe('7.00');
+  });
+
+  test('keeps a draft’s switch on the trip that was under way, to its end', async () => {
+    const phone = await open();
+    await phone.travel(step.journey({ origin: { lat: -37.6345, lon: 144.96 } }).drive(3000).fixes);
+    await step.stopShift(phone);
+    expect(typedIn('Km')).toBe('1.50');
+  });
+});

@@ -1,3 +1,5 @@
+import { upgradeTripChoices } from './upgradeTripChoices';
+
 // Migration n is entry n - 1, and `user_version` holds the last one applied.
 // Released entries never change: add a new one.
 const MIGRATIONS = [
@@ -123,4 +125,5 @@ export const versionOf = async (db) => (await db.getFirstAsync('PRAGMA user_vers
 export async function migrate(db, from, to, zone) {
   await db.execAsync(`${MIGRATIONS.slice(from, to).join('\n')}; PRAGMA user_version = ${to};`);
   if (from < 2 && to >= 2) await db.runAsync('UPDATE shifts SET zone = ?', [zone]);
+  if (from === 2 && to >= 3) await upgradeTripChoices(db);
 }
