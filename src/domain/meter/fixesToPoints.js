@@ -124,7 +124,7 @@ export function thinLate(points, fixes) {
     if (last?.t === fix.t || repeatsRecent(thinner, fix)) continue;
     const after = points[next];
     const hasRoom =
-      !after || (secondsBetween(fix, after) >= INTERVAL_S && isBeyondNoise(fix, after));
+      !after || secondsBetween(fix, after) >= (isBeyondNoise(fix, after) ? INTERVAL_S : WITNESS_S);
     const isStale = last && secondsBetween(last, fix) > STILL_INTERVAL_S + SILENCE_S;
     if (isStale || !last || (hasRoom && isWorthKeeping(thinner, fix))) {
       const step = keep(thinner, fix, Boolean(last) && isBeyondNoise(thinner.seen, fix));

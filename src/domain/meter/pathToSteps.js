@@ -11,6 +11,7 @@ import {
   OUTDOORS_M,
   paceBetween,
   secondsBetween,
+  SILENCE_S,
   stepMetres,
 } from './geometry';
 
@@ -64,10 +65,16 @@ function trailTo(anchor, trail, point) {
   });
 }
 
-/** A vehicle clears the premises in moments, so an earlier point in poor signal was drift. */
-function withoutDrift(trail, point) {
+function withoutDrift({ anchor, trail }, point) {
   const last = lastOf(trail);
-  if (!last || paceBetween(last, point) < FAST_MPS) return trail;
+  if (!last) return trail;
+  // A point beside the anchor, at which the phone went on resting, is no part of the way out.
+  const wasAtRest =
+    secondsBetween(last, point) > SILENCE_S &&
+    metresBetween(anchor, last) < 2 * stepMetres(anchor, last);
+  if (wasAtRest) return trail.slice(0, -1);
+  if (paceBetween(last, point) < FAST_MPS) return trail;
+  // A vehicle clears the premises in moments, so an earlier point in poor signal was drift.
   return trail.filter(
     (passed) =>
       passed === last ||
@@ -96,7 +103,7 @@ function credit(odometer, points) {
  */
 export function advance(odometer, point) {
   const { anchor } = odometer;
-  const trail = withoutDrift(odometer.trail, point);
+  const trail = withoutDrift(odometer, point);
   const wayOut = [...trailTo(anchor, trail, point), point];
   if (hasLeft(odometer, point)) {
     if (isLeaving(odometer)) return credit(odometer, [...trail, point]);

@@ -9,18 +9,9 @@
 //   going        on the last leg, what is needed to tell whether the next step ends a halt
 import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
-import {
-  FAST_MPS,
-  isGap,
-  metresBetween,
-  noiseMetres,
-  NOTABLE_M,
-  paceBetween,
-  secondsBetween,
-  SIGHTING_S,
-} from './geometry';
+import { FAST_MPS, isGap, metresBetween, NOTABLE_M, secondsBetween, SIGHTING_S } from './geometry';
+import { goingAfter } from './halts';
 import { TOWN_MPS } from './links';
-import { PACE_RATIO } from './pointsToClusters';
 
 /** The mean pace of a walk, with its short waits. */
 const WALK_MPS = { least: 0.85, most: 1.8 };
@@ -28,8 +19,6 @@ const WALK_MPS = { least: 0.85, most: 1.8 };
 export const DRIVE_M = 200;
 /** A longer pause ends a trip. Red lights and pick-ups are shorter. */
 export const STAY = 4.5 * MINUTE;
-/** A minute's halt costs this much, less what the step before it may hide. */
-const HALT_S = 55;
 /** A still phone's last sighting is old, so setting off is dated from the first point on the way. */
 const FIRST_STEP = 5 * SECOND;
 /** A longer gap at a walking pace is as likely to be a drive and a stay. */
@@ -52,26 +41,13 @@ function spreadOverMinutes(metres, from, to) {
   return byMinute;
 }
 
-/** A halt is time lost against the pace before. Noise can split it over several short steps. */
-function goingAfter(before, { start, end }) {
-  const pace = Math.max(paceBetween(start, end), (before?.pace ?? 0) / PACE_RATIO);
-  const since = before?.since ?? start;
-  const seconds = secondsBetween(since, end);
-  const lost = before ? seconds - metresBetween(since, end) / before.pace : 0;
-  const isAfterHalt = lost >= HALT_S - (before?.hides ?? 0);
-  const mayBeHalting =
-    !isAfterHalt && lost > seconds / 2 && metresBetween(since, end) < 2 * noiseMetres(since, end);
-  const hides = pace < FAST_MPS ? 0 : Math.min(secondsBetween(start, end), HALT_S / 2);
-  return { isAfterHalt, going: mayBeHalting ? { ...before, since } : { pace, hides } };
-}
-
 /** Whatever the error of its two ends, and any wait between them. */
 const isFasterThanWalking = (a, b) =>
   metresBetween(a, b) - (a.accuracy + b.accuracy) / 2 > WALK_MPS.most * secondsBetween(a, b);
 
 function legOf(step, last) {
   const { start, end, setOffAt } = step;
-  const { isAfterHalt, going } = goingAfter(last?.going, step);
+  const { isAfterHalt, going } = goingAfter(last?.gap ? null : last?.going, step);
   const metres = metresBetween(start, end);
   const pace = paceOf({ metres, from: setOffAt, to: end.t });
   const isSilent = isGap({ ...start, t: end.previousAt }, end);

@@ -1,0 +1,30 @@
+// Tells a halt from slow going. A halt is time lost against the pace before it.
+import { FAST_MPS, metresBetween, noiseMetres, paceBetween, secondsBetween } from './geometry';
+import { PACE_RATIO } from './pointsToClusters';
+
+/** A minute's halt costs this much, less what the step before it may hide. */
+const HALT_S = 55;
+
+/** `before` is the `going` that the last step left, if that was seen. */
+export function goingAfter(before, { start, end }) {
+  const [pace, seconds] = [paceBetween(start, end), secondsBetween(start, end)];
+  const going = {
+    // One creeping step must not make the halt after it look like going on.
+    pace: Math.max(pace, (before?.pace ?? 0) / PACE_RATIO),
+    hides: pace < FAST_MPS ? 0 : Math.min(seconds, HALT_S / 2),
+  };
+  if (!before) return { isAfterHalt: seconds >= HALT_S, going };
+
+  const since = before.since ?? start;
+  const [metres, taken] = [metresBetween(since, end), secondsBetween(since, end)];
+  const noise = noiseMetres(since, end);
+  // A walker leaves a point at each noise's length, so the rest of a long step was made after it.
+  const leapsAway =
+    before.pace < FAST_MPS && metres > PACE_RATIO * noise && end.previousAt > since.t;
+  const onward = leapsAway ? noise : metres;
+  const lost = taken - onward / before.pace;
+  const isAfterHalt = lost >= HALT_S - before.hides;
+  // Noise can split a halt over several short steps.
+  const mayBeHalting = !isAfterHalt && lost > taken / 2 && metres < 2 * noise;
+  return { isAfterHalt, going: mayBeHalting ? { ...before, since } : going };
+}
