@@ -1,4 +1,4 @@
-import { activityIcon } from '../constants/activityIcons';
+import { activityIcon } from '../constants/icons';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Fill, Row } from './Row';

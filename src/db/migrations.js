@@ -112,6 +112,7 @@ const MIGRATIONS = [
   `
   ALTER TABLE tracks RENAME COLUMN setBack TO correction;
   ALTER TABLE tracks RENAME COLUMN clock TO dating;
+  ALTER TABLE tracks ADD COLUMN quietSpells TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE shifts ADD COLUMN kmBasis TEXT;
   ALTER TABLE settings ADD COLUMN leavesOutWalking INTEGER NOT NULL DEFAULT 0;
   `,

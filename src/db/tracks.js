@@ -17,7 +17,7 @@ export async function readTrack(db, shift) {
     untracked: JSON.parse(untracked),
     stoppedAt,
     correction,
-    life,
+    life: { ...life, quietSpells: JSON.parse(life.quietSpells) },
   };
   if (isCurrentMeter(track.meter)) return { track };
   const rebuilt = rebuildMeter(await listPoints(db, shift.id), track.untracked);

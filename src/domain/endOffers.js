@@ -1,40 +1,91 @@
-// The ends that a shift's log supports, for a worker who did not tap Stop in time.
+// The ends that a shift's log observed, for a worker who did not tap Stop in time.
+import { dayOf } from './calendar';
+import { groupRuns, lastOf, sumOf } from './lists';
 import { isTooLong } from './shiftTimes';
-import { clockMinutesBetween, MINUTE } from './time';
+import { clockMinutesBetween, startOfClockMinute } from './time';
+import { shiftTime } from './tracking/shiftTime';
+import { quietSpellsOf } from './tracking/signOfLife';
+import { withStays } from './trips/dayLines';
+import { measureShift } from './trips/measurement';
+import { SLIVER_M } from './trips/partsWithin';
+import { wallOf } from './zones';
 
-const MOST_SET_OFFS = 3;
+/** Each has the `stay` before it, and the `mode` and `hundredths` of the travel up to the next. */
+const departuresIn = (measurement, startAt) =>
+  withStays(measurement, startAt).flatMap(({ parts }) => {
+    const moves = groupRuns(parts, (_, next) => next.setOffAt === undefined);
+    // A few steps to the car, or a shuffle in a queue, belong to the departure after them.
+    return groupRuns(moves, (move) => sumOf(move, 'metres') < SLIVER_M).map((some) => ({
+      at: lastOf(some)[0].setOffAt,
+      reason: 'setOff',
+      stay: some[0][0].stay,
+      mode: parts[0].mode,
+      hundredths: sumOf(some.flat(), 'hundredths'),
+    }));
+  });
+
+/** One for each day, so that a tap on the morning after does not hide the true one. */
+const lastActivitiesOf = (times, zone) =>
+  groupRuns(times, (a, b) => dayOf(wallOf(a, zone)) === dayOf(wallOf(b, zone))).map((day) => ({
+    at: lastOf(day),
+    reason: 'lastActivity',
+  }));
+
+/** Work that was logged after the last fix is the later sign. */
+const lastSignsOf = (life, times) =>
+  quietSpellsOf(life).map(({ from, to }) => ({
+    at: times.findLast((at) => at > from && at < to) ?? from,
+    reason: 'lastSign',
+  }));
+
+export const activitiesAfter = (activities, endAt) =>
+  activities.filter(({ at }) => clockMinutesBetween(endAt, at) > 0).length;
 
 /**
- * Returns `{ at, reason }`, latest first. None comes before logged work or after `until`. `lastFixAt`
- * is given where tracking went quiet, and `oldClockAt` and `phoneClockAt` where the clock was changed.
+ * Returns `{ at, reason, leftOutside }`, latest first and none after `until`. `leftOutside` counts
+ * the activities after it. `presents` are further offers, for a clock that was changed.
  */
 export function endOffers(
-  { startAt },
-  { trips, activities, until, lastFixAt, oldClockAt, phoneClockAt },
+  { startAt, zone },
+  { measurement, life, activities, until, presents = [] },
 ) {
-  const lastWorkAt = Math.max(startAt, ...activities.map(({ at }) => at));
+  const times = activities.map(({ at }) => at).sort((a, b) => a - b);
   const isPossible = ({ at }) =>
-    clockMinutesBetween(startAt, at) > 0 &&
-    at >= lastWorkAt &&
-    at <= until &&
-    !isTooLong(startAt, at);
-
-  const drives = trips.filter(({ mode }) => mode === 'vehicle');
-  const setOffs = drives
-    .map(({ from }, i) => ({ at: from, reason: i === drives.length - 1 ? 'lastSetOff' : 'setOff' }))
-    .filter(isPossible);
+    clockMinutesBetween(startAt, at) > 0 && at <= until && !isTooLong(startAt, at);
   return [
-    { at: oldClockAt, reason: 'oldClock' },
-    { at: phoneClockAt, reason: 'phoneClock' },
-    { at: lastFixAt, reason: 'lastSign' },
-    ...setOffs.slice(-MOST_SET_OFFS),
-    { at: lastWorkAt, reason: 'lastActivity' },
+    ...presents,
+    ...departuresIn(measurement, startAt),
+    ...lastActivitiesOf(times, zone),
+    ...lastSignsOf(life, times),
   ]
-    .filter((offer) => offer.at && isPossible(offer))
+    .filter(isPossible)
     .filter(({ at }, i, all) => all.findIndex((one) => !clockMinutesBetween(one.at, at)) === i)
+    .map((offer) => ({ ...offer, leftOutside: activitiesAfter(activities, offer.at) }))
     .sort((a, b) => b.at - a.at);
 }
 
-/** For a shift's form. An end that is hardly earlier than its own is not worth offering. */
-export const earlierEnds = (values, trips) =>
-  endOffers(values, { trips, activities: values.activities, until: values.endAt - 2 * MINUTE });
+/** For a running shift. */
+export function endsUpToNow({ shift, track, activities }, phoneTime) {
+  const now = shiftTime(track, phoneTime);
+  const presents =
+    now === phoneTime
+      ? []
+      : [
+          { at: now, reason: 'oldClock' },
+          { at: phoneTime, reason: 'phoneClock' },
+        ];
+  return endOffers(shift, {
+    measurement: measureShift(shift, track),
+    life: track.life,
+    activities,
+    presents,
+    until: Math.max(now, phoneTime),
+  });
+}
+
+/** For a shift's form. */
+export const earlierEnds = ({ startAt, endAt, activities }, { zone, measurement, life }) =>
+  endOffers(
+    { startAt, zone },
+    { measurement, life, activities, until: startOfClockMinute(endAt) - 1 },
+  );

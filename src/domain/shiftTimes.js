@@ -35,6 +35,7 @@ export const overlap = (a, b) =>
 export const isSlip = (shift, activities, now) =>
   now - shift.createdAt <= SLIP &&
   shift.startAt === shift.createdAt &&
+  shift.gpsKm === 0 &&
   activities.length === 0 &&
   shift.notes === '' &&
   !shift.kmEdited;

@@ -7,8 +7,9 @@ import { selectLiveTrack } from '../store/liveSlice';
 import { stop } from '../store/shiftActions';
 
 /**
- * The steps of Stop. `question` is null, "confirm", or the reason for asking when the shift ended,
- * and `isPicking` is set once the worker has chosen to give the end themselves.
+ * The steps of Stop. `question` is null, "confirm", or the reason for asking when the shift ended.
+ * `pickedEnd` is an offer that awaits confirming, and `isPicking` is set once the worker has chosen
+ * to give the end themselves.
  */
 export function useStopping(shift, onStopped) {
   const dispatch = useDispatch();
@@ -17,7 +18,11 @@ export function useStopping(shift, onStopped) {
   const [asked, setAsked] = useState(null);
   const [busyWith, setBusyWith] = useState(null);
   // A question left open when its shift ended must not greet the next one.
-  const { question = null, isPicking } = shift && asked?.shiftId === shift.id ? asked : {};
+  const {
+    question = null,
+    pickedEnd,
+    isPicking,
+  } = shift && asked?.shiftId === shift.id ? asked : {};
   const ask = (next, more) => setAsked({ shiftId: shift.id, question: next, ...more });
 
   // By way of an effect, so that `onStopped` knows what the worker is doing after the wait.
@@ -42,5 +47,14 @@ export function useStopping(shift, onStopped) {
       ? ask(stopQuestion(shift, selectLiveTrack(store.getState()), Date.now()))
       : stopAt();
 
-  return { question, isPicking, busy: busyWith === shift?.id, unsavedEnd, ask, begin, stopAt };
+  return {
+    question,
+    pickedEnd,
+    isPicking,
+    busy: busyWith === shift?.id,
+    unsavedEnd,
+    ask,
+    begin,
+    stopAt,
+  };
 }

@@ -2,8 +2,10 @@ const counted = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
 
 const hoursAndMinutes = (minutes) => `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 
-const stay = ({ minutes, isAtStart }) =>
-  `${minutes < 60 ? `${minutes} min` : hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
+const stay = ({ minutes, isHalt, isAtStart }) =>
+  `${isHalt ? 'Stopped' : 'Stayed'} ${minutes < 60 ? `${minutes} min` : hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
+
+const activityCount = (number) => (number === 1 ? '1 activity' : `${number} activities`);
 
 export const strings = {
   appName: 'Shift Log',
@@ -171,6 +173,8 @@ export const strings = {
     notStopped: (time) =>
       `The shift ended at ${time}, but could not be saved. Free some storage, and keep the app open.`,
     confirmStop: { title: 'Stop this shift?', message: 'You can correct its details afterwards.' },
+    leftRunning: (start) =>
+      `This shift is still running from ${start}. If it has ended, tap Stop and say when.`,
     discard: 'Discard: started by mistake',
     today: 'Today',
     draft: 'A shift has changes that were not saved.',
@@ -212,7 +216,8 @@ export const strings = {
   ending: {
     title: 'When did the shift end?',
     reasons: {
-      long: (start) => `It started ${start}, more than 12 hours ago.`,
+      earlier: (start) => `It started ${start}.`,
+      long: (start) => `It has been running since ${start}.`,
       tooLong: (start) => `It started ${start}, more than 24 hours ago.`,
       clockChanged: (start) => `It started ${start}, and the clock has been changed since.`,
       quiet: (start) =>
@@ -222,13 +227,15 @@ export const strings = {
     resume: 'Resume shift',
     stopNow: (length) => `Stop now, after ${length}`,
     offers: {
-      oldClock: (time) => `${time}, which is now by the clock it started on`,
-      phoneClock: (time) => `${time}, which is now by this phone’s clock`,
-      lastSign: (time) => `${time}, the last sign of the shift`,
-      lastActivity: (time) => `${time}, your last activity`,
-      lastSetOff: (time) => `${time}, when you last set off`,
-      setOff: (time) => `${time}, when you set off`,
+      oldClock: 'Now, by the clock it started on',
+      phoneClock: 'Now, by this phone’s clock',
+      lastSign: 'The last sign before tracking went quiet',
+      lastActivity: 'Your last activity of the day',
     },
+    setOff: (offer, km) =>
+      `${offer.stay ? `${stay(offer.stay)}, then set` : 'Set'} off ${offer.mode === 'foot' ? 'on foot' : 'in a vehicle'} for ${km}`,
+    leavesOutside: (number) => `Leaves ${activityCount(number)} outside`,
+    confirmPicked: (end) => `End this shift on ${end}?`,
     pick: 'Pick the end time',
   },
 
@@ -239,6 +246,8 @@ export const strings = {
     undo: 'Undo',
     undoNamed: (label) => `Undo ${label}`,
     announced: (label) => `${label} logged`,
+    someOutside: (number) =>
+      `${activityCount(number)} outside these times will stay on this shift’s timesheet row. Check Activities.`,
     outside: 'Outside the shift’s times',
     logged: (time, times) => (times === 1 ? `Logged ${time}` : `Logged ${time} (×${times})`),
     loggedTitle: 'Logged this shift',
@@ -305,8 +314,7 @@ export const strings = {
     purpose: 'Switch off what you do not claim.',
     modes: { vehicle: 'Vehicle', foot: 'On foot', unconfirmed: 'Unconfirmed' },
     straight: (km) => `${km} as a straight line`,
-    stayed: (one) => `Stayed ${stay(one)}`,
-    stopped: (one) => `Stopped ${stay(one)}`,
+    stay,
     stops: (number) => `${counted(number, 'stop')} on the way`,
     parts: (number) => counted(number, 'part'),
     part: (number) => `Part ${number}`,
@@ -412,6 +420,8 @@ export const strings = {
     preview: 'Preview',
     rows: 'Rows',
     empty: 'There are no completed shifts in this range.',
+    unsaved:
+      'A shift in this range has changes that were not saved. Open it from Home to include them.',
     needsPro: 'Exporting beyond the current week needs Pro.',
     freeUntil: (day) => `On the free plan, this week can be exported until the end of ${day}.`,
     action: 'Export CSV',

@@ -10,7 +10,7 @@ import { Icon } from '../components/Icon';
 import { IconAction } from '../components/IconAction';
 import { Fill, Row, Share } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { activityIcon } from '../constants/activityIcons';
+import { activityIcon } from '../constants/icons';
 import { space } from '../constants/theme';
 import { readActivityTypeForm } from '../domain/forms';
 import { useProGate } from '../hooks/useProGate';

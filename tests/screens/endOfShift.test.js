@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
 import { MONDAY_9AM, openApp } from '../support/phone';
 import { expectKm, latestShift } from '../tracking/helpers';
-import { confirmStop, onShift } from '../tracking/screens';
+import { confirmStop, offers, onShift, stopAtOffer } from '../tracking/screens';
 import * as step from './steps';
 import { fill, lacks, reads, shows, typedIn } from './steps';
 
@@ -21,11 +21,13 @@ describe('a Stop forgotten overnight', () => {
 
   test('shows its day, and offers the ends that the log supports', async () => {
     const phone = await nextMorning();
-    shows('Mon 12 Oct, 15:04, your last activity');
+    expect(offers()).toContainEqual(
+      expect.stringMatching('Mon 12 Oct, 15:04 · Your last activity of the day'),
+    );
     await phone.tap('Cancel');
     shows('Since Mon 12 Oct, 14:00');
     await phone.tap('Stop shift');
-    await phone.tap('Mon 12 Oct, 17:00, when you last set off');
+    await stopAtOffer(phone, /^Mon 12 Oct, 17:00 · Stayed 2 h 56 min/);
     reads('paid-hours', /3\.00 h/);
     expect(typedIn('Km')).toBe('3.00');
   });
@@ -35,13 +37,13 @@ describe('a Stop forgotten overnight', () => {
     await phone.tap(/^Stop now, after 17 h/);
     expectKm(latestShift(phone), 12);
     await phone.tap('Ended earlier?');
-    await phone.tap('17:00, when you last set off');
+    await phone.tap(/^17:00 · Stayed/);
     reads('paid-hours', /3\.00 h/);
     expect(typedIn('Km')).toBe('3.00');
   });
 });
 
-test('no end is offered before logged work', async () => {
+test('work that was logged after the last fix is the last sign', async () => {
   const { phone, go } = await onShift();
   await go((day) => day.drive(3000));
   phone.gps.startsSilently = true;
@@ -53,7 +55,7 @@ test('no end is offered before logged work', async () => {
   await phone.pass(2 * HOUR);
   await phone.launch();
   lacks(/^09:03/);
-  await phone.tap('11:33, your last activity');
+  await stopAtOffer(phone, '11:33 · Your last activity of the day');
   reads('paid-hours', /2 h 33 min/);
 });
 
@@ -85,7 +87,7 @@ test.each(['ios', 'android'])(
     if (os === 'android') Object.assign(phone.gps, { clockAhead: -HOUR }).endProcess();
     await go((day) => day.stay(60).drive(6000).stay(6780, { every: 30 }));
     await phone.tap('Stop shift');
-    await phone.tap(/^12:00, which is now by the clock it started on/);
+    await stopAtOffer(phone, /^12:00 · Now, by the clock it started on/);
     reads('paid-hours', /3\.00 h/);
     expectKm(latestShift(phone), 8);
   },
@@ -98,7 +100,9 @@ test('a clock set back is noticed without GPS too', async () => {
   await phone.pass(15 * SECOND);
   await phone.pass(2 * HOUR);
   await phone.tap('Stop shift');
-  shows(/^13:00, which is now by the clock it started on/);
+  expect(offers()).toContainEqual(
+    expect.stringMatching(/^13:00 · Now, by the clock it started on/),
+  );
 });
 
 test('correcting the second 02:40 of a night to 02:30 takes ten minutes off', async () => {

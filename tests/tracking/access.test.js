@@ -58,7 +58,7 @@ describe.each(PLATFORMS)('%s', (os) => {
       await phone.foreground();
       expectStatus('paused', 'tooLong');
       await phone.tap('Stop shift');
-      if (access === 'always') await phone.tap('Pick the end time');
+      if (counts) await phone.tap('Pick the end time');
       await phone.pick('End time', '12:00');
       await phone.tap('Stop');
       const shift = latestShift(phone);

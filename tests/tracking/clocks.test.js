@@ -1,9 +1,9 @@
 // Android's fixes can carry satellite time, while the phone's own clock is wrong.
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time';
-import { reads, shows } from '../screens/steps';
+import { reads } from '../screens/steps';
 import { NORTH } from '../support/traces';
 import { expectKm, latestShift } from './helpers';
-import { confirmStop, expectStatus, onShift } from './screens';
+import { confirmStop, expectStatus, offers, onShift, stopAtOffer } from './screens';
 
 test.each([-90 * SECOND, -3 * MINUTE, 40 * SECOND, 10 * MINUTE])(
   'a phone whose clock is %d ms ahead of GPS gives each shift its own km',
@@ -91,7 +91,8 @@ describe.each([
     await phone.tap('Stop shift');
     // Only iOS with no runtime to watch cannot tell this from an hour without signal.
     const cannotTell = os === 'ios' && runtimes !== 'in one runtime';
-    await phone.tap(cannotTell ? /^09:15, which is now by this phone/ : 'Stop');
+    if (cannotTell) await phone.tap(/^09:15 · Now, by this phone/);
+    await phone.tap('Stop');
     reads('paid-hours', /0 h 15 min/);
     expectKm(latestShift(phone), 15, 0.01);
   });
@@ -103,8 +104,8 @@ describe.each([
     await go((route) => route.drive(10_000));
     await phone.launch();
     await phone.tap('Stop shift');
-    shows(/^10:15, which is now by this phone/);
-    await phone.tap(/^09:15, which is now by the clock it started on/);
+    expect(offers()).toContainEqual(expect.stringMatching(/^10:15 · Now, by this phone/));
+    await stopAtOffer(phone, /^09:15 · Now, by the clock it started on/);
     reads('paid-hours', /0 h 15 min/);
     expectKm(latestShift(phone), 15, 0.01);
   });
@@ -115,7 +116,9 @@ test('a clock that goes forward on screen is asked about without GPS too', async
   phone.setClock(Date.now() + 37 * MINUTE);
   await phone.pass(HOUR);
   await phone.tap('Stop shift');
-  shows(/^10:00, which is now by the clock it started on/);
+  expect(offers()).toContainEqual(
+    expect.stringMatching(/^10:00 · Now, by the clock it started on/),
+  );
 });
 
 test.each(['always', 'foreground', 'denied'])(

@@ -18,6 +18,14 @@ export async function confirmStop(phone, wait) {
   await phone.tap('Stop', { wait });
 }
 
+export async function stopAtOffer(phone, name) {
+  await phone.tap(name);
+  await phone.tap('Stop');
+}
+
+export const offers = () =>
+  screen.queryAllByTestId('end-offer').map(({ props }) => props.accessibilityLabel);
+
 /** The chip, and the one line that explains it, by their keys in the strings. */
 export function expectStatus(chip, cause = 'none') {
   expect(screen.getByTestId('gps-chip')).toHaveTextContent(chips[chip]);

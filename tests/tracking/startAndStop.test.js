@@ -6,7 +6,7 @@ import { reads } from '../screens/steps';
 import { MONDAY_9AM, openApp } from '../support/phone';
 import { EAST, NORTH, SOUTH } from '../support/traces';
 import { expectKm, journey, latestShift, PLATFORMS, storedPoints } from './helpers';
-import { confirmStop, expectStatus, liveKm, onShift, untrackedLines } from './screens';
+import { confirmStop, expectStatus, liveKm, onShift, stopAtOffer, untrackedLines } from './screens';
 
 const { ending, errors, home } = strings;
 const FINAL_FIX = 'getCurrentPositionAsync';
@@ -240,7 +240,7 @@ describe.each(PLATFORMS)('%s', (os) => {
 
     test('can stop at the last fix seen, without the way home', async () => {
       const { phone, lastFixAt } = await relaunchedAtHome();
-      await phone.tap('10:02, the last sign of the shift');
+      await stopAtOffer(phone, '10:02 · The last sign before tracking went quiet');
       expect(latestShift(phone)).toMatchObject({ status: 'completed', endAt: lastFixAt });
       expectKm(latestShift(phone), 2);
       expect(phone.gps.isOn()).toBe(false);
@@ -322,7 +322,7 @@ describe('the question about a quiet shift', () => {
     await phone.pass(30 * HOUR);
     await phone.launch();
     expect(screen.queryByText(ending.resume)).toBeNull();
-    await phone.tap('Mon 12 Oct, 09:02, the last sign of the shift');
+    await stopAtOffer(phone, 'Mon 12 Oct, 09:02 · The last sign before tracking went quiet');
     expect(latestShift(phone).status).toBe('completed');
   });
 });

@@ -1,7 +1,7 @@
 // A shift goes by the clock that it began on, whatever the phone's clock is set to meanwhile.
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
-import { afterAnswer, QUIET } from './signOfLife';
+import { QUIET, withoutQuiet } from './signOfLife';
 import { openCause } from './untracked';
 
 /** A phone corrects its own clock by less than this. */
@@ -25,7 +25,7 @@ function rewound(track, now) {
   if (life.aliveAt <= now + CLOCK_DRIFT) return track;
   return {
     ...track,
-    life: { ...afterAnswer(life), aliveAt: life.lastFixAt ?? now },
+    life: { ...withoutQuiet(life), aliveAt: life.lastFixAt ?? now },
     untracked: untracked
       .filter(({ from }) => from < now)
       .map((span) => ({ ...span, to: span.to && Math.min(span.to, now) })),

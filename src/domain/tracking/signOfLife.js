@@ -5,6 +5,7 @@ import { MINUTE } from '../time';
 //   lastFixAt   the last fix seen, accepted or not
 //   quietFrom   the last fix before the latest quiet spell
 //   quietUntil  when that quiet spell ended, or null while the question awaits its answer
+//   quietSpells the earlier ones, each `{ from, to }`
 
 export const QUIET = 30 * MINUTE;
 
@@ -16,6 +17,7 @@ export const newLife = (startedAt) => ({
   lastFixAt: null,
   quietFrom: null,
   quietUntil: null,
+  quietSpells: [],
 });
 
 const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
@@ -23,23 +25,37 @@ const isAsking = (life) => life.quietFrom !== null && life.quietUntil === null;
 /** The last point time to ask the worker about, or null. */
 export const quietSince = (life) => (isAsking(life) ? life.quietFrom : null);
 
+export const quietSpellsOf = ({ quietSpells, quietFrom, quietUntil, aliveAt }) =>
+  quietFrom === null
+    ? quietSpells
+    : [...quietSpells, { from: quietFrom, to: quietUntil ?? aliveAt }];
+
 export function afterSign(life, at) {
   const endsQuiet = life.lastFixAt !== null && at - life.aliveAt > QUIET;
   return {
     ...life,
     aliveAt: Math.max(life.aliveAt, at),
-    ...(endsQuiet && !isAsking(life) && { quietFrom: life.lastFixAt, quietUntil: at }),
+    ...(endsQuiet &&
+      !isAsking(life) && {
+        quietFrom: life.lastFixAt,
+        quietUntil: at,
+        quietSpells: quietSpellsOf(life),
+      }),
   };
 }
 
-export const afterAnswer = (life) => ({ ...life, quietFrom: null, quietUntil: null });
+/** For a spell that turns out not to have been one. */
+export const withoutQuiet = (life) => ({ ...life, quietFrom: null, quietUntil: null });
+
+/** Whatever the answer, the last sign stays on offer as an end. */
+export const afterAnswer = (life) => ({ ...withoutQuiet(life), quietSpells: quietSpellsOf(life) });
 
 export function afterFix(life, t, now) {
   const next = { ...afterSign(life, t), lastFixAt: Math.max(life.lastFixAt ?? t, t) };
   // A backlog that the phone held on to shows that the quiet spell was shorter than it seemed.
   const { quietFrom } = next;
   if (quietFrom === null || t <= quietFrom || t - quietFrom > QUIET) return next;
-  return now - t > QUIET ? { ...next, quietFrom: t } : afterAnswer(next);
+  return now - t > QUIET ? { ...next, quietFrom: t } : withoutQuiet(next);
 }
 
 export function afterLaunch(life, now) {

@@ -27,12 +27,12 @@ function withDoubt(trip) {
   };
 }
 
-/** Gives each trip and part its `doubt`, and the `stay` before it: `{ minutes, isAtStart }` or null. */
+/** Gives each trip and part its `doubt`, and the `stay` before it: `{ minutes, isHalt, isAtStart }` or null. */
 export function withStays({ trips, untracked }, startAt) {
   const origin = trips.find(({ start }) => start)?.start;
   let before = { to: startAt, end: origin };
 
-  function stayBefore(part) {
+  function stayBefore(part, isHalt) {
     const span = { from: before.to, to: part.doubt === 'unseen' ? part.whole.from : part.from };
     const place = before.end ?? part.start;
     before = part;
@@ -41,11 +41,15 @@ export function withStays({ trips, untracked }, startAt) {
       .map(({ from, to }) => Math.max(0, to - from));
     const minutes = Math.round((span.to - span.from) / MINUTE);
     if (minutes < 1 || sum(blind) > (span.to - span.from) / 2) return null;
-    return { minutes, isAtStart: Boolean(place) && metresBetween(place, origin) < SAME_PLACE_M };
+    return {
+      minutes,
+      isHalt,
+      isAtStart: Boolean(place) && metresBetween(place, origin) < SAME_PLACE_M,
+    };
   }
 
   return trips.map(withDoubt).map((trip) => {
-    const parts = trip.parts.map((part) => ({ ...part, stay: stayBefore(part) }));
+    const parts = trip.parts.map((part, i) => ({ ...part, stay: stayBefore(part, i > 0) }));
     return { ...trip, parts, stay: parts[0].stay };
   });
 }

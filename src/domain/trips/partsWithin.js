@@ -6,7 +6,22 @@ import { metresWithin, spanOf } from './legMetres';
 /** Less than this left of a part is nothing. */
 const LEAST_PART_M = 10;
 /** Late fixes, or a newer meter, can move a trip's end by this much past its switch. */
-const SLIVER_M = 60;
+export const SLIVER_M = 60;
+/** GPS that has slept indoors can wake this far down the street. */
+const WAKING_M = 1000;
+
+/** When GPS saw the worker set off at the start of a leg, by leg. A silence hides that. */
+function departuresOf(legs) {
+  const departures = new Map();
+  let ahead = sumOf(legs, 'metres');
+  legs.forEach((leg, i) => {
+    const wakesOnTheWay = leg.metres < WAKING_M && legs[i + 1]?.from === leg.to && !legs[i + 1].gap;
+    const setsOff = (i === 0 || leg.isAfterHalt) && ahead > SLIVER_M;
+    if (setsOff && (!leg.gap || wakesOnTheWay)) departures.set(leg, leg.gap ? leg.to : leg.from);
+    ahead -= leg.metres;
+  });
+  return departures;
+}
 
 function piecesOf(leg, mode, { edges, isOn }) {
   const span = spanOf(leg);
@@ -24,8 +39,9 @@ function piecesOf(leg, mode, { edges, isOn }) {
 }
 
 /** `switches` has their sorted `edges`, and `isOn(travel)`. `whole` keeps a part's uncut times. */
-export const partsWithin = ({ mode, parts }, times, switches) =>
-  parts
+export function partsWithin({ mode, parts }, times, switches) {
+  const departures = departuresOf(parts.flat());
+  return parts
     .map((legs) =>
       legs.flatMap((leg) =>
         piecesOf(leg, mode, switches).map((piece) => ({
@@ -41,6 +57,7 @@ export const partsWithin = ({ mode, parts }, times, switches) =>
       return {
         ...cutTo({ from: Math.max(first.whole.from, first.leg.from), to: last.whole.to }, times),
         whole: { from: first.whole.from, to: last.whole.to },
+        setOffAt: first.whole.from <= first.leg.from ? departures.get(first.leg) : undefined,
         start: first.leg.start,
         end: last.leg.end,
         mode,
@@ -53,3 +70,4 @@ export const partsWithin = ({ mode, parts }, times, switches) =>
       };
     })
     .filter(({ metres }) => metres >= LEAST_PART_M);
+}

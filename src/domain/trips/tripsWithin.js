@@ -1,6 +1,7 @@
 // A meter's trips as a shift lists them. A trip, and each of its `parts`, is a line:
 //   from, to, whole   its times within the shift's, and uncut
 //   start, end        its first and last place
+//   setOffAt          for a part, when GPS saw it begin from a stay or a halt, if it did
 //   mode, reason      vehicle, foot or unconfirmed, and why it is unconfirmed
 //   metres            its length, of which `straightMetres` lie across silences
 //   hundredths        its km as shown, of which `claimed` are switched on

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Share } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
-import { activityIcon } from '../../constants/activityIcons';
+import { activityIcon } from '../../constants/icons';
 import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { announce } from '../../utils/announce';

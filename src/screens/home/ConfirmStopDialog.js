@@ -1,28 +1,47 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
 import { AppDialog, inPortal } from '../../components/dialogs/AppDialog';
+import { timesIn } from '../../components/format';
+import { endsUpToNow } from '../../domain/endOffers';
 import { isSlip } from '../../domain/shiftTimes';
-import { clockMinutesBetween } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
+import { useRunningRecord } from '../../hooks/useRunningRecord';
 import { strings } from '../../i18n/strings';
+import { selectDrafts } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { removeShift } from '../../store/shiftActions';
+import { StopFacts } from './StopFacts';
 
-const { home } = strings;
+const { home, ending } = strings;
 
+/** Confirms an ordinary Stop, or the end that was picked from the offers. */
 export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
   const dispatch = useDispatch();
-  const activities = useSelector((state) => state.live.activities);
-  const minutes = useNow((now) => Math.max(0, clockMinutesBetween(shift.startAt, now)));
-  const mayBeSlip = useNow((now) => isSlip(shift, activities, now));
+  const record = useRunningRecord(shift);
+  const hasDraft = useSelector((state) =>
+    selectDrafts(state).some(({ shiftId }) => shiftId === shift.id),
+  );
+  const mayBeSlip = useNow((now) => !hasDraft && isSlip(shift, record.activities, now));
+  const [hasOffers] = useState(() => endsUpToNow(record, Date.now()).length > 0);
+  const { question, pickedEnd } = stopping;
+  const confirm = { label: home.stop, tone: 'red', onPress: () => stopping.stopAt(pickedEnd) };
+
+  if (pickedEnd !== undefined) {
+    return (
+      <AppDialog
+        title={ending.confirmPicked(timesIn(shift.zone).dayAndTime(pickedEnd))}
+        message={home.confirmStop.message}
+        cancel={{ label: strings.common.back, onPress: () => stopping.ask(question) }}
+        confirm={confirm}
+      >
+        <StopFacts record={record} endAt={pickedEnd} />
+      </AppDialog>
+    );
+  }
+
   const close = () => stopping.ask(null);
-  const facts = [
-    shift.clientName ?? strings.noClient,
-    strings.shift.inHoursAndMinutes(minutes),
-    strings.figures.inKm(shift.km),
-  ];
 
   function discard() {
     close();
@@ -30,14 +49,16 @@ export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
   }
 
   return (
-    <AppDialog
-      {...home.confirmStop}
-      cancel={{ onPress: close }}
-      confirm={{ label: home.stop, tone: 'red', onPress: () => stopping.stopAt() }}
-    >
-      <AppText variant="section" testID="stop-facts">
-        {facts.join(' · ')}
-      </AppText>
+    <AppDialog {...home.confirmStop} cancel={{ onPress: close }} confirm={confirm}>
+      <StopFacts record={record} />
+      {hasOffers && (
+        <ActionButton
+          mode="text"
+          icon="history"
+          label={strings.shift.endedEarlier}
+          onPress={() => stopping.ask('earlier')}
+        />
+      )}
       {mayBeSlip && (
         <ActionButton icon="delete-outline" tone="red" label={home.discard} onPress={discard} />
       )}

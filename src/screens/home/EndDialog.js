@@ -1,4 +1,5 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { ActionButton } from '../../components/ActionButton';
 import { PlainDialog } from '../../components/dialogs/AppDialog';
@@ -6,34 +7,26 @@ import { FormDialog } from '../../components/dialogs/FormDialog';
 import { EndOffers } from '../../components/EndOffers';
 import { MomentField } from '../../components/form/MomentField';
 import { timesIn } from '../../components/format';
-import { endOffers } from '../../domain/endOffers';
+import { endsUpToNow } from '../../domain/endOffers';
 import { isTooLong, readEndForm } from '../../domain/shiftTimes';
-import { clockMinutesBetween, MINUTE, startOfClockMinute } from '../../domain/time';
-import { measureShift } from '../../domain/trips/measurement';
-import { useNow } from '../../hooks/useNow';
+import { clockMinutesBetween, startOfClockMinute } from '../../domain/time';
+import { useRunningRecord } from '../../hooks/useRunningRecord';
 import { useReadShiftTime, useShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
-import { selectLiveTrack } from '../../store/liveSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { resume } from '../../store/shiftActions';
+import { StopFacts } from './StopFacts';
 
 const { ending } = strings;
 
-/** Asks when a shift ended, offering the ends that its log supports. */
-export function EndDialog({ shift, stopping, reason, lastFixAt }) {
+/** Asks when a shift ended, offering the ends that its log observed. */
+export function EndDialog({ shift, stopping, reason }) {
   const dispatch = useDispatch();
-  const track = useSelector(selectLiveTrack);
+  const record = useRunningRecord(shift);
   const readShiftTime = useReadShiftTime();
-  const activities = useSelector((state) => state.live.activities);
   const now = useShiftTime(startOfClockMinute);
-  const phoneNow = useNow(startOfClockMinute);
-  const offers = endOffers(shift, {
-    trips: track ? measureShift(shift, track).trips : [],
-    activities,
-    until: Math.max(now, phoneNow) + MINUTE,
-    lastFixAt,
-    ...(now !== phoneNow && { oldClockAt: now, phoneClockAt: phoneNow }),
-  });
+  // What GPS finds meanwhile must not move a line under the thumb.
+  const [offers] = useState(() => endsUpToNow(record, Date.now()));
   const message = ending.reasons[reason](timesIn(shift.zone).dayAndTime(shift.startAt));
   const close = () => stopping.ask(null);
   const isQuiet = reason === 'quiet';
@@ -52,7 +45,10 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
         onClose={close}
       >
         {(form) => (
-          <MomentField label={strings.shift.end} zone={shift.zone} {...form.field('endAt')} />
+          <>
+            <MomentField label={strings.shift.end} zone={shift.zone} {...form.field('endAt')} />
+            {form.data && <StopFacts record={record} endAt={form.data.endAt} />}
+          </>
         )}
       </FormDialog>
     );
@@ -72,11 +68,15 @@ export function EndDialog({ shift, stopping, reason, lastFixAt }) {
           onPress={() => dispatch(orNotify(resume()))}
         />
       )}
-      <EndOffers {...{ offers, now }} zone={shift.zone} onPick={stopping.stopAt} />
       {reason === 'long' && (
         <ActionButton tone="red" label={ending.stopNow(length)} onPress={() => stopping.stopAt()} />
       )}
       <ActionButton label={ending.pick} onPress={() => stopping.ask(reason, { isPicking: true })} />
+      <EndOffers
+        {...{ offers, now }}
+        zone={shift.zone}
+        onPick={(pickedEnd) => stopping.ask(stopping.question, { pickedEnd })}
+      />
     </PlainDialog>
   );
 }

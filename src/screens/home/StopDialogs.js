@@ -11,10 +11,12 @@ export function StopDialogs({ shift, stopping }) {
     const track = selectLiveTrack(state);
     return track && quietSince(track.life);
   });
-  const { question, busy, unsavedEnd } = stopping;
-  if (question === 'confirm') return <ConfirmStopDialog {...{ shift, stopping }} />;
+  const { question, pickedEnd, busy, unsavedEnd } = stopping;
+  if (question === 'confirm' || pickedEnd !== undefined)
+    return <ConfirmStopDialog {...{ shift, stopping }} />;
 
   const isQuiet = lastFixAt !== null && !busy && unsavedEnd === null && isRunning(shift);
   const reason = question ?? (isQuiet && 'quiet');
-  return reason && <EndDialog {...{ shift, stopping, reason, lastFixAt }} />;
+  // A backlog can move the last sign, which makes it another question.
+  return reason && <EndDialog key={lastFixAt} {...{ shift, stopping, reason }} />;
 }

@@ -105,7 +105,11 @@ export function ShiftEditor({ record, isNew, onBack }) {
         fields={Object.fromEntries(TIME_FIELDS.map((name) => [name, form.field(name)]))}
         setValues={form.setValues}
         shift={opened.shift}
-        offers={running || isNew ? [] : earlierEnds(form.values, gps.trips)}
+        offers={
+          running || isNew
+            ? []
+            : earlierEnds(form.values, { zone: shift.zone, measurement: gps, life: track.life })
+        }
         paidMinutes={pay?.minutes}
       />
       {!hasTrips && kilometres}

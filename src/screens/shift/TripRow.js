@@ -7,6 +7,7 @@ import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { memoByValue } from '../../components/memoByValue';
 import { Touchable } from '../../components/Touchable';
+import { MODE_ICONS } from '../../constants/icons';
 import { space } from '../../constants/theme';
 import { hundredthsText } from '../../domain/decimals';
 import { NOTABLE_M } from '../../domain/meter';
@@ -14,8 +15,6 @@ import { strings } from '../../i18n/strings';
 import { ListLine, Ruled } from './ListLine';
 
 const text = strings.trips;
-
-const ICONS = { vehicle: 'car-outline', foot: 'walk', unconfirmed: 'help-circle-outline' };
 
 function timesOf({ from, to }, startAt, zone) {
   const { timeFrom } = timesIn(zone);
@@ -45,10 +44,10 @@ function Travel({ line, startAt, zone, onSwitch, ...props }) {
   );
 }
 
-function Stay({ words, stay, style }) {
+function Stay({ stay, style }) {
   return (
     <AppText variant="caption" tone="muted" testID="stay" style={[styles.stay, style]}>
-      {words(stay)}
+      {text.stay(stay)}
     </AppText>
   );
 }
@@ -62,11 +61,17 @@ export const TripRow = memoByValue(function TripRow({ trip, ...shared }) {
     <>
       {stay && (
         <Ruled>
-          <Stay words={text.stayed} stay={stay} style={styles.parts} />
+          <Stay stay={stay} style={styles.parts} />
         </Ruled>
       )}
       <Ruled>
-        <Travel testID="trip" line={trip} icon={ICONS[mode]} label={text.modes[mode]} {...shared} />
+        <Travel
+          testID="trip"
+          line={trip}
+          icon={MODE_ICONS[mode]}
+          label={text.modes[mode]}
+          {...shared}
+        />
         {parts.length > 1 && (
           <View style={styles.parts}>
             <Touchable
@@ -83,7 +88,7 @@ export const TripRow = memoByValue(function TripRow({ trip, ...shared }) {
             {isOpen &&
               parts.map((part, i) => (
                 <Fragment key={part.whole.from}>
-                  {i > 0 && part.stay && <Stay words={text.stopped} stay={part.stay} />}
+                  {i > 0 && part.stay && <Stay stay={part.stay} />}
                   <Travel testID="part" line={part} label={text.part(i + 1)} {...shared} />
                 </Fragment>
               ))}

@@ -7,7 +7,7 @@ import { createQueue } from '../../utils/async';
 import { changeActiveTrack, readActive, saveClockCheck } from './activeTrack';
 import { isOnScreen, refreshAccess, switchGps } from './gpsSwitch';
 import { memory } from './memory';
-import { updateStatus } from './status';
+import { announceTrack, updateStatus } from './status';
 
 const inTurn = createQueue();
 
@@ -38,6 +38,8 @@ async function align(restart) {
   // A failed read rejects here and leaves GPS as it is: it does not mean "no shift".
   const active = await withDb(readActive);
   memory.mayHaveShift = active !== null;
+  // Stop's questions need the track, also where a full phone lets nothing be saved.
+  if (active && restart) announceTrack(active);
   if (active && active.track !== active.stored) await saveClockCheck().catch(() => {});
   const isWanted = wantsGps(active, shiftTime(active?.track, Date.now()));
   await (isWanted ? followPlan(active.track, restart) : switchGps('off'));

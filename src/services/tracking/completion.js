@@ -1,10 +1,9 @@
 // The two writes that end a shift: its end, when the worker confirms, and then its completion.
 // Each belongs inside a transaction, and does nothing where it has been made already.
+import { endedAt } from '../../domain/endedShift';
 import { lastOf } from '../../domain/lists';
 import { isRunning } from '../../domain/shiftTimes';
 import { reasonToAskForEnd } from '../../domain/stopQuestion';
-import { clockMinutesBetween } from '../../domain/time';
-import { shiftTime } from '../../domain/tracking/shiftTime';
 import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { readActive, saveRecord } from './activeTrack';
 import { passedSince, withCurrentFixes } from './recording';
@@ -17,10 +16,8 @@ export async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const askForEnd = pickedEnd === undefined && reasonToAskForEnd(shift, track, at);
   if (askForEnd) return { askForEnd, ...(await saveRecord(db, record)) };
   const endAt = pickedEnd ?? Math.max(at, shift.startAt + 1);
-  // An end that is now by a changed clock cuts no travel off, although it is earlier in shift time.
-  const isPhonesNow = track.correction !== 0 && Math.abs(clockMinutesBetween(endAt, at)) <= 1;
-  const stopped = { ...track, stoppedAt: isPhonesNow ? endAt : shiftTime(track, Date.now()) };
-  return saveRecord(db, { ...record, track: stopped }, { endAt, updatedAt: at });
+  const ended = endedAt(record, endAt, Date.now());
+  return saveRecord(db, { ...record, track: ended.track }, { ...ended.changes, updatedAt: at });
 }
 
 export async function saveCompletion(db) {

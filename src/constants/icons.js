@@ -9,3 +9,9 @@ const BUILT_IN = {
 };
 
 export const activityIcon = (activityTypeId) => BUILT_IN[activityTypeId] ?? 'star-outline';
+
+export const MODE_ICONS = {
+  vehicle: 'car-outline',
+  foot: 'walk',
+  unconfirmed: 'help-circle-outline',
+};
