@@ -40,7 +40,19 @@ export const formOfShift = (shift, activities) => ({
   leavesOutWalking: null,
   notes: shift.notes,
   activities,
+  openActivity: null,
+  lastValidTimes: null,
 });
+
+/** The form's values that are columns of its shift. */
+export const shiftFieldsOf = ({
+  isRemeasured,
+  leavesOutWalking,
+  activities,
+  openActivity,
+  lastValidTimes,
+  ...fields
+}) => fields;
 
 const rateFields = ({ hourlyRate, kmRate }) => ({
   hourlyRate: rateText(hourlyRate),
@@ -58,15 +70,22 @@ export function withClient(values, client, { settings, saved }) {
   };
 }
 
-/** Sets `times`, and brings along the activities that a change of date would leave behind. */
+/** Sets `times`. Activities move only with the whole shift: when both its ends have another date. */
 export function withTimes(values, times, zone) {
   const next = { ...values, ...times };
-  if (isRunning(next) || endError(next.startAt, next.endAt, zone)) return next;
-  const activities = next.activities.map((one) => ({
-    ...one,
-    at: placeInside(one.at, next, zone),
-  }));
-  return { ...next, activities: activities.sort((a, b) => a.at - b.at) };
+  if (isRunning(next)) return next;
+  const before = values.lastValidTimes ?? { startAt: values.startAt, endAt: values.endAt };
+  // Between the two dates, the times are invalid.
+  if (endError(next.startAt, next.endAt, zone)) return { ...next, lastValidTimes: before };
+  const [start, end] = ['startAt', 'endAt'].map(
+    (edge) => dayOf(wallOf(next[edge], zone)) - dayOf(wallOf(before[edge], zone)),
+  );
+  const moved = (at) => placeInside(withWall(at, zone, wallOf(at, zone) + start), next, zone);
+  const activities =
+    start * end > 0
+      ? next.activities.map((one) => ({ ...one, at: moved(one.at) })).sort((a, b) => a.at - b.at)
+      : next.activities;
+  return { ...next, activities, lastValidTimes: null };
 }
 
 /** For a new shift, where picking the day it was worked should not leave the end behind. */

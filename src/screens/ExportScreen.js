@@ -18,7 +18,7 @@ import { ValueRow } from '../components/ValueRow';
 import { lastDayOf, rangeOfDays, weekOf } from '../domain/calendar';
 import { dayRangeError } from '../domain/forms';
 import { needsPro } from '../domain/freeLimits';
-import { useExportPreview } from '../hooks/useExportPreview';
+import { useExportPreview, useHasUnsavedShift } from '../hooks/useExportPreview';
 import { useMoney } from '../hooks/useMoney';
 import { useToday } from '../hooks/useNow';
 import { useProGate } from '../hooks/useProGate';
@@ -81,6 +81,7 @@ export function ExportScreen({ navigation, route }) {
   const today = useToday();
   const { isPro, weekStartDay } = useSelector(selectSettings);
   const isRunning = useRunsWithin(range, clientIds);
+  const hasUnsavedShift = useHasUnsavedShift(range, clientIds);
   const beyondFree = useSelector((state) => needsPro(state.log, 'export', range, today));
 
   async function exportCsv() {
@@ -146,6 +147,7 @@ export function ExportScreen({ navigation, route }) {
         />
       )}
       {isRunning && <Notice text={strings.summary.runningLeftOut} />}
+      {hasUnsavedShift && <Notice text={text.unsaved} />}
       <LoadFailure query={preview} />
       {total && <Preview total={total} />}
     </Screen>

@@ -6,7 +6,13 @@ import { logLoaded } from './logSlice';
 // A view of the active shift. SQLite holds the truth. `track` is null until tracking first saves it.
 const slice = createSlice({
   name: 'live',
-  initialState: () => ({ shift: null, activities: [], track: null, gps: trackingStatus() }),
+  initialState: () => ({
+    shift: null,
+    activities: [],
+    lastLogged: null,
+    track: null,
+    gps: trackingStatus(),
+  }),
   reducers: {
     shiftStarted(live, { payload: shift }) {
       Object.assign(live, { shift, activities: [], track: null });
@@ -17,8 +23,9 @@ const slice = createSlice({
       Object.assign(live.shift, { gpsKm, km, tripChoices, endAt });
       live.track = track;
     },
-    activityLogged(live, { payload: activity }) {
+    activityLogged(live, { payload: { activity, loggedAt } }) {
       live.activities.push(activity);
+      live.lastLogged = { id: activity.id, loggedAt };
     },
     activityUndone(live, { payload: id }) {
       live.activities = live.activities.filter((activity) => activity.id !== id);

@@ -3,6 +3,7 @@ import { withDb, withTransaction } from '../db/connection';
 import { deleteDraft, saveDraft } from '../db/drafts';
 import { deleteShift } from '../db/shifts';
 import { noteAliveAt } from '../db/tracks';
+import { NOTE_DRAFT } from '../domain/drafts';
 import { saveShiftEdits } from '../services/shiftEditing';
 import { alignTracking, resumeQuietShift, startShift, stopShift } from '../services/tracking';
 import { activityLogged, activityUndone, selectLiveShift, shiftStarted } from './liveSlice';
@@ -18,16 +19,22 @@ export const stop = (shiftId, pickedEnd) => () => stopShift(shiftId, pickedEnd);
 
 export const resume = () => resumeQuietShift;
 
-/** The shift may have finished while the activity's note was being typed. */
-export const logActivity = (shiftId, activity) => async (dispatch, getState) => {
-  const insert = (db) => insertActivities(db, shiftId, [activity]);
-  if (selectLiveShift(getState())?.id !== shiftId) return dispatch(changeLog(insert));
-  await withTransaction(async (db) => {
-    await insert(db);
+const log = (shiftId, activity, alsoWrite) => async (dispatch, getState) => {
+  async function write(db) {
+    await insertActivities(db, shiftId, [activity]);
     await noteAliveAt(db, shiftId, activity.at);
-  });
-  dispatch(activityLogged(activity));
+    await alsoWrite?.(db);
+  }
+  // The shift may have finished while the activity's note was being typed.
+  if (selectLiveShift(getState())?.id !== shiftId) return dispatch(changeLog(write));
+  await withTransaction(write);
+  dispatch(activityLogged({ activity, loggedAt: Date.now() }));
 };
+
+export const logActivity = (shiftId, activity) => log(shiftId, activity);
+
+export const logNotedActivity = (shiftId, activity) =>
+  log(shiftId, activity, (db) => deleteDraft(db, NOTE_DRAFT));
 
 export const undoActivity = (id) => async (dispatch) => {
   await withDb((db) => deleteActivity(db, id));
@@ -44,7 +51,6 @@ const changeShift = (write) => async (dispatch) => {
   alignTracking();
 };
 
-export const saveShift = (opened, edits) =>
-  changeShift((db) => saveShiftEdits(db, opened, edits, Date.now()));
+export const saveShift = (edits) => changeShift((db) => saveShiftEdits(db, edits, Date.now()));
 
 export const removeShift = (id) => changeShift((db) => deleteShift(db, id));

@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { strings } from '../../i18n/strings';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { DiscardDialog } from '../dialogs/DiscardDialog';
 
 const askBeforeUnload = (event) => event.preventDefault();
 
@@ -25,14 +24,10 @@ export function LeaveGuard({ form, onDiscard }) {
     return () => window.removeEventListener('beforeunload', askBeforeUnload);
   }, [unsaved]);
 
-  const { title, message, keep, discard } = strings.unsaved;
   return (
     leaving && (
-      <ConfirmDialog
-        {...{ title, message }}
-        label={discard}
-        cancelLabel={keep}
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           onDiscard?.();
           navigation.dispatch(leaving);
         }}

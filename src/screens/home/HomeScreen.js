@@ -1,17 +1,18 @@
 import { useDeferredValue, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { timesIn } from '../../components/format';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { activeClients, lastUsedClient } from '../../domain/clients';
+import { NOTE_DRAFT } from '../../domain/drafts';
+import { useStoredDraft } from '../../hooks/useDraft';
 import { useStopping } from '../../hooks/useStopping';
 import { strings } from '../../i18n/strings';
 import { selectLiveShift } from '../../store/liveSlice';
-import { selectClients, selectDrafts } from '../../store/logSlice';
+import { selectClients } from '../../store/logSlice';
 import { orNotify } from '../../store/noticeSlice';
 import { start } from '../../store/shiftActions';
 import { ClientPicker } from './ClientPicker';
+import { HomeNotices } from './HomeNotices';
 import { LoggedWork } from './LoggedWork';
 import { NoteDialog } from './NoteDialog';
 import { QuickActivities } from './QuickActivities';
@@ -26,10 +27,12 @@ export function HomeScreen({ navigation }) {
   const dispatch = useDispatch();
   const shift = useSelector(selectLiveShift);
   const clients = activeClients(useSelector(selectClients));
-  const [draft] = useSelector(selectDrafts);
+  const unsavedNote = useStoredDraft(NOTE_DRAFT);
   // Undefined until the worker picks, and null for "No client".
   const [pickedId, setPickedId] = useState();
-  const [noting, setNoting] = useState(null);
+  const [noting, setNoting] = useState(
+    unsavedNote && { shiftId: unsavedNote.shiftId, activity: unsavedNote.changes },
+  );
   const openShift = (shiftId) => navigation.navigate('ShiftDetail', { shiftId });
   // A worker who went on to something else during the wait is left to it.
   const stopping = useStopping(shift, (id) => navigation.isFocused() && !noting && openShift(id));
@@ -62,20 +65,12 @@ export function HomeScreen({ navigation }) {
         state={shift ? (stopping.busy ? 'stopping' : 'running') : 'idle'}
         onPress={shift ? stopping.begin : startShift}
       />
-      {shift && stopping.unsavedEnd !== null && (
-        <Notice
-          tone="red"
-          text={home.notStopped(timesIn(shift.zone).time(stopping.unsavedEnd))}
-          action={{ label: strings.common.retry, onPress: stopping.begin }}
-        />
-      )}
-      {draft && (
-        <Notice
-          tone="blue"
-          text={home.draft}
-          action={{ label: home.openDraft, onPress: () => openShift(draft.shiftId) }}
-        />
-      )}
+      <HomeNotices
+        {...{ shift, stopping }}
+        onOpenDraft={({ shiftId, name }) =>
+          navigation.navigate('ShiftDetail', { shiftId, draftName: name })
+        }
+      />
       {shift ? (
         <>
           {showsGrid && (

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
@@ -9,7 +9,9 @@ import { Card } from '../../components/Card';
 import { timesIn } from '../../components/format';
 import { Fill, Row } from '../../components/Row';
 import { cappedText, space, TARGET } from '../../constants/theme';
+import { SECOND } from '../../domain/time';
 import { shiftTime } from '../../domain/tracking/shiftTime';
+import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
 import { selectLiveShift, selectLiveTrack } from '../../store/liveSlice';
 import { selectActivityTypes } from '../../store/logSlice';
@@ -19,6 +21,9 @@ import { newId } from '../../utils/newId';
 import { ActivityTile } from './ActivityTile';
 
 const text = strings.activities;
+
+/** Undo is for a slip of the thumb. Later, it would delete a record that was meant. */
+const UNDO_TIME = 10 * SECOND;
 
 /** One that is tapped while the shift is finishing still lies inside it. */
 function activityNow(type, state) {
@@ -32,25 +37,24 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
   const store = useStore();
   const types = useSelector(selectActivityTypes);
   const logged = useSelector((state) => state.live.activities);
-  const [tappedId, setTappedId] = useState(null);
+  const lastLogged = useSelector((state) => state.live.lastLogged);
+  const undoableId = useNow((now) =>
+    now - lastLogged?.loggedAt < UNDO_TIME ? lastLogged.id : null,
+  );
 
   const log = useCallback(
-    (type) => {
-      const activity = activityNow(type, store.getState());
-      setTappedId(activity.id);
-      return dispatch(orNotify(logActivity(shiftId, activity)));
-    },
+    (type) => dispatch(orNotify(logActivity(shiftId, activityNow(type, store.getState())))),
     [dispatch, store, shiftId],
   );
   const note = useCallback(
-    (type) => onNote({ shiftId, title: type.label, activity: activityNow(type, store.getState()) }),
+    (type) => onNote({ shiftId, activity: activityNow(type, store.getState()) }),
     [onNote, store, shiftId],
   );
   const labelOf = ({ activityTypeId }) => types.find(({ id }) => id === activityTypeId).label;
   const format = timesIn(zone);
   const shown = types.filter(({ hidden }) => !hidden);
   const newestFirst = [...logged].reverse();
-  const undoable = logged.find(({ id }) => id === tappedId);
+  const undoable = logged.find(({ id }) => id === undoableId);
 
   return (
     <>
@@ -61,8 +65,8 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
               <AppText variant="section" role="heading" aria-level={2} {...cappedText}>
                 {text.quickTitle}
               </AppText>
-              <AppText variant="caption" tone="muted" {...cappedText}>
-                {text.quickHint}
+              <AppText variant="caption" tone="muted" numberOfLines={1} {...cappedText}>
+                {undoable ? text.announced(labelOf(undoable)) : text.quickHint}
               </AppText>
             </Fill>
             {/* Its room is always kept, so that the tiles never move. */}

@@ -1,61 +1,31 @@
-import { useState } from 'react';
-
 import { ActionButton } from '../../components/ActionButton';
 import { ActivityLine } from '../../components/ActivityLine';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FormDialog } from '../../components/dialogs/FormDialog';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { MomentField } from '../../components/form/MomentField';
-import { TextField } from '../../components/form/TextField';
 import { timesIn } from '../../components/format';
 import { IconAction } from '../../components/IconAction';
 import { memoByValue } from '../../components/memoByValue';
 import { isInside, placeInside } from '../../domain/activityTimes';
-import { readActivityForm } from '../../domain/forms';
 import { strings } from '../../i18n/strings';
 import { newId } from '../../utils/newId';
+import { ActivityDialog } from './ActivityDialog';
 
 const text = strings.activities;
 
-function ActivityDialog({ activity, types, place, zone, ...dialog }) {
-  const options = types
-    .filter(({ id, hidden }) => !hidden || id === activity.activityTypeId)
-    .map(({ id, label }) => ({ value: id, label }));
-  return (
-    <FormDialog
-      title={activity.activityTypeId ? text.edit : text.add}
-      confirm={{ label: strings.common.done }}
-      initialValues={activity}
-      read={readActivityForm}
-      {...dialog}
-    >
-      {(form) => (
-        <>
-          <ChoiceField label={text.activity} options={options} {...form.field('activityTypeId')} />
-          <MomentField
-            label={text.activity}
-            zone={zone}
-            {...form.field('at')}
-            onChange={(at, part) => form.setFieldValue('at', part === 'time' ? place(at) : at)}
-          />
-          <TextField label={text.note} multiline {...form.field('note')} />
-        </>
-      )}
-    </FormDialog>
-  );
-}
-
-/** Edits the form's list of activities, which is saved with the shift. A running one's `times` end now. */
+/**
+ * Edits the form's list of activities, which is saved with the shift. A running one's `times` end now.
+ * The one that is open for `editing` is a value of the form too, so that it is in the form's draft.
+ */
 export const ActivitiesCard = memoByValue(function ActivitiesCard({
   value: activities,
   onChange,
+  editing,
+  setEditing,
   types,
   times,
   zone,
 }) {
   const { startAt, endAt } = times;
-  const [editing, setEditing] = useState(null);
   const without = ({ id }) => activities.filter((other) => other.id !== id);
   const put = (fields) =>
     onChange([...without(editing), { ...editing, ...fields }].sort((a, b) => a.at - b.at));
@@ -97,6 +67,8 @@ export const ActivitiesCard = memoByValue(function ActivitiesCard({
       {editing && (
         <ActivityDialog
           activity={editing}
+          saved={activities.find(({ id }) => id === editing.id)}
+          onChange={setEditing}
           {...{ types, zone }}
           place={(at) => placeInside(at, times, zone)}
           save={put}

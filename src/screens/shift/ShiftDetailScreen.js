@@ -5,8 +5,10 @@ import { LoadFailure } from '../../components/LoadFailure';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { lastUsedClient } from '../../domain/clients';
+import { newShiftDraftName } from '../../domain/drafts';
 import { newManualShift } from '../../domain/newShift';
 import { newTrack } from '../../domain/tracking/track';
+import { useStoredDraft } from '../../hooks/useDraft';
 import { useShiftRecord } from '../../hooks/useShiftRecord';
 import { strings } from '../../i18n/strings';
 import { selectClients, selectSettings } from '../../store/logSlice';
@@ -15,7 +17,8 @@ import { phoneZone } from '../../utils/phoneZone';
 import { ShiftEditor } from './ShiftEditor';
 
 /** `clientId` is undefined for the last client used, and null for none. */
-function NewShift({ clientId, onBack }) {
+function NewShift({ clientId, draftName = newShiftDraftName(clientId), onBack }) {
+  const draft = useStoredDraft(draftName);
   const clients = useSelector(selectClients);
   const client =
     clientId === undefined ? lastUsedClient(clients) : clients.find(({ id }) => id === clientId);
@@ -26,18 +29,18 @@ function NewShift({ clientId, onBack }) {
       client,
       settings,
       now: Date.now(),
-      zone: phoneZone(),
+      zone: draft?.changes.zone ?? phoneZone(),
     });
     return { shift, activities: [], track: newTrack(shift) };
   });
-  return <ShiftEditor isNew {...{ record, onBack }} />;
+  return <ShiftEditor isNew {...{ record, draftName, onBack }} />;
 }
 
 function StoredShift({ shiftId, onBack }) {
   const query = useShiftRecord(shiftId);
   const [isEditing, setEditing] = useState(false);
   if (query.data?.shift && !isEditing) setEditing(true);
-  if (isEditing) return <ShiftEditor record={query.data} onBack={onBack} />;
+  if (isEditing) return <ShiftEditor record={query.data} draftName={shiftId} onBack={onBack} />;
   return (
     <Screen title={strings.shift.title} onBack={onBack}>
       <LoadFailure query={query} />
@@ -47,7 +50,7 @@ function StoredShift({ shiftId, onBack }) {
 }
 
 export function ShiftDetailScreen({ navigation, route }) {
-  const { shiftId, clientId } = route.params ?? {};
+  const { shiftId, clientId, draftName } = route.params ?? {};
   const Editor = shiftId ? StoredShift : NewShift;
-  return <Editor key={shiftId} {...{ shiftId, clientId }} onBack={navigation.goBack} />;
+  return <Editor key={shiftId} {...{ shiftId, clientId, draftName }} onBack={navigation.goBack} />;
 }

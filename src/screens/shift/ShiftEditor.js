@@ -10,6 +10,7 @@ import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { isInside } from '../../domain/activityTimes';
 import { earlierEnds } from '../../domain/endOffers';
 import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
 import { figuresFor } from '../../domain/shiftKm';
@@ -35,7 +36,7 @@ const text = strings.shift;
 
 const TIME_FIELDS = ['clientId', 'startAt', 'endAt', 'breakMinutes'];
 
-export function ShiftEditor({ record, isNew, onBack }) {
+export function ShiftEditor({ record, draftName, isNew, onBack }) {
   const dispatch = useDispatch();
   const { roundingMinutes } = useSelector(selectSettings);
   const types = useSelector(selectActivityTypes);
@@ -69,11 +70,11 @@ export function ShiftEditor({ record, isNew, onBack }) {
     initialValues: formOfShift(opened.shift, opened.activities),
     read,
     save: async (edits) => {
-      await dispatch(saveShift(opened.shift, edits));
+      await dispatch(saveShift({ opened: opened.shift, form: edits, draftName }));
       dispatch(noticeShown(text.saved));
     },
   });
-  const draft = useShiftDraft(form, isNew ? undefined : shift.id);
+  const draft = useShiftDraft(form, draftName, { shift, isNew });
   const running = isRunning(form.values);
   const { gps, km } = form.reading;
   const correct = useCorrection(form, track);
@@ -83,6 +84,9 @@ export function ShiftEditor({ record, isNew, onBack }) {
   const now = useNow((time) => startOfClockMinute(shiftTime(track, time)));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
   const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
+
+  const times = { startAt: form.values.startAt, endAt, isRunning: running };
+  const outside = form.data?.activities.filter(({ at }) => !isInside(at, times)).length;
 
   async function remove() {
     if (await dispatch(orNotify(removeShift(shift.id)))) form.setStatus('done');
@@ -99,6 +103,7 @@ export function ShiftEditor({ record, isNew, onBack }) {
       }
     >
       {draft.wasRestored && <Notice tone="blue" text={text.restored} />}
+      {outside > 0 && <Notice text={strings.activities.someOutside(outside)} />}
       {hasTrips && kilometres}
       <TimeCard
         {...{ now, isNew, correct }}
@@ -117,7 +122,9 @@ export function ShiftEditor({ record, isNew, onBack }) {
       <ActivitiesCard
         types={types}
         zone={shift.zone}
-        times={{ startAt: form.values.startAt, endAt, isRunning: running }}
+        times={times}
+        editing={form.values.openActivity}
+        setEditing={form.field('openActivity').onChange}
         {...form.field('activities')}
       />
       <Card>

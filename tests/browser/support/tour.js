@@ -76,13 +76,19 @@ export async function tour(worker, scratchFile, look) {
   await see('running', worker.text('Tracking'));
   await worker.button('Meal preparation').click({ delay: 800 });
   await worker.fill({ Note: 'Lunch, and dinner for the freezer' });
+  await worker.confirm('Cancel');
+  await see('note-discard', worker.button('Keep editing'));
+  await worker.confirm('Keep editing');
   await seeDialog('activity-note', 'Save');
   await worker.tap('Stop shift');
   await seeDialog('stop', 'Stop');
   await see('shift', worker.field('End time'));
   await worker.fill({ 'Start time': '08:30' });
   await worker.tap('Leave out walking');
+  await worker.part('open-parts').first().click();
   await see('shift-trips', worker.part('untracked'));
+  await worker.tap('Ended earlier?');
+  await seeDialog('ended-earlier');
   await worker.tap('Add activity');
   await seeDialog('activity');
   await worker.save();
@@ -119,14 +125,18 @@ export async function tour(worker, scratchFile, look) {
 
   await worker.tap('Back');
   await worker.tab('Home');
-  await worker.travel(trace({ every: 30 }).stay(3600).drive(5000).stay(60).fixes);
-  await expect.poll(worker.liveKm).toBeGreaterThan(4.9);
+  await worker.travel(trace({ every: 30 }).repeat(20, (day) => day.stay(330).drive(1500)).fixes);
+  await expect.poll(worker.liveKm).toBeGreaterThan(25);
   await worker.wait(13 * 60);
   await page.reload();
   await see('quiet', worker.dialog());
   await worker.confirm('Resume shift');
+  await worker.tap('Domestic assistance');
+  await see('left-running', worker.text('still running from'));
   await worker.tap('Stop shift');
   await see('long-shift', worker.dialog());
+  await worker.part('end-offer').last().click();
+  await seeDialog('picked-end', 'Back');
   await worker.confirm('Pick the end time');
   await seeDialog('end-time');
 

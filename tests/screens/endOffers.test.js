@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+
+import { HOUR } from '../../src/domain/time';
+import { MONDAY_9AM } from '../support/phone';
+import { NORTH } from '../support/traces';
+import { latestShift } from '../tracking/helpers';
+import { confirmStop, offers, onShift, stopAtOffer } from '../tracking/screens';
+import { fill, lacks, reads, shows, typedIn } from './steps';
+
+const shiftAt = (hour) =>
+  onShift({ now: MONDAY_9AM + (hour - 9) * HOUR }, { noise: 0.1, heading: NORTH });
+const rest = (day, minutes) => day.stay(minutes * 60 - 30, { every: 300 }).stay(30);
+const timesOnOffer = () => offers().map((name) => name.match(/\d\d:\d\d/)[0]);
+
+test('leaving the client is on offer the next morning, after three errands', async () => {
+  const { phone, go } = await shiftAt(9);
+  await go((day) => rest(day, 180.5).repeat(4, () => rest(day.drive(5000, { every: 15 }), 115)));
+  await go((day) => rest(day, 720));
+  await phone.tap('Stop shift');
+  expect(timesOnOffer()).toEqual(['18:00', '16:00', '14:00', '12:00']);
+  await stopAtOffer(
+    phone,
+    /^Mon 12 Oct, 12:00 · Stayed 3 h 0 min, where the shift began, then set off in a vehicle for 5\.00 km/,
+  );
+  reads('paid-hours', /3\.00 h/);
+});
+
+test('a drop-off is on offer from an ordinary Stop, and from the form', async () => {
+  const { phone, go } = await shiftAt(13);
+  await go((day) => rest(day, 46.2).drive(13_000).stay(75).drive(11_000));
+  await phone.tap('Stop shift');
+  await phone.tap('Ended earlier?');
+  expect(timesOnOffer()).toEqual(['14:00', '13:46']);
+  await phone.tap('Cancel');
+  await confirmStop(phone);
+  await phone.tap('Ended earlier?');
+  await phone.tap(/^14:00 · Stopped 1 min/);
+  expect(typedIn('Km')).toBe('13.00');
+});
+
+test('no end is guessed from a silence, and none appears while the question is open', async () => {
+  const { phone, go } = await shiftAt(14);
+  await go((day) => rest(day, 180.5));
+  phone.forceQuit();
+  await go((day) => rest(day.drive(12_000, { every: 60 }), 888));
+  await phone.launch();
+  await go((day) => day.stay(400).drive(1000));
+  expect(timesOnOffer()).toEqual(['17:00']);
+  await phone.launch();
+  expect(timesOnOffer()).toEqual(['08:07', '17:00']);
+});
+
+test('a shift that runs through 03:00 is asked about, and can end now in one tap', async () => {
+  const { phone, go } = await shiftAt(20);
+  await go((day) => rest(rest(day, 90.5).drive(10_000, { every: 15 }), 560));
+  await phone.tap('Stop shift');
+  expect(timesOnOffer()).toEqual(['21:30']);
+  await phone.tap(/^Stop now, after 11 h/);
+  expect(latestShift(phone).status).toBe('completed');
+});
+
+describe('after a quiet spell', () => {
+  async function relaunched() {
+    const { phone, go } = await shiftAt(9);
+    await go((day) => day.stay(130).drive(4000).stay(1800, { every: 60 }));
+    phone.forceQuit();
+    await phone.pass(HOUR);
+    await phone.launch();
+    return { phone, go };
+  }
+
+  test('an offer shows what will be saved, and can be taken back', async () => {
+    const { phone } = await relaunched();
+    await phone.tap(/^09:02 · /);
+    reads('stop-facts', 'No client · 0 h 2 min · 0.00 km');
+    expect(latestShift(phone).endAt).toBeNull();
+    await phone.tap('Back');
+    await phone.tap('Resume shift');
+    expect(offers()).toEqual([]);
+  });
+
+  test('the last sign stays on offer after Resume, and after Stop', async () => {
+    const { phone, go } = await relaunched();
+    await phone.tap('Resume shift');
+    await go((day) => day.stay(300));
+    await phone.launch();
+    await confirmStop(phone);
+    await phone.tap('Ended earlier?');
+    await phone.tap(/^09:36 · The last sign/);
+    reads('paid-hours', /0 h 36 min/);
+  });
+});
+
+test('an activity on the morning after takes no end off the list', async () => {
+  const { phone, go } = await shiftAt(14);
+  await go((day) => rest(day, 60));
+  await phone.tap('Personal care');
+  lacks(/still running from/);
+  await go((day) => rest(rest(day, 120.5).drive(9000, { every: 15 }), 900));
+  shows(/still running from Mon 12 Oct, 14:00/);
+  await phone.tap('Transport');
+  await phone.tap('Stop shift');
+  expect(timesOnOffer()).toEqual(['08:09', '17:00', '15:00']);
+  expect(screen.getAllByText('Leaves 1 activity outside')).toHaveLength(2);
+  await stopAtOffer(phone, /17:00 · /);
+  shows(/^1 activity outside these times/);
+});
+
+test('a shift with travel cannot be discarded', async () => {
+  const { phone, go } = await shiftAt(9);
+  await go((day) => day.drive(2000));
+  await phone.tap('Stop shift');
+  lacks(/^Discard/);
+});
+
+test('a picked end moves km that were typed on the way home', async () => {
+  const { phone, go } = await shiftAt(9);
+  await go((day) => rest(day.drive(8000), 30).drive(12_000).stay(20));
+  await phone.tap('Edit this shift');
+  await fill(phone, { Km: '22' });
+  await phone.tap('Save');
+  await phone.tap('Stop shift');
+  await phone.tap('Ended earlier?');
+  await phone.tap(/Stayed 30 min/);
+  reads('stop-facts', /10\.00 km/);
+  await phone.tap('Stop');
+  expect(typedIn('Km')).toBe('10.00');
+});
