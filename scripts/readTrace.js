@@ -48,15 +48,16 @@ const FAULTS = [
 /** Returns the fixes of a CSV trace in order of delivery, or throws an error naming the line. */
 export function readTrace(file) {
   const text = readFileSync(file, 'utf8').replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse(text, { delimiter: ',' });
+  const [delimiter = ','] = text.match(/[,;\t]/) ?? [];
+  const { data, errors } = Papa.parse(text, { delimiter });
   if (errors.length) throw lineError(errors[0].row + 1, errors[0].message);
 
   const [header = { cells: [], line: 1 }, ...rows] = data
-    .map((cells, i) => ({ cells: cells.map((cell) => cell.trim()), line: i + 1 }))
+    .map((cells, i) => ({ cells: cells.map((cell) => cell.trim().replace(',', '.')), line: i + 1 }))
     .filter(({ cells }) => cells.some(Boolean));
   const names = header.cells.map((name) => name.toLowerCase());
   if (!COLUMNS.every((column) => names.includes(column))) {
-    throw lineError(header.line, `expected a comma-separated header with ${COLUMNS.join(',')}`);
+    throw lineError(header.line, `expected a header with ${COLUMNS.join(',')}`);
   }
   const fixes = rows.map((row) => readFix(row, names));
   const fault = FAULTS.find(([isFound]) => fixes.length > 1 && isFound(fixes));

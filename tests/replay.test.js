@@ -31,6 +31,8 @@ test('prints what the meter measures, however the file was saved', () => {
   const files = [
     save('plain.csv', toCsv(fixes)),
     save('windows.csv', `\uFEFF${toCsv(fixes, '\r\n')}`),
+    save('semicolons.csv', toCsv(fixes).replaceAll(',', ';').replaceAll('.', ',')),
+    save('tabs.csv', toCsv(fixes).replaceAll(',', '\t')),
     save('spaced.csv', `\n${toCsv(fixes, '\n\n')}`),
   ];
   const stdout = files.map((file) => `${km}\t${file}\n`).join('');
@@ -62,7 +64,7 @@ test('names the file and line of each unreadable trace, and measures the others'
     expect.stringContaining('word.csv: line 4: lat is "south"'),
     expect.stringContaining('short.csv: line 2: expected 5 values, found 2'),
     expect.stringContaining('seconds.csv: line 2: t must be a time in epoch milliseconds'),
-    expect.stringContaining('headless.csv: line 1: expected a comma-separated header'),
+    expect.stringContaining('headless.csv: line 1: expected a header'),
     expect.stringContaining('missing.csv: ENOENT'),
   ]);
 });
