@@ -164,3 +164,12 @@ test('cost: an activity and its sign of life are one commit', async () => {
   expect(verbs).toEqual(['BEGIN', 'INSERT', 'UPDATE', 'COMMIT']);
   expect(phone.database.query('SELECT aliveAt FROM tracks')).toEqual([{ aliveAt: Date.now() }]);
 });
+
+test('cost: a still iPhone runs a statement for at most every fourth fix', () =>
+  withShift(async (phone) => {
+    const { fixes } = trace({ startAt: Date.now(), every: 1 }).stay(1800, { accuracy: 20 });
+    await phone.background();
+    phone.database.statements.length = 0;
+    await phone.travel(fixes);
+    expect(phone.database.statements.length).toBeLessThanOrEqual(450);
+  }));

@@ -9,26 +9,32 @@ import { measuredFigures } from '../../domain/shiftKm';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { measureShift } from '../../domain/trips/measurement';
 import { checkClock } from './clockCheck';
+import { memory } from './memory';
 import { announceTrack } from './status';
+
+export const recordOf = ({ shift, track }, pointChanges = []) => ({
+  shift,
+  stored: track,
+  track: checkClock(shift, track),
+  pointChanges,
+});
 
 /**
  * Returns null, or a record `{ shift, stored, track, pointChanges }`: the track as it is stored and
  * as it stands now, and what has yet to be written to its points.
  */
 export async function readActive(db) {
+  memory.lastRead = null;
   const shift = await getActiveShift(db);
   if (!shift) return null;
   const { track, rebuilt } = await readTrack(db, shift);
-  return {
-    shift,
-    stored: track,
-    track: checkClock(shift, track),
-    pointChanges: rebuilt ? [rebuilt] : [],
-  };
+  if (!rebuilt) memory.lastRead = { shift, track };
+  return recordOf({ shift, track }, rebuilt ? [rebuilt] : []);
 }
 
 /** Writes a record, with any `changes` to its shift. Belongs inside a transaction. */
 export async function saveRecord(db, { shift, track, pointChanges }, changes = {}) {
+  memory.lastRead = null;
   for (const change of pointChanges) await savePoints(db, shift.id, change);
   await saveTrack(db, shift.id, track);
   const changed = { ...shift, ...changes };

@@ -9,6 +9,8 @@ const ofOneShift = () => ({
   /** A confirmed Stop, `{ shiftId, at, pickedEnd }`, that could not be saved. */
   unsavedStop: null,
   awaitsFinalFix: false,
+  /** The active `{ shift, track }` as last read, until either is written. It only spares reads. */
+  lastRead: null,
 });
 
 export const memory = {

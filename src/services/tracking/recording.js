@@ -13,7 +13,7 @@ import {
   claimFixes,
   isWorthSaving,
 } from '../../domain/tracking/track';
-import { readActive, saveRecord } from './activeTrack';
+import { readActive, recordOf, saveRecord } from './activeTrack';
 import { memory } from './memory';
 
 const withMeter = (record, { meter, ...change }, earlierChanges = record.pointChanges) => ({
@@ -68,6 +68,16 @@ async function measureActive(db, record, deliveries) {
   return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
 }
 
+/** A still phone's fixes change nothing, which needs no read. A write always rests on a fresh one. */
+async function measureByMemoryOrLog(db, deliveries) {
+  async function measure(before) {
+    const active = before && (await measureActive(db, before, deliveries));
+    return { before, active, isDue: active && isWorthSaving(before.stored, active.record.track) };
+  }
+  const recalled = memory.lastRead && (await measure(recordOf(memory.lastRead)));
+  return recalled && !recalled.isDue ? recalled : measure(await readActive(db));
+}
+
 /** Android can deliver a batch after Stop, even during the next shift. */
 async function measureStopped(db, fixes, now) {
   const records = [];
@@ -88,11 +98,9 @@ async function measureStopped(db, fixes, now) {
  * what was `saved` for it, and whether a past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
-  const before = await readActive(db);
-  const active = before && (await measureActive(db, before, deliveries));
+  const { before, active, isDue } = await measureByMemoryOrLog(db, deliveries);
   const others = active ? active.earlier : deliveries.flatMap(({ fixes }) => fixes);
   const past = await measureStopped(db, others, lastOf(deliveries).at);
-  const isDue = active && isWorthSaving(before.stored, active.record.track);
 
   let saved = null;
   if (isDue || past.length > 0) {
