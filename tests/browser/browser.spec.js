@@ -91,6 +91,15 @@ test('a long list draws only nearby rows, and keeps its place behind another tab
   await page.waitForTimeout(1000);
   await expect(wanted).toBeInViewport();
   await expect.poll(() => rows.count()).toBeLessThan(80);
+
+  await worker.tab('Home');
+  await worker.tap('Stop shift');
+  await worker.tap(/^Discard/);
+  await expect(worker.button('Start shift')).toBeVisible();
+  await worker.tab('Shifts');
+  await page.waitForTimeout(1000);
+  await expect(wanted).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(80);
 });
 
 test('a date can be typed key by key', async ({ worker, page }) => {

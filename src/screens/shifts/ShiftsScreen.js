@@ -25,6 +25,12 @@ import { ShiftRow } from './ShiftRow';
 
 const text = strings.shifts;
 
+/**
+ * The list caches each row's offset under its key, and guesses it once that row has moved. Keyed by id,
+ * one shift more or less mixes guessed offsets with measured ones, out of order.
+ */
+const byPlace = (_, index) => String(index);
+
 export function ShiftsScreen({ navigation }) {
   const dispatch = useDispatch();
   const money = useMoney();
@@ -74,6 +80,7 @@ export function ShiftsScreen({ navigation }) {
     >
       <CardList
         data={shifts}
+        keyExtractor={byPlace}
         renderItem={renderShift}
         onEndReached={loadMore}
         ListHeaderComponent={
