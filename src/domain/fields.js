@@ -38,6 +38,12 @@ export const breakField = numberField({
   ifBlank: 0,
 });
 
+/** From this, a km rate is more likely to be cents. */
+const HIGH_KM_RATE = 10;
+
+export const kmRateWarning = (text) =>
+  rateField.safeParse(text).data >= HIGH_KM_RATE ? strings.shift.highKmRate : undefined;
+
 // Counted in characters, so that an emoji is not two.
 export const textField = (max) =>
   z.string().refine(

@@ -8,7 +8,7 @@ import { breakField, kmField, rateField, readForm, textField } from './fields';
 import { MOST_NOTES } from './limits';
 import { payFor, ratesFor } from './pay';
 import { endError, isRunning, runningStartError } from './shiftTimes';
-import { clockMinutesBetween } from './time';
+import { clockMinutesBetween, DAY } from './time';
 import { wallOf, withWall } from './zones';
 
 const FIGURES = z.object({
@@ -89,15 +89,13 @@ export function withTimes(values, times, zone) {
 }
 
 /** For a new shift, where picking the day it was worked should not leave the end behind. */
-export function withStartAndEndDay(values, startAt, zone) {
+export function withStartAndEndDay(values, startAt, { zone, endAt: offeredEnd }) {
   const wall = (time) => wallOf(time, zone);
   const moved = dayOf(wall(startAt)) - dayOf(wall(values.startAt));
-  const isOvernightByMistake = values.endAt <= values.startAt && moved < 0;
-  const endAt = withWall(
-    values.endAt,
-    zone,
-    wall(values.endAt) + (isOvernightByMistake ? 0 : moved),
-  );
+  // An end that the worker has put before the start, and then the day before, make an overnight shift.
+  const isEndPicked = (wall(values.endAt) - wall(offeredEnd)) % DAY !== 0;
+  const isOvernight = isEndPicked && values.endAt <= values.startAt && moved === -DAY;
+  const endAt = withWall(values.endAt, zone, wall(values.endAt) + (isOvernight ? 0 : moved));
   return withTimes(values, { startAt, endAt }, zone);
 }
 

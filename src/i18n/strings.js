@@ -25,6 +25,7 @@ export const strings = {
     save: 'Save',
     unknown: '–',
     working: 'Working',
+    progress: (percent) => `${percent}% done`,
     labelled: (label, value) => `${label}: ${value}`,
   },
 
@@ -125,6 +126,8 @@ export const strings = {
 
   onboarding: {
     skip: 'Not now',
+    settingsLost:
+      'Your settings were lost. Set them as they were, since rounding changes the pay of past shifts.',
     foreground: {
       title: 'Count your kilometres',
       message: 'One tap starts a shift, and your location measures how far you travel.',
@@ -289,6 +292,7 @@ export const strings = {
     addSince: (km) => `Add the ${km} measured since`,
     farFromGps: (km) =>
       `GPS measured ${km} for the whole shift. Check this figure before you save.`,
+    highKmRate: 'That is a very high rate for one km. For 99 cents, type 0.99.',
     zeroRates: {
       hourlyRate: 'The hourly rate is 0, so these hours earn nothing.',
       kmRate: 'The km rate is 0, so kilometres earn nothing.',
@@ -405,6 +409,7 @@ export const strings = {
     byClient: 'By client',
     byDay: 'By day',
     empty: 'No completed shifts in this week.',
+    backupDue: 'A month of shifts has no backup. Save one in Settings.',
     runningLeftOut: 'The running shift is left out until it stops.',
   },
 
@@ -414,7 +419,7 @@ export const strings = {
     firstDay: 'First day',
     lastDay: 'Last day',
     clients: 'Clients',
-    clientCount: (number) => `${number} clients`,
+    clientCount: (number) => counted(number, 'client'),
     format: 'Format',
     csv: 'CSV',
     preview: 'Preview',
@@ -462,12 +467,28 @@ export const strings = {
     warning:
       'The file holds your whole log, with client notes and the locations of your shifts. It is not encrypted, so keep it somewhere private.',
     notSaved: 'The backup could not be saved. Check that there is free storage, then try again.',
+    wasKept: {
+      title: 'Did you save the file?',
+      message: 'It is a backup only once it is somewhere outside this app, such as Files or Drive.',
+    },
+    kept: 'Yes, saved',
+    notKept: 'No',
+    reading: 'Reading the backup',
     restore: 'Restore from a backup',
     confirmRestore: 'Restore this backup?',
     contents: (shifts, clients, lastDay) =>
       `${counted(clients, 'client')} and ${counted(shifts, 'shift')}${lastDay ? `, the last on ${lastDay}` : ''}`,
     holds: (contents, day) => `The file${day ? `, saved ${day},` : ''} holds ${contents}.`,
-    replaces: (contents) => `It replaces your settings and all that is here now: ${contents}.`,
+    wasRunning: 'A shift that was running in it comes back ended at its last sign.',
+    replaces: 'It replaces your settings and all that is here now.',
+    willLose: ({ shifts, isRunning }) =>
+      [
+        shifts > 0 &&
+          `${counted(shifts, 'shift')} here ${shifts === 1 ? 'is' : 'are'} not in the file, and will be lost.`,
+        isRunning && 'The shift that is running now will be lost.',
+      ]
+        .filter(Boolean)
+        .join(' '),
     replacesDamaged: 'It replaces the log that cannot be read, whose file is kept.',
     replace: 'Restore',
     restored: 'Backup restored',
@@ -481,6 +502,16 @@ export const strings = {
     },
   },
 
+  losses: {
+    all: (kinds) => `Damage has cost ${kinds.join('; ')}.`,
+    shifts: (number) => (number ? counted(number, 'shift') : 'an unknown number of shifts'),
+    clients: (number) => `the details of ${counted(number ?? 'some', 'client')}`,
+    activities: (number) => activityCount(number ?? 'some'),
+    settings: () => 'your settings',
+    altered: (number) => `a value in ${counted(number, 'record')}`,
+    points: (number) => `GPS points of ${counted(number, 'shift')}, but not the km`,
+  },
+
   recovery: {
     repair: 'Keep what can be read',
     confirm: {
@@ -489,6 +520,8 @@ export const strings = {
         'Everything readable is copied to a new log. The damaged file stays on this device until you delete all data.',
     },
     go: 'Repair',
+    keeps: (contents) => `It keeps ${contents}.`,
+    mendedShift: 'Damage changed this shift. Check its times, rates and km.',
     repaired: (shifts) => `${counted(shifts, 'shift')} kept. Check your recent weeks.`,
     notRepaired: 'Nothing was changed. Check that there is free storage, then try again.',
     lostClient: 'Client (name lost)',

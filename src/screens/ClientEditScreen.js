@@ -13,6 +13,7 @@ import { useForm } from '../components/form/useForm';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SwitchRow } from '../components/SettingRow';
+import { kmRateWarning } from '../domain/fields';
 import { formOfClient, readClientForm } from '../domain/forms';
 import { isAmong } from '../domain/names';
 import { useMoney } from '../hooks/useMoney';
@@ -98,6 +99,7 @@ export function ClientEditScreen({ navigation, route }) {
         />
         <TextField
           label={text.kmRateOverride}
+          warningOf={kmRateWarning}
           hint={text.kmRateHint(strings.figures.perKm(money.rate(defaultKmRate)))}
           {...NUMERIC}
           {...form.field('kmRateOverride')}

@@ -33,17 +33,22 @@ export function ClientsScreen({ navigation }) {
   const money = useMoney();
   const clients = useSelector(selectClients);
   const [search, setSearch] = useState('');
+  // An old search would hide a client who has just been added or renamed.
+  const names = clients
+    .map(({ name }) => name)
+    .sort()
+    .join('\n');
+  const [searched, setSearched] = useState(names);
+  if (names !== searched) {
+    setSearched(names);
+    setSearch('');
+  }
   const hasClients = clients.length > 0;
 
   const open = useCallback(
     (clientId) => navigation.navigate('ClientEdit', { clientId }),
     [navigation],
   );
-  function add() {
-    // An old search would hide the new client.
-    setSearch('');
-    open();
-  }
   const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
     <ClientRow {...{ id, name, hourlyRate, archived, money }} onOpen={open} />
   );
@@ -52,7 +57,7 @@ export function ClientsScreen({ navigation }) {
     <Screen
       title={strings.tabs.Clients}
       scrolls={false}
-      action={<AddButton label={text.add} onPress={add} />}
+      action={<AddButton label={text.add} onPress={() => open()} />}
     >
       {hasClients && (
         <View style={styles.search}>

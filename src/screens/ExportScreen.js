@@ -61,6 +61,8 @@ function Preview({ total }) {
       <ValueRow label={text.rows} value={total.shifts} />
       <ValueRow tone="blue" label={figures.hours} value={hoursOf(total)} />
       <ValueRow tone="amber" label={figures.km} value={kmOf(total)} />
+      <ValueRow label={figures.hourEarnings} value={money.amount(total.hourCents)} />
+      <ValueRow label={figures.kmEarnings} value={money.amount(total.kmCents)} />
       <ValueRow tone="green" label={figures.earnings} value={money.amount(total.cents)} />
     </Card>
   );

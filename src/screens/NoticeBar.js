@@ -9,8 +9,8 @@ import { useAnnouncement } from '../components/useAnnouncement';
 import { radius, shadow, space } from '../constants/theme';
 import { noticeCleared } from '../store/noticeSlice';
 
-/** Clears the tab bar and a form's footer. */
-const LIFT = 72;
+/** Clears the tab bar with a footer above it, as on Summary. */
+const LIFT = 128;
 
 const readingTime = (text) => 1500 + 60 * text.length;
 

@@ -6,13 +6,13 @@ import { timesheetCsv } from '../domain/timesheet';
 import { strings } from '../i18n/strings';
 import { logEvent } from '../services/diagnostics';
 import { shareCsv } from '../services/sharedFiles';
-import { selectSettings } from './logSlice';
+import { selectClients, selectSettings } from './logSlice';
 
 export const exportTimesheet = (range, clientIds) => async (_, getState) => {
   const shifts = ofClients(await withDb((db) => listTimesheetShifts(db, range)), clientIds);
   const csv = timesheetCsv(shifts, selectSettings(getState()).roundingMinutes);
-  const clientName =
-    clientIds.length === 1 ? (shifts[0]?.clientName ?? strings.noClient) : undefined;
-  await shareCsv(timesheetName(range, clientName), csv);
+  const nameOf = (id) =>
+    selectClients(getState()).find((client) => client.id === id)?.name ?? strings.noClient;
+  await shareCsv(timesheetName(range, clientIds.map(nameOf)), csv);
   logEvent('timesheet_exported');
 };

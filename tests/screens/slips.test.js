@@ -149,3 +149,62 @@ test('idle Home lists today’s shifts, and a running shift takes a break', asyn
   await phone.tap(/^09:00 – 10:30/);
   expect(typedIn('Break (minutes)')).toBe('30');
 });
+
+test('a later start time and then yesterday’s date bill no 23 hours', async () => {
+  const phone = await openApp();
+  await draftShift(phone, { 'Start time': '10:00', 'Start date': '2026-10-11' });
+  reads('field End', /must be after the start/);
+  await fill(phone, { 'End time': '12:00' });
+  reads('paid-hours', /2\.00 h/);
+});
+
+test('a km rate of 99 is pointed out wherever it is typed', async () => {
+  const phone = await openApp();
+  await phone.tap('Settings');
+  await phone.tap(/^Default km rate/);
+  await fill(phone, { 'Default km rate': '99' });
+  shows(/For 99 cents/);
+  await phone.tap('Save');
+  await draftShift(phone, {});
+  reads('field Km rate', /For 99 cents/);
+  await phone.tap('Back');
+  await phone.tap('Clients');
+  await phone.tap('Add a client');
+  await fill(phone, { 'Km rate override': '99' });
+  shows(/For 99 cents/);
+});
+
+test('a renamed client is not hidden by the old search', async () => {
+  const phone = await openApp();
+  await addClient(phone, 'Client A');
+  await fill(phone, { 'Search clients': 'client' });
+  await phone.tap(/^Client A/);
+  await fill(phone, { Name: 'Participant A' });
+  await phone.tap('Save');
+  reads('client-row', /Participant A/);
+});
+
+test('a week has one heading after a move west', async () => {
+  const phone = await openApp();
+  const zones = ['Australia/Sydney', 'Australia/Perth', 'Australia/Perth'];
+  const starts = [-8.5, -7, -4].map((hours) => MONDAY_9AM + hours * HOUR);
+  await step.storeShifts(
+    phone,
+    starts.map((startAt, i) => ({ startAt, endAt: startAt + HOUR, zone: zones[i] })),
+  );
+  await phone.launch();
+  await phone.tap('Shifts');
+  expect(screen.getAllByText(/ – \d+ Oct 2026$/)).toHaveLength(2);
+});
+
+test('an export shows its two kinds of earnings, and is named for its clients', async () => {
+  const phone = await openApp();
+  for (const name of ['A', 'B']) await addClient(phone, `Client ${name}`);
+  await addShift(phone, { Km: '10', 'Km rate': '0.99' });
+  await phone.tap('Summary');
+  await phone.tap('Export');
+  reads('preview', /Hour earnings\S*60\.00Km earnings\S*9\.90/);
+  for (const name of [/^Clients: /, 'Client A', 'Client B', 'Done', 'Export CSV'])
+    await phone.tap(name);
+  expect(phone.files.shared[0].uri).toMatch(/timesheet-2-clients-Client-A-Client-B-2026-10-12-to/);
+});

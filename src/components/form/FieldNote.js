@@ -7,14 +7,14 @@ import { RevealContext } from '../ScrollArea';
 import { useAnnouncement } from '../useAnnouncement';
 
 /**
- * Puts an error or a hint under its field. Each new `attention` scrolls an error into view, and
+ * Puts an error, a warning or a hint under its field. Each new `attention` scrolls an error into view, and
  * the field stays in view while `focused`.
  */
-export function FieldNote({ error, hint, attention, focused, testID, children }) {
+export function FieldNote({ error, warning, hint, attention, focused, testID, children }) {
   const reveal = use(RevealContext);
   const node = useRef(null);
 
-  useAnnouncement(error);
+  useAnnouncement(error ?? warning);
 
   const revealError = useEffectEvent(() => error && reveal(node.current));
   useEffect(() => {
@@ -36,9 +36,13 @@ export function FieldNote({ error, hint, attention, focused, testID, children })
       onLayout={() => focused && reveal(node.current)}
     >
       {children}
-      {(error || hint) && (
-        <AppText variant="caption" tone={error ? 'red' : 'muted'} role={error && 'alert'}>
-          {error ?? hint}
+      {(error || warning || hint) && (
+        <AppText
+          variant="caption"
+          tone={error ? 'red' : warning ? 'amber' : 'muted'}
+          role={error && 'alert'}
+        >
+          {error ?? warning ?? hint}
         </AppText>
       )}
     </View>

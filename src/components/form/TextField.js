@@ -15,6 +15,7 @@ export const TextField = memo(function TextField({
   label,
   error: fault,
   hint,
+  warningOf,
   attention,
   onChange,
   onFocus,
@@ -24,6 +25,7 @@ export const TextField = memo(function TextField({
   const [focused, setFocused] = useState(false);
   const [isFlooded, setFlooded] = useState(false);
   const error = isFlooded ? strings.errors.flooded(MOST_NOTES) : fault;
+  const warning = warningOf?.(input.value);
   const { palette } = useTheme();
   const { box, labelProps } = useFieldLook({ error, focused });
 
@@ -34,12 +36,12 @@ export const TextField = memo(function TextField({
   }
 
   return (
-    <FieldNote {...{ error, hint, attention, focused }} testID={`field ${label}`}>
+    <FieldNote {...{ error, warning, hint, attention, focused }} testID={`field ${label}`}>
       <View>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error ?? warning ?? hint}
           autoComplete="off"
           placeholderTextColor={palette.muted}
           style={[box, input.multiline && styles.multiline]}

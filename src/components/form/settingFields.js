@@ -1,9 +1,11 @@
+import { kmRateWarning } from '../../domain/fields';
 import { strings } from '../../i18n/strings';
 import { NUMERIC } from './TextField';
 
 // Typed both in onboarding and in Settings.
 
 export const KM_RATE_FIELD = {
+  warningOf: kmRateWarning,
   label: strings.settings.defaultKmRate,
   hint: strings.settings.defaultKmRateHint,
   ...NUMERIC,

@@ -3,6 +3,7 @@ import { NUMERIC, TextField } from '../../components/form/TextField';
 import { memoByValue } from '../../components/memoByValue';
 import { Notice } from '../../components/Notice';
 import { Row, Share } from '../../components/Row';
+import { kmRateWarning } from '../../domain/fields';
 import { zeroRatesOf } from '../../domain/shiftForm';
 import { strings } from '../../i18n/strings';
 
@@ -16,7 +17,7 @@ export const RatesCard = memoByValue(function RatesCard({ hourlyRate, kmRate }) 
           <TextField label={text.hourlyRate} {...NUMERIC} {...hourlyRate} />
         </Share>
         <Share>
-          <TextField label={text.kmRate} {...NUMERIC} {...kmRate} />
+          <TextField label={text.kmRate} warningOf={kmRateWarning} {...NUMERIC} {...kmRate} />
         </Share>
       </Row>
       {zeroRatesOf({ hourlyRate: hourlyRate.value, kmRate: kmRate.value }).map((rate) => (

@@ -48,7 +48,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
   }
   const changeStart = (startAt) =>
     correct((form) =>
-      isNew ? withStartAndEndDay(form, startAt, zone) : withTimes(form, { startAt }, zone),
+      isNew ? withStartAndEndDay(form, startAt, shift) : withTimes(form, { startAt }, zone),
     );
   const changeEnd = (endAt) => correct((form) => withTimes(form, { endAt }, zone));
 
