@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { buildLog, LOGS } from '../bench/logs';
+import { DAY, MINUTE } from '../src/domain/time';
 import * as step from './screens/steps';
 import { fill, shows } from './screens/steps';
 import { MONDAY_9AM, openApp } from './support/phone';
 import { PLATFORMS } from './tracking/helpers';
+import { onShift } from './tracking/screens';
 
 const settingsOf = (phone) => phone.database.query('SELECT * FROM settings')[0];
 
@@ -48,12 +50,16 @@ test('a five-year log, restored on a fresh install, exports the same bytes', asy
 }, 180_000);
 
 describe.each(PLATFORMS)('on %s', (os) => {
-  test('saving warns, is remembered, and leaves Pro out of the file', async () => {
+  test('saving warns, is remembered once confirmed, and leaves Pro out of the file', async () => {
     const phone = await phoneWithWork({ os });
     await step.buyPro(phone);
     await phone.tap('Save a backup: Never saved');
     shows(/client notes and the locations/);
     await phone.tap('Save');
+    await phone.tap('No');
+    await phone.tap('Save a backup: Never saved');
+    await phone.tap('Save');
+    await phone.tap('Yes, saved');
     shows('Last saved Mon 12 Oct, 09:00');
 
     const [{ uri, bytes }] = phone.files.shared;
@@ -73,7 +79,9 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await phone.tap('Start shift');
     await phone.tap('Settings');
     await step.pickBackup(phone, backup);
-    shows(/replaces .* 1 client and 2 shifts/);
+    shows(
+      '1 shift here is not in the file, and will be lost. The shift that is running now will be lost.',
+    );
     await phone.tap('Cancel');
     expect(phone.shifts()).toHaveLength(2);
 
@@ -108,13 +116,8 @@ test.each([
     () => changed([], 'CREATE TABLE shifts (a); PRAGMA user_version = 1'),
     /not a backup/,
   ],
-  [
-    'a backup with a trigger added',
-    (own) => changed(own, 'CREATE TRIGGER t AFTER INSERT ON shifts BEGIN DELETE FROM clients; END'),
-    /not a backup/,
-  ],
-  ['half a backup', (own) => own.subarray(0, own.length / 2), /damaged/],
-  ['a backup with a bad page', (own) => Buffer.from(own).fill(0xff, 3 * 4096, 4 * 4096), /damaged/],
+  ['a backup with a view added', (own) => changed(own, 'CREATE VIEW v AS SELECT 1'), /damaged/],
+  ['the first page of a backup', (own) => own.subarray(0, 4096), /damaged/],
   ['a newer backup', (own) => changed(own, 'PRAGMA user_version = 99'), /newer version/],
 ])('%s is refused, and changes nothing', async (_, make, message) => {
   const phone = await phoneWithWork();
@@ -124,4 +127,91 @@ test.each([
   shows(message);
   expect(phone.database.bytes().equals(before)).toBe(true);
   expect(phone.files.others()).toHaveLength(1);
+});
+
+const fixture = (name) => readFileSync(join(__dirname, 'fixtures', `${name}.db`));
+const withBadPage = (bytes, mark) => {
+  const start = bytes.indexOf(mark) - (bytes.indexOf(mark) % 4096);
+  return bytes.fill(0xff, start, start + 4096);
+};
+
+async function restoredOnNewPhone(bytes, ...words) {
+  const phone = await openApp({ onboarded: false, now: Date.now() });
+  await step.pickBackup(phone, bytes);
+  words.forEach(shows);
+  step.lacks(/replaces|will be lost/);
+  await phone.tap('Restore');
+  return phone;
+}
+
+test.each(['schema-1', 'schema-2', 'schema-2-backup', 'schema-3'])(
+  '%s, restored, exports what it does as a log',
+  async (name) => {
+    const opened = await openApp({
+      databaseBytes: fixture(name),
+      now: MONDAY_9AM + 63 * MINUTE,
+      access: 'denied',
+    });
+    opened.database.query("DELETE FROM shifts WHERE status = 'active'");
+    await opened.launch();
+    const csv = await step.exportWeek(opened);
+    opened.kill();
+    const completed = changed(fixture(name), "DELETE FROM shifts WHERE status = 'active'");
+    expect(await step.exportWeek(await restoredOnNewPhone(completed))).toBe(csv);
+  },
+);
+
+test('a trigger in a file is not brought along', async () => {
+  const old = await phoneWithWork();
+  const file = changed(
+    await step.saveBackup(old),
+    'CREATE TRIGGER t AFTER INSERT ON shifts BEGIN DELETE FROM clients; END',
+  );
+  old.kill();
+  const { database } = await restoredOnNewPhone(file);
+  expect(database.query("SELECT name FROM sqlite_schema WHERE type = 'trigger'")).toEqual([]);
+});
+
+test('a bad page of points costs a backup no shift, and a bad page of the backup only its own', async () => {
+  const { bytes } = await buildLog({ shifts: 200, clients: 3 }, MONDAY_9AM, global.SqlJs);
+  const marked = changed(
+    bytes,
+    "UPDATE trackPoints SET accuracyM = 'MARKED' WHERE recordedAt = (SELECT min(startAt) FROM shifts)",
+  );
+  const old = await openApp({ databaseBytes: withBadPage(Buffer.from(marked), 'MARKED') });
+  old.database.query("UPDATE shifts SET notes = 'NOTED' WHERE rowid = 100");
+  await old.tap('Settings');
+  await old.tap(/^Save a backup/);
+  await old.tap('Save');
+  shows(/^Damage has cost GPS points of \d shifts?, but not the km/);
+  const backup = old.files.shared[0].bytes;
+  old.kill();
+  (await restoredOnNewPhone(backup, /holds 3 clients and 200 shifts/)).kill();
+  const phone = await restoredOnNewPhone(
+    withBadPage(backup, 'NOTED'),
+    /^Damage has cost \d\d shifts/,
+  );
+  expect(phone.shifts().length).toBeGreaterThan(170);
+});
+
+test('a shift that was running comes back ended at its last sign, and GPS stays off', async () => {
+  const { phone: old, go } = await onShift({}, { noise: 0 });
+  await go((route) => route.drive(5000));
+  const backup = await step.saveBackup(old);
+  await go((route) => route.drive(15_000));
+  old.kill();
+  const phone = await restoredOnNewPhone(backup, /ended at its last sign/);
+  expect(phone.gps.isOn()).toBe(false);
+  step.reads('today-shift', /09:00 – 09:05 · 0\.08 h · 5\.00 km/);
+});
+
+test('Summary says when a month of shifts has no backup', async () => {
+  const phone = await phoneWithWork();
+  await phone.tap('Summary', { wait: 29 * DAY });
+  step.lacks(/has no backup/);
+  await phone.pass(DAY);
+  shows(/has no backup/);
+  await step.saveBackup(phone);
+  await phone.tap('Summary', { wait: 40 * DAY });
+  step.lacks(/has no backup/);
 });

@@ -3,6 +3,7 @@ import * as step from './screens/steps';
 import { shows } from './screens/steps';
 import { bytesOf } from './support/files';
 import { MONDAY_9AM, openApp } from './support/phone';
+import { onShift } from './tracking/screens';
 
 const PAGE = 4096;
 
@@ -74,7 +75,11 @@ test('lost clients keep their shifts together, and lost settings are asked for a
   await phone.launch();
   await repair(phone);
   await phone.tap('Continue');
+  await step.choose(phone, 'Round hours up', 'To 15 min');
   await phone.tap('Get started');
+  expect(phone.database.query('SELECT roundingMinutes FROM settings')).toEqual([
+    { roundingMinutes: 15 },
+  ]);
   await phone.tap('Shifts');
   step.reads('shift-row', /Client \(name lost\).*60\.00/);
   expect(keptFiles(phone)).toHaveLength(1);
@@ -114,4 +119,68 @@ describe.each([
     expect(sharesDiagnostics(phone)).toBe(false);
     expect(keptFiles(phone)).toHaveLength(1);
   });
+});
+
+async function drivenShift() {
+  const { phone, go } = await onShift({}, { noise: 0, heading: 0 });
+  await go((route) => route.drive(20_000).stay(180));
+  return phone;
+}
+
+test('a log that is one page short keeps its shifts', async () => {
+  const { bytes } = await buildLog({ shifts: 200, clients: 3 }, MONDAY_9AM, global.SqlJs);
+  const phone = await openApp({ databaseBytes: bytes.subarray(0, -PAGE) });
+  await repair(phone);
+  shows(/^200 shifts kept/);
+});
+
+test.each([
+  ['a zone', "UPDATE shifts SET zone = 'Australia/Sydnez'"],
+  ['a switch list', "UPDATE shifts SET tripChoices = '[}'"],
+  ['a rate', "UPDATE shifts SET kmRate = '0/99'"],
+])('a bad byte in %s leads to Repair, and the shift can then be stopped', async (_, sql) => {
+  const phone = await drivenShift();
+  phone.database.query(sql);
+  await phone.launch();
+  await repair(phone);
+  await step.stopShift(phone);
+  expect(['Km', 'Notes'].map(step.typedIn)).toEqual([
+    '20.00',
+    expect.stringMatching(/^Damage changed/),
+  ]);
+});
+
+test.each([
+  ['a meter’s text', "UPDATE tracks SET meter = replace(meter, '{', '[')"],
+  ['a meter’s figure', `UPDATE tracks SET meter = replace(meter, '"metres":', '"metres":1')`],
+  ['the untracked times', "UPDATE tracks SET untracked = '[}'"],
+  ['a draft', "INSERT INTO drafts (name, changes) VALUES ('new', '{]')"],
+])('a bad byte in %s asks nothing, and changes no km', async (_, sql) => {
+  const phone = await drivenShift();
+  phone.database.query(sql);
+  await phone.launch();
+  await step.stopShift(phone);
+  expect(step.typedIn('Km')).toBe('20.00');
+});
+
+test.each([[['tracks']], [['tracks', 'trackPoints']]])(
+  'a shift that has lost its %p keeps its km when its end moves',
+  async (tables) => {
+    const phone = await drivenShift();
+    await step.stopShift(phone);
+    tables.forEach((table) => phone.database.query(`DELETE FROM ${table}`));
+    await phone.launch();
+    await step.openNewestShift(phone);
+    await step.fill(phone, { 'End time': '09:22' });
+    expect(step.typedIn('Km')).toBe('20.00');
+  },
+);
+
+test('a backup holds nothing that was deleted, even where the log still does', async () => {
+  const phone = await openApp();
+  await step.addShift(phone, { Notes: 'MARKED' });
+  phone.database.query('PRAGMA secure_delete = OFF');
+  phone.database.query('DELETE FROM shifts');
+  expect(phone.database.bytes().includes('MARKED')).toBe(true);
+  expect((await step.saveBackup(phone)).includes('MARKED')).toBe(false);
 });

@@ -24,7 +24,7 @@ test('a log from a newer app is refused and left as it is', async () => {
 
 test('a first launch that fails halfway leaves nothing half made, and can be tried again', async () => {
   const phone = createPhone({ onboarded: false });
-  phone.database.failAt(/INSERT INTO activityTypes/);
+  phone.database.failAt(/INTO activityTypes/);
   await phone.launch();
   shows('Your log could not be opened');
   expect(phone.database.query('SELECT name FROM sqlite_schema')).toEqual([]);

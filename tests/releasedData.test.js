@@ -183,3 +183,27 @@ describe('a log of schema version 2, with switches', () => {
     expect(typedIn('Km')).toBe('1.50');
   });
 });
+
+describe('a log of schema version 3', () => {
+  const open = () =>
+    openApp({
+      now: Date.parse('2026-10-11T22:38:04Z'),
+      databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-3.db')),
+    });
+
+  test('keeps a typed figure with the corrections that moved it', async () => {
+    const phone = await open();
+    await phone.tap('Shifts');
+    for (const name of [/8\.41 km/, '1 stop on the way', /Part 2/, 'Count walking'])
+      await phone.tap(name);
+    expect(typedIn('Km')).toBe('20.00');
+  });
+
+  test('keeps its running shift without walking, and the note that was being typed', async () => {
+    const phone = await open();
+    reads('live-km', '2.00 km');
+    shows('Without walking');
+    await phone.tap('Open it');
+    expect(typedIn('Note')).toBe('Felt dizzy');
+  });
+});

@@ -1,3 +1,4 @@
+import { ROUNDING_CHOICES } from '../domain/pay';
 import { strings } from '../i18n/strings';
 
 // The choices that more than one screen offers.
@@ -13,4 +14,9 @@ export const clientOptions = (clients) => [
 export const WEEK_START_OPTIONS = [1, 2, 3, 4, 5, 6, 0].map((day) => ({
   value: day,
   label: strings.weekdays[day],
+}));
+
+export const ROUNDING_OPTIONS = ROUNDING_CHOICES.map((value) => ({
+  value,
+  label: strings.settings.roundingChoice(value),
 }));

@@ -1,8 +1,9 @@
+import { checked } from './rowRules';
 import { insertRows, updateRow, withBooleans } from './rows';
 
 export async function listActivityTypes(db) {
   const rows = await db.getAllAsync('SELECT * FROM activityTypes ORDER BY sortOrder');
-  return rows.map(withBooleans('hidden', 'builtIn'));
+  return rows.map((row) => checked('activityTypes', row)).map(withBooleans('hidden', 'builtIn'));
 }
 
 export const insertActivityType = (db, id, label) =>
@@ -14,11 +15,15 @@ export const insertActivityType = (db, id, label) =>
 
 export const updateActivityType = (db, id, changes) => updateRow(db, 'activityTypes', id, changes);
 
-export const listActivities = (db, shiftId) =>
-  db.getAllAsync(
-    'SELECT id, activityTypeId, at, note FROM activityLogs WHERE shiftId = ? ORDER BY at, rowid',
+export async function listActivities(db, shiftId) {
+  // The type is looked up, so that one which damage has lost is noticed here.
+  const rows = await db.getAllAsync(
+    `SELECT id, at, note, (SELECT id FROM activityTypes NOT INDEXED WHERE id = activityTypeId) AS activityTypeId
+     FROM activityLogs WHERE shiftId = ? ORDER BY at, rowid`,
     [shiftId],
   );
+  return rows.map((row) => checked('activityLogs', row));
+}
 
 export const insertActivities = (db, shiftId, activities) =>
   insertRows(

@@ -1,20 +1,12 @@
-// A backup is a copy of the log's database, without Pro.
-import { backupDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
-import { LogError, passesCheck, refuseFile } from './failures';
-import { migrate, SCHEMA_VERSION, versionOf } from './migrations';
-import { getSettings, updateSettings } from './settings';
-
-/** SQLite does this in one transaction, so a kill leaves the destination as it was. */
-export const copyDatabase = (sourceDatabase, destDatabase) =>
-  backupDatabaseAsync({ sourceDatabase, destDatabase });
-
-export async function fillBackup(log, backup, now) {
-  await copyDatabase(log, backup);
-  // With a write-ahead log, the backup would be more than one file.
-  await backup.execAsync('PRAGMA journal_mode = DELETE');
-  await updateSettings(backup, { isPro: false, proCheckedAt: null, backedUpAt: now });
-}
+// What backup and restore need to know of a log, besides copying it.
+import { LONGEST_SHIFT } from '../domain/shiftTimes';
+import { listActivities } from './activities';
+import { forgivingDamage, versionByShape } from './copyLog';
+import { LogError, mentions } from './failures';
+import { isNewer, versionOf } from './migrations';
+import { eachShift } from './readableRows';
+import { getActiveShift, updateShift } from './shifts';
+import { readTrack } from './tracks';
 
 export const countContents = (db) =>
   db.getFirstAsync(`
@@ -22,32 +14,51 @@ export const countContents = (db) =>
       zone, (SELECT backedUpAt FROM settings) AS savedAt
     FROM shifts`);
 
-async function schemaOf(db) {
-  const sql =
-    "SELECT type, name, sql FROM sqlite_schema WHERE name NOT LIKE 'sqlite%' ORDER BY name";
-  return JSON.stringify(await db.getAllAsync(sql, []));
+/** Throws a `LogError` for a file that no rows can be copied from. */
+export const checkBackup = (db) =>
+  forgivingDamage(db, async () => {
+    const names = await db.getAllAsync('SELECT name FROM sqlite_schema', []).catch((error) => {
+      throw new LogError(mentions(error, /not a database/) ? 'foreign' : 'damaged');
+    });
+    const isOurs = names.some(({ name }) => name === 'oneActiveShift');
+    if (isOurs && isNewer(await versionOf(db))) throw new LogError('newer');
+    if (!(await versionByShape(db))) throw new LogError(isOurs ? 'damaged' : 'foreign');
+  });
+
+/** What the `log` would lose to `copy`: how many `shifts` that lacks, and whether one `isRunning`. */
+export async function countReplaced(log, copy) {
+  let shifts = 0;
+  await eachShift(log, async (some) => {
+    const { missing } = await copy.getFirstAsync(
+      'SELECT count(*) AS missing FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM shifts WHERE shifts.id = value)',
+      [JSON.stringify(some.map(({ id }) => id))],
+    );
+    shifts += missing;
+  });
+  const held = await countContents(log);
+  return {
+    shifts,
+    isRunning: (await getActiveShift(log)) !== null,
+    isEmpty: held.shifts + held.clients === 0,
+  };
 }
 
-async function schemaOfVersion(version) {
-  const empty = await openDatabaseAsync(':memory:', { useNewConnection: true });
-  try {
-    await migrate(empty, 0, version, 'UTC');
-    return await schemaOf(empty);
-  } finally {
-    await empty.closeAsync();
-  }
-}
-
-/** Checks a file's own copy and brings it up to date, or throws a `LogError`. */
-export async function prepareBackup(db, zone) {
-  const [version, schema] = await Promise.all([versionOf(db), schemaOf(db)]).catch(refuseFile);
-  if (version > SCHEMA_VERSION)
-    throw new LogError(schema.includes('oneActiveShift') ? 'newer' : 'foreign');
-  if (version < 1 || schema !== (await schemaOfVersion(version))) throw new LogError('foreign');
-  const isWhole =
-    (await passesCheck(db, 'integrity_check')) &&
-    !(await db.getFirstAsync('PRAGMA foreign_key_check')) &&
-    (await getSettings(db));
-  if (!isWhole) throw new LogError('damaged');
-  await migrate(db, version, SCHEMA_VERSION, zone);
+/** Ends a shift that was running in a backup at its last sign. Resolves to whether there was one. */
+export async function endAtLastSign(db) {
+  const shift = await getActiveShift(db);
+  if (!shift) return false;
+  const { id, startAt } = shift;
+  const { track } = await readTrack(db, shift);
+  const signs = [
+    startAt + 1,
+    track.life.aliveAt,
+    ...(await listActivities(db, id)).map(({ at }) => at),
+  ];
+  const endAt = shift.endAt ?? Math.min(Math.max(...signs), startAt + LONGEST_SHIFT);
+  await updateShift(db, id, { status: 'completed', endAt });
+  await db.runAsync('UPDATE tracks SET stoppedAt = coalesce(stoppedAt, ?) WHERE shiftId = ?', [
+    endAt,
+    id,
+  ]);
+  return true;
 }

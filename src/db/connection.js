@@ -3,10 +3,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createQueue } from '../utils/async';
 import { phoneZone } from '../utils/phoneZone';
 import { insertDefaults } from './defaults';
-import { LogError, mentions, passesCheck, showsDamage } from './failures';
+import { LogError, mentions, nullIfDamaged, showsDamage } from './failures';
 import { onboarded } from './flags';
 import { adoptNextFile, beginNextFile, logFileName } from './logFile';
-import { migrate, SCHEMA_VERSION, versionOf } from './migrations';
+import { isNewer, migrate, SCHEMA_VERSION, versionOf } from './migrations';
 
 // One connection serves the screens and the background task, and every read and write waits its
 // turn: expo-sqlite lets other statements join an open transaction.
@@ -39,9 +39,10 @@ export async function inTransaction(db, work) {
 async function prepare(db) {
   await db.execAsync('PRAGMA busy_timeout = 3000');
   const version = await versionOf(db);
-  if (version > SCHEMA_VERSION) throw new LogError('newer');
+  if (isNewer(version)) throw new LogError('newer');
   // An empty file where a log has been is no new log.
-  if (version === 0 && (await onboarded.isSet())) throw new LogError('damaged');
+  const isLost = version === 0 && (await onboarded.isSet());
+  if (isLost || version < 0 || version > SCHEMA_VERSION) throw new LogError('damaged');
   await db.execAsync(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );
@@ -64,6 +65,11 @@ async function open() {
     await db.closeAsync().catch(() => {});
     throw error;
   }
+}
+
+async function disconnect() {
+  await connection?.closeAsync().catch(() => {});
+  connection = null;
 }
 
 async function onConnection(work) {
@@ -98,21 +104,23 @@ export function reportDamageTo(listener) {
   onDamage = listener;
 }
 
-export const isLogSound = () => withDb((db) => passesCheck(db, 'quick_check')).catch(() => false);
-
-/**
- * Has `fill(next, old)` build a new log beside a damaged one, which is null if it will not open. The
- * new one takes its place only once it is whole, and the damaged file is kept.
- */
-export const replaceLogFile = (fill) =>
+/** Runs `read(db)` on the log as it is, with no upgrade. `db` is null where its file will not open. */
+export const withDamagedDb = (read) =>
   inTurn(async () => {
-    const old = connection ?? (await openFile(logFileName()).catch(() => null));
-    connection = null;
-    try {
-      const next = await openFile(await beginNextFile());
-      await fill(next, old).finally(() => next.closeAsync());
-    } finally {
-      await old?.closeAsync().catch(() => {});
-    }
-    await adoptNextFile();
+    await disconnect();
+    const db = await openFile(logFileName()).catch(nullIfDamaged);
+    return read(db).finally(() => db?.closeAsync().catch(() => {}));
+  });
+
+/** Has `fill(db)` build a new log beside the present one, and resolves to its result. */
+export async function buildNextLog(fill) {
+  const next = await openFile(await beginNextFile());
+  return fill(next).finally(() => next.closeAsync());
+}
+
+/** Puts the log that was built last in the present one's place. */
+export const adoptNextLog = ({ keepsOld }) =>
+  inTurn(async () => {
+    await disconnect();
+    await adoptNextFile({ keepsOld });
   });

@@ -12,14 +12,20 @@ const nameAfter = (turns) => NAMES[(turn() + turns) % NAMES.length];
 
 export const logFileName = () => nameAfter(0);
 
+export const deleteNextFile = () => deleteDatabaseAsync(nameAfter(1));
+
 export async function beginNextFile() {
-  await deleteDatabaseAsync(nameAfter(1));
+  await deleteNextFile();
   return nameAfter(1);
 }
 
-export const adoptNextFile = () => localStorage.setItem(KEY, turn() + 1);
+export async function adoptNextFile({ keepsOld }) {
+  const old = logFileName();
+  localStorage.setItem(KEY, turn() + 1);
+  if (!keepsOld) await deleteDatabaseAsync(old);
+}
 
 export async function deleteDamagedFiles() {
-  await deleteDatabaseAsync(nameAfter(1));
+  await deleteNextFile();
   await deleteDatabaseAsync(nameAfter(2));
 }

@@ -113,12 +113,17 @@ const MIGRATIONS = [
   ALTER TABLE tracks RENAME COLUMN setBack TO correction;
   ALTER TABLE tracks RENAME COLUMN clock TO dating;
   ALTER TABLE tracks ADD COLUMN quietSpells TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE tracks ADD COLUMN checksum INTEGER;
+  ALTER TABLE drafts ADD COLUMN checksum INTEGER;
   ALTER TABLE shifts ADD COLUMN kmBasis TEXT;
   ALTER TABLE settings ADD COLUMN leavesOutWalking INTEGER NOT NULL DEFAULT 0;
   `,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** No release will have a version of four digits, so that is damage. */
+export const isNewer = (version) => version > SCHEMA_VERSION && version < 1000;
 
 export const versionOf = async (db) => (await db.getFirstAsync('PRAGMA user_version')).user_version;
 

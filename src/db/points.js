@@ -1,10 +1,15 @@
+import { isValidFix } from '../domain/meter';
 import { insertRows } from './rows';
 
 const POINTS = `
   SELECT recordedAt AS t, lat, lon, accuracyM AS accuracy, accepted FROM trackPoints
   WHERE shiftId = ?1`;
 
-export const listPoints = (db, shiftId) => db.getAllAsync(`${POINTS} ORDER BY t`, [shiftId]);
+/** Leaves out any that damage has made invalid, or put out of order. */
+export const listPoints = async (db, shiftId) =>
+  (await db.getAllAsync(`${POINTS} ORDER BY t`, [shiftId])).filter(
+    (point, i, all) => isValidFix(point) && !(point.t <= all[i - 1]?.t || point.t >= all[i + 1]?.t),
+  );
 
 /** The points between two times, with the `before` that lead up to them and the one after. */
 export const listPointsAround = (db, shiftId, { from, to }, before) =>

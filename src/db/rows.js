@@ -9,10 +9,14 @@ function bindable(value) {
 const MOST_VALUES = 2000;
 
 /** For `insertRows`: where the row exists already, these columns are written over it. */
-export const overwrite = (columns) =>
-  `ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}`;
+export const overwrite = (columns) => ({
+  onConflict: `ON CONFLICT DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`)}`,
+});
 
-export async function insertRows(db, table, rows, onConflict = '') {
+/** For `insertRows`: a row that exists already, or breaks any constraint, is left out. */
+export const IF_IT_FITS = { or: 'OR IGNORE ' };
+
+export async function insertRows(db, table, rows, { or = '', onConflict = '' } = {}) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const slots = `(${columns.map(() => '?')})`;
@@ -20,7 +24,7 @@ export async function insertRows(db, table, rows, onConflict = '') {
   for (let first = 0; first < rows.length; first += rowsAtOnce) {
     const some = rows.slice(first, first + rowsAtOnce);
     await db.runAsync(
-      `INSERT INTO ${table} (${columns}) VALUES ${some.map(() => slots)} ${onConflict}`,
+      `INSERT ${or}INTO ${table} (${columns}) VALUES ${some.map(() => slots)} ${onConflict}`,
       some.flatMap((row) => columns.map((column) => bindable(row[column]))),
     );
   }

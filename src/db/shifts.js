@@ -2,11 +2,12 @@ import { isWithin } from '../domain/calendar';
 import { LONGEST_SHIFT } from '../domain/shiftTimes';
 import { MINUTE } from '../domain/time';
 import { FURTHEST_OFFSET, wallStartOf } from '../domain/zones';
+import { checked } from './rowRules';
 import { insertRows, updateRow } from './rows';
 
 const toShift = (row) =>
   row && {
-    ...row,
+    ...checked('shifts', row),
     kmEdited: row.kmEdited === 1,
     kmBasis: JSON.parse(row.kmBasis),
     tripChoices: JSON.parse(row.tripChoices),
@@ -89,3 +90,12 @@ export const updateShift = (db, id, changes) => updateRow(db, 'shifts', id, chan
 
 /** Its track, points and activities go with it, by cascade. */
 export const deleteShift = (db, id) => db.runAsync('DELETE FROM shifts WHERE id = ?', [id]);
+
+/** The start of the first shift after `time`, or null. */
+export const firstStartAfter = async (db, time) =>
+  (
+    await db.getFirstAsync(
+      'SELECT startAt FROM shifts WHERE startAt > ? ORDER BY startAt LIMIT 1',
+      [time],
+    )
+  )?.startAt ?? null;

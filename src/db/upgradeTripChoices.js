@@ -34,14 +34,18 @@ function upgraded(choices, trips, isActive) {
 }
 
 const SWITCHED = `
-  SELECT switched.*, status, meter FROM (
+  SELECT switched.*, status FROM (
     SELECT id AS shiftId, NULL AS draft, tripChoices AS choices FROM shifts
     UNION ALL SELECT shiftId, name, iif(json_valid(changes), changes -> 'tripChoices', NULL) FROM drafts
   ) AS switched JOIN shifts ON id = switched.shiftId JOIN tracks USING (shiftId)
-  WHERE choices != '[]' AND json_valid(choices) AND iif(json_valid(meter), meter ->> 'version', 0) = 2`;
+  WHERE choices != '[]' AND json_valid(choices) AND iif(json_valid(meter), meter ->> 'version', 0) = 2
+    AND json_type(meter, '$.road.stretches') = 'array'`;
 
 export async function upgradeTripChoices(db) {
-  for (const { shiftId, draft, choices, status, meter } of await db.getAllAsync(SWITCHED, [])) {
+  for (const { shiftId, draft, choices, status } of await db.getAllAsync(SWITCHED, [])) {
+    const { meter } = await db.getFirstAsync('SELECT meter FROM tracks WHERE shiftId = ?', [
+      shiftId,
+    ]);
     const text = JSON.stringify(
       upgraded(JSON.parse(choices), tripsListedBy(JSON.parse(meter)), status === 'active'),
     );

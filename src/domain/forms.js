@@ -31,6 +31,7 @@ export const readClientForm = reader(
 export const firstSettings = (locale) => ({
   defaultKmRate: '0.99',
   weekStartDay: 1,
+  roundingMinutes: 0,
   currency: currencyFor(locale),
 });
 

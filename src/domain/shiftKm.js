@@ -27,7 +27,9 @@ export function figuresFor(shift, edits, measurement) {
     edits.startAt === shift.startAt &&
     edits.endAt === shift.endAt;
   const kmEdited = edits.km !== null;
-  if (isKept) return { gpsKm: shift.gpsKm, km: edits.km ?? shift.km, kmEdited };
+  // Damage can leave a shift with its km, and nothing to measure them by.
+  if (isKept || (shift.status === 'completed' && !measurement.measured))
+    return { gpsKm: shift.gpsKm, km: edits.km ?? shift.km, kmEdited };
   return { ...measuredFigures({ km: edits.km, kmEdited }, measurement), kmEdited };
 }
 

@@ -42,6 +42,14 @@ function offsetIn(zone, time) {
 
 export const wallOf = (time, zone) => time + offsetIn(zone, time);
 
+export function isZone(name) {
+  try {
+    return Number.isFinite(offsetIn(name, 0));
+  } catch {
+    return false;
+  }
+}
+
 /** A shift belongs to the day and the week of this. */
 export const wallStartOf = ({ startAt, zone }) => wallOf(startAt, zone);
 

@@ -11,9 +11,11 @@ import { FormFooter } from '../components/form/FormFooter';
 import { CURRENCY_FIELD, KM_RATE_FIELD } from '../components/form/settingFields';
 import { TextField } from '../components/form/TextField';
 import { useForm } from '../components/form/useForm';
-import { WEEK_START_OPTIONS } from '../components/options';
+import { Notice } from '../components/Notice';
+import { ROUNDING_OPTIONS, WEEK_START_OPTIONS } from '../components/options';
 import { Screen } from '../components/Screen';
 import { firstSettings, readSettingsForm } from '../domain/forms';
+import { useHasShifts } from '../hooks/useHasShifts';
 import { MAY_DECLINE_FIRST, useLocationPrompts } from '../hooks/useLocationPrompts';
 import { strings } from '../i18n/strings';
 import { finishOnboarding } from '../store/settingsActions';
@@ -58,10 +60,12 @@ function SetupStep() {
     read: readSettingsForm,
     save: (settings) => dispatch(finishOnboarding(settings)),
   });
+  const hasShifts = useHasShifts();
   const { title, message, finish } = text.setup;
   return (
     <Screen title={strings.appName} footer={<FormFooter form={form} label={finish} />}>
       <Banner icon="file-table-outline" {...{ title, message }} />
+      {hasShifts && <Notice text={text.settingsLost} />}
       <Card>
         <TextField {...KM_RATE_FIELD} {...form.field('defaultKmRate')} />
         <ChoiceField
@@ -70,6 +74,14 @@ function SetupStep() {
           {...form.field('weekStartDay')}
         />
         <TextField {...CURRENCY_FIELD} {...form.field('currency')} />
+        {hasShifts && (
+          <ChoiceField
+            label={strings.settings.rounding}
+            hint={strings.settings.roundingHint}
+            options={ROUNDING_OPTIONS}
+            {...form.field('roundingMinutes')}
+          />
+        )}
       </Card>
       <Restore>{(button) => <ActionButton mode="text" {...button} />}</Restore>
     </Screen>

@@ -3,11 +3,16 @@ import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { ActionButton } from '../components/ActionButton';
+import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { FormDialog } from '../components/dialogs/FormDialog';
+import { contentsOf } from '../components/figures';
+import { Losses } from '../components/Losses';
+import { Notice } from '../components/Notice';
+import { Progress } from '../components/Progress';
 import { Screen } from '../components/Screen';
 import { strings } from '../i18n/strings';
-import { repair } from '../store/backupActions';
+import { examineLog } from '../store/backupActions';
 import { openLog } from '../store/logActions';
 import { noticeShown } from '../store/noticeSlice';
 import { Restore } from './Restore';
@@ -17,15 +22,23 @@ const text = strings.recovery;
 /** For a log that will not open, or is found to be damaged. There is always a way on. */
 export function RecoveryScreen({ reason }) {
   const dispatch = useDispatch();
-  const [isAsking, setAsking] = useState(false);
+  const [{ share, plan, hasFailed }, setState] = useState({});
   const isDamaged = reason === 'damaged';
 
   // A browser's SQLite worker cannot open again once it has failed.
   const retry = () => (Platform.OS === 'web' ? window.location.reload() : dispatch(openLog()));
 
+  function examine() {
+    setState({ share: 0 });
+    dispatch(examineLog((done) => setState({ share: done }))).then(
+      (found) => setState({ plan: found }),
+      () => setState({ hasFailed: true }),
+    );
+  }
+
   async function keepWhatIsReadable() {
-    const { shifts } = await dispatch(repair());
-    dispatch(noticeShown(text.repaired(shifts)));
+    await plan.repair();
+    dispatch(noticeShown(text.repaired(plan.holds.shifts)));
   }
 
   return (
@@ -42,19 +55,33 @@ export function RecoveryScreen({ reason }) {
             mode={isDamaged ? 'filled' : 'outlined'}
             icon="wrench-outline"
             label={text.repair}
-            onPress={() => setAsking(true)}
+            disabled={share !== undefined}
+            onPress={examine}
           />
-          <Restore>{(button) => <ActionButton {...button} />}</Restore>
+          {share !== undefined && <Progress share={share} />}
+          {hasFailed && <Notice tone="red" text={text.notRepaired} />}
+          <Restore>
+            {(button) => (
+              <ActionButton {...button} disabled={button.disabled || share !== undefined} />
+            )}
+          </Restore>
         </>
       )}
-      {isAsking && (
+      {plan && (
         <FormDialog
           {...text.confirm}
           confirm={{ label: text.go }}
           failure={text.notRepaired}
           save={keepWhatIsReadable}
-          onClose={() => setAsking(false)}
-        />
+          onClose={() => setState({})}
+        >
+          {() => (
+            <>
+              <AppText>{text.keeps(contentsOf(plan.holds))}</AppText>
+              <Losses losses={plan.losses} />
+            </>
+          )}
+        </FormDialog>
       )}
     </Screen>
   );

@@ -2,19 +2,21 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { AppText } from '../components/AppText';
+import { PlainDialog } from '../components/dialogs/AppDialog';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { FormDialog } from '../components/dialogs/FormDialog';
+import { contentsOf } from '../components/figures';
 import { timesIn } from '../components/format';
+import { Losses } from '../components/Losses';
+import { Notice } from '../components/Notice';
+import { Progress } from '../components/Progress';
+import { Spinner } from '../components/Spinner';
 import { strings } from '../i18n/strings';
 import { chooseBackup } from '../store/backupActions';
 import { noticeShown } from '../store/noticeSlice';
 import { phoneZone } from '../utils/phoneZone';
 
 const text = strings.backup;
-
-function describe({ shifts, clients, lastAt, zone }) {
-  return text.contents(shifts, clients, lastAt === null ? null : timesIn(zone).day(lastAt));
-}
 
 function RestoreDialog({ backup, onClose }) {
   const dispatch = useDispatch();
@@ -30,8 +32,15 @@ function RestoreDialog({ backup, onClose }) {
     >
       {() => (
         <>
-          <AppText>{text.holds(describe(holds), savedOn)}</AppText>
-          <AppText>{replaces ? text.replaces(describe(replaces)) : text.replacesDamaged}</AppText>
+          <AppText>{text.holds(contentsOf(holds), savedOn)}</AppText>
+          <Losses losses={backup.losses} />
+          {backup.wasRunning && <AppText>{text.wasRunning}</AppText>}
+          {!replaces?.isEmpty && (
+            <AppText>{replaces ? text.replaces : text.replacesDamaged}</AppText>
+          )}
+          {(replaces?.shifts > 0 || replaces?.isRunning) && (
+            <Notice tone="red" text={text.willLose(replaces)} />
+          )}
         </>
       )}
     </FormDialog>
@@ -41,14 +50,14 @@ function RestoreDialog({ backup, onClose }) {
 /** Restores a backup, after asking. `children` gets the props for the control that begins that. */
 export function Restore({ children }) {
   const dispatch = useDispatch();
-  const [{ isPicking, backup, refusal }, setState] = useState({});
+  const [{ isPicking, share, backup, refusal }, setState] = useState({});
   const close = () => setState({});
 
   useEffect(() => (backup ? () => void backup.discard() : undefined), [backup]);
 
   function begin() {
     setState({ isPicking: true });
-    dispatch(chooseBackup()).then(
+    dispatch(chooseBackup((done) => setState({ isPicking: true, share: done }))).then(
       (picked) => setState({ backup: picked }),
       (error) => setState({ refusal: text.refusals[error.reason ?? 'unreadable'] }),
     );
@@ -62,6 +71,12 @@ export function Restore({ children }) {
         disabled: isPicking,
         onPress: begin,
       })}
+      {share !== undefined && (
+        <PlainDialog title={text.reading}>
+          <Spinner label={strings.common.working} />
+          <Progress share={share} />
+        </PlainDialog>
+      )}
       {backup && <RestoreDialog backup={backup} onClose={close} />}
       {refusal && (
         <ConfirmDialog

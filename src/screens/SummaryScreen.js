@@ -13,6 +13,7 @@ import { Fill, Row, Share } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { ValueRow } from '../components/ValueRow';
 import { space } from '../constants/theme';
+import { useIsBackupDue } from '../hooks/useIsBackupDue';
 import { useMoney } from '../hooks/useMoney';
 import { useRunsWithin } from '../hooks/useRunsWithin';
 import { useWeek } from '../hooks/useWeek';
@@ -67,13 +68,13 @@ function Totals({ summary: { total, byClient, byDay } }) {
   );
 }
 
-function RunningNote({ week }) {
-  if (!useRunsWithin(week)) return null;
-  return (
-    <AppText tone="muted" centred>
-      {text.runningLeftOut}
+function QuietNotes({ week }) {
+  const notes = [useRunsWithin(week) && text.runningLeftOut, useIsBackupDue() && text.backupDue];
+  return notes.filter(Boolean).map((note) => (
+    <AppText key={note} tone="muted" centred>
+      {note}
     </AppText>
-  );
+  ));
 }
 
 export function SummaryScreen({ navigation }) {
@@ -131,7 +132,7 @@ export function SummaryScreen({ navigation }) {
           />
         </Row>
       </Card>
-      <RunningNote week={week} />
+      <QuietNotes week={week} />
       {summary ? <Totals summary={summary} /> : <LoadFailure query={query} />}
     </Screen>
   );

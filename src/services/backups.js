@@ -1,9 +1,11 @@
-// Saving the whole log as a file, restoring one, and repairing a damaged log.
-import { copyDatabase, countContents, fillBackup, prepareBackup } from '../db/backups';
-import { inTransaction, isLogSound, replaceLogFile, withDb } from '../db/connection';
-import { scrubFiles } from '../db/erase';
+// Saving the whole log as a file, restoring one, and repairing a damaged log. Each copies the log's
+// rows, tells `onProgress` the share that is done, and gives the `losses` that damage caused.
+import { checkBackup, countContents, countReplaced, endAtLastSign } from '../db/backups';
+import { adoptNextLog, buildNextLog, withDamagedDb, withDb } from '../db/connection';
+import { copyLog } from '../db/copyLog';
+import { LogError } from '../db/failures';
 import { onboarded } from '../db/flags';
-import { salvage } from '../db/salvage';
+import { deleteNextFile } from '../db/logFile';
 import { getSettings, updateSettings } from '../db/settings';
 import { backupName } from '../domain/fileNames';
 import { wallOf } from '../domain/zones';
@@ -11,55 +13,82 @@ import { phoneZone } from '../utils/phoneZone';
 import { pickDatabase, shareDatabase } from './sharedFiles';
 import { forgetLog, withGpsOff } from './tracking';
 
-export const shareBackup = (now) =>
-  shareDatabase(backupName(wallOf(now, phoneZone())), (backup) =>
-    withDb((log) => fillBackup(log, backup, now)),
-  );
+const copyRows = (source, copy, onProgress) =>
+  copyLog(source, copy, { zone: phoneZone(), onProgress });
 
-async function restore(backup) {
+export const shareBackup = (now, onProgress) =>
+  shareDatabase(backupName(wallOf(now, phoneZone())), async (backup) => {
+    const losses = await withDb((log) => copyRows(log, backup, onProgress));
+    await updateSettings(backup, { isPro: false, proCheckedAt: null, backedUpAt: now });
+    return { losses };
+  });
+
+/** Builds a log with `fill(next)`. Nothing changes until the worker has seen that, and `adopt` is called. */
+async function proposeLog(fill) {
+  const discard = async () => deleteNextFile();
+  const proposal = await buildNextLog(async (next) => ({
+    ...(await fill(next)),
+    holds: await countContents(next),
+    isSetUp: (await getSettings(next)).isSetUp,
+  })).catch(async (error) => {
+    await discard();
+    throw error;
+  });
+
+  async function adopt(options) {
+    await adoptNextLog(options);
+    // A log that lost its settings is not one whose erasing was cut short.
+    if (!proposal.isSetUp) await onboarded.clear();
+  }
+  return { ...proposal, adopt, discard: () => discard().catch(() => {}) };
+}
+
+async function fillFromBackup(backup, next, onProgress) {
+  await checkBackup(backup);
+  const losses = await copyRows(backup, next, onProgress);
+  if (losses.settings && (await countContents(next)).shifts === 0) throw new LogError('damaged');
   // Pro and a diagnostics opt-out belong to this install, not to the file. Settings that cannot
   // be read may have held an opt-out.
   const own = await withDb(getSettings).catch(() => null);
-  await updateSettings(backup, {
-    isSetUp: true,
+  await updateSettings(next, {
+    isSetUp: !losses.settings,
     isPro: own?.isPro ?? false,
     proCheckedAt: own?.proCheckedAt ?? null,
     ...(!own?.diagnosticsEnabled && { diagnosticsEnabled: false }),
   });
-  await withGpsOff(async () => {
-    if (await isLogSound()) await withDb((log) => copyDatabase(backup, log));
-    else await replaceLogFile((next) => copyDatabase(backup, next));
-    forgetLog();
-  });
-  // The restore stands without this, which only clears what is left of the old log.
-  await withDb(scrubFiles).catch(() => {});
+  return {
+    losses,
+    wasRunning: await endAtLastSign(next),
+    replaces: await withDb((log) => countReplaced(log, next)).catch(() => null),
+  };
 }
 
 /**
- * Lets the worker pick a backup, and checks it. Resolves to null, or to what it `holds`, what it
- * `replaces` (null if that is unreadable), and `restore` and `discard`.
+ * Lets the worker pick a backup. Resolves to null, or to what it `holds`, whether a shift `wasRunning`
+ * in it, what it `replaces` (null if that is unreadable), and `restore` and `discard`.
  */
-export async function pickBackup() {
+export async function pickBackup(onProgress) {
   const picked = await pickDatabase();
   if (!picked) return null;
-  try {
-    await prepareBackup(picked.db, phoneZone());
-    return {
-      holds: await countContents(picked.db),
-      replaces: await withDb(countContents).catch(() => null),
-      restore: () => restore(picked.db),
-      discard: () => picked.discard().catch(() => {}),
-    };
-  } catch (error) {
-    await picked.discard();
-    throw error;
-  }
+  onProgress?.(0);
+  const { adopt, ...proposal } = await proposeLog((next) =>
+    fillFromBackup(picked.db, next, onProgress),
+  ).finally(picked.discard);
+  const restore = ({ isDamaged } = {}) =>
+    withGpsOff(async () => {
+      await adopt({ keepsOld: isDamaged || !proposal.replaces });
+      forgetLog();
+    });
+  return { ...proposal, restore };
 }
 
-/** Resolves to what the repaired log holds. */
-export async function repairLog() {
-  await replaceLogFile((next, old) => inTransaction(next, () => salvage(old, next, phoneZone())));
-  // A log that lost its settings is not one whose erasing was cut short.
-  if (!(await withDb(getSettings)).isSetUp) await onboarded.clear();
-  return withDb(countContents);
+/** Resolves to what a repair `holds`, and to `repair`, which copies again since GPS may have gone on. */
+export async function planRepair(onProgress) {
+  const propose = (listener) =>
+    proposeLog(async (next) => ({
+      losses: await withDamagedDb((log) => copyRows(log, next, listener)),
+    }));
+  const { holds, losses, discard } = await propose(onProgress);
+  await discard();
+  return { holds, losses, repair: async () => (await propose()).adopt({ keepsOld: true }) };
 }

@@ -31,17 +31,18 @@ export async function shareCsv(name, text) {
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-/** Shares a new database, once `fill(db)` has written it. */
+/** Shares a new database, once `fill(db)` has written it, and resolves to its result. */
 export async function shareDatabase(name, fill) {
   const folder = newFolder();
   const db = await openIn(folder, name);
-  try {
-    await fill(db).finally(() => db.closeAsync());
-  } catch (error) {
-    folder.delete();
-    throw error;
-  }
+  const result = await fill(db)
+    .finally(() => db.closeAsync())
+    .catch((error) => {
+      folder.delete();
+      throw error;
+    });
   await shareAsync(new File(folder, name).uri, { mimeType: 'application/octet-stream' });
+  return result;
 }
 
 /** Opens a copy of a file that the worker picks. Resolves to `{ db, discard }`, or to null. */
@@ -50,7 +51,10 @@ export async function pickDatabase() {
   if (!picked) return null;
   const folder = newFolder();
   try {
-    await picked.copy(new File(folder, 'picked.db'));
+    const copy = new File(folder, 'picked.db');
+    await picked.copy(copy);
+    // Android copies nothing from a provider that streams. Only a whole read works there.
+    if (copy.size === 0) await copy.write(await picked.bytes());
   } finally {
     // iOS hands over a copy inside the app. Android's is the worker's own file.
     if (Platform.OS === 'ios') picked.delete();

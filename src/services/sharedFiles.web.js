@@ -1,8 +1,5 @@
 import { deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { copyDatabase } from '../db/backups';
-import { refuseFile } from '../db/failures';
-
 /** These bytes of the header are 2 for a write-ahead log, which a database in memory cannot open. */
 const JOURNAL_BYTES = [18, 20];
 
@@ -21,8 +18,9 @@ export const shareCsv = async (name, text) => download(name, text, 'text/csv;cha
 export async function shareDatabase(name, fill) {
   const db = await openInMemory();
   try {
-    await fill(db);
+    const result = await fill(db);
     download(name, await db.serializeAsync(), 'application/octet-stream');
+    return result;
   } finally {
     await db.closeAsync();
   }
@@ -39,17 +37,7 @@ export async function pickDatabase() {
   const file = await pickFile();
   if (!file) return null;
   const bytes = new Uint8Array(await file.arrayBuffer()).fill(1, ...JOURNAL_BYTES);
-  // In a browser a deserialised database cannot grow, as a migration needs it to.
-  const fixed = await deserializeDatabaseAsync(bytes, { useNewConnection: true });
-  const db = await openInMemory();
-  try {
-    await copyDatabase(fixed, db);
-  } catch (error) {
-    await db.closeAsync();
-    refuseFile(error);
-  } finally {
-    await fixed.closeAsync();
-  }
+  const db = await deserializeDatabaseAsync(bytes, { useNewConnection: true });
   return { db, discard: () => db.closeAsync() };
 }
 

@@ -1,27 +1,27 @@
-import { pickBackup, repairLog, shareBackup } from '../services/backups';
+import { pickBackup, planRepair, shareBackup } from '../services/backups';
 import { openLog } from './logActions';
 import { logReplaced } from './logSlice';
 import { saveSettings } from './settingsActions';
 
-export const saveBackup = () => async (dispatch) => {
+/** The share sheet does not say whether the file was kept, so the worker has to `confirm` that. */
+export const makeBackup = (onProgress) => async (dispatch) => {
   const backedUpAt = Date.now();
-  await shareBackup(backedUpAt);
-  await dispatch(saveSettings({ backedUpAt }));
+  const { losses } = await shareBackup(backedUpAt, onProgress);
+  return { losses, confirm: () => dispatch(saveSettings({ backedUpAt })) };
 };
 
 /** Resolves to what `pickBackup` does, with a `restore` that also shows the restored log. */
-export const chooseBackup = () => async (dispatch) => {
-  const backup = await pickBackup();
+export const chooseBackup = (onProgress) => async (dispatch, getState) => {
+  const backup = await pickBackup(onProgress);
   async function restore() {
-    await backup.restore();
+    await backup.restore({ isDamaged: getState().log.failure !== null });
     await dispatch(openLog());
     dispatch(logReplaced());
   }
   return backup && { ...backup, restore };
 };
 
-export const repair = () => async (dispatch) => {
-  const contents = await repairLog();
-  await dispatch(openLog());
-  return contents;
+export const examineLog = (onProgress) => async (dispatch) => {
+  const plan = await planRepair(onProgress);
+  return { ...plan, repair: () => plan.repair().then(() => dispatch(openLog())) };
 };

@@ -9,11 +9,12 @@ import { getActiveShift } from '../db/shifts';
 import { strings } from '../i18n/strings';
 import { enableDiagnostics, logEvent } from '../services/diagnostics';
 import { eraseAllData, finishErasing } from '../services/eraseData';
+import { allFinished } from '../utils/async';
 import { flagRead, logFailed, logLoaded, opened, selectSettings } from './logSlice';
 import { noticeShown } from './noticeSlice';
 
 async function readLog(db) {
-  const [shift, settings, clients, activityTypes, drafts] = await Promise.all([
+  const [shift, settings, clients, activityTypes, drafts] = await allFinished([
     getActiveShift(db),
     getSettings(db),
     listClients(db, Date.now()),

@@ -16,6 +16,10 @@ export const withTimeout = (promise, ms) =>
     return () => clearTimeout(timer);
   });
 
+/** Unlike `Promise.all`, leaves nothing running when one fails: closing SQLite under a query crashes. */
+export const allFinished = (promises) =>
+  Promise.allSettled(promises).then(() => Promise.all(promises));
+
 /** Returns a function that runs jobs one at a time, in order, whether or not earlier ones fail. */
 export function createQueue() {
   let last = Promise.resolve();

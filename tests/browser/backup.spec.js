@@ -12,6 +12,7 @@ test('a backup outlasts Delete all data, and a foreign file is refused', async (
   await worker.tab('Settings');
   await worker.tap(/^Save a backup/);
   const backup = await worker.download(() => worker.confirm('Save'));
+  await worker.confirm('Yes, saved');
   await worker.tap('Delete all data');
   await worker.fill({ 'Type DELETE to confirm': 'DELETE' });
   await worker.confirm('Delete');
@@ -34,7 +35,8 @@ test('a log of the first release can be restored', async ({ worker, page }) => {
   await page.goto('/');
   await worker.pickBackup('tests/fixtures/schema-1.db');
   await worker.confirm('Restore');
-  await expect(worker.dialog()).toContainText('Is this shift still going?');
+  await worker.tab('Shifts');
+  await expect(worker.part('shift-row')).toHaveCount(3);
 });
 
 test('a log with a bad page is repaired, and stays so after a reload', async ({ worker, page }) => {
@@ -61,5 +63,6 @@ test('a file that is no database at all gives way to a backup', async ({ worker,
   await worker.confirm('Restore');
   await expect(worker.text('Backup restored')).toBeVisible();
   await page.reload();
-  await expect(worker.dialog()).toContainText('Is this shift still going?');
+  await worker.tab('Shifts');
+  await expect(worker.part('shift-row').first()).toContainText('3.01 km');
 });

@@ -114,6 +114,7 @@ export async function saveBackup(phone) {
   await phone.tap('Settings');
   await phone.tap(/^Save a backup: /);
   await phone.tap('Save');
+  await phone.tap('Yes, saved');
   return phone.files.shared.at(-1).bytes;
 }
 

@@ -1,8 +1,8 @@
 // expo-sqlite's async API over real SQLite.
 import { bytesOf } from './files';
 
-const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT|BACKUP)/;
-const GROWS = /^\s*(INSERT|UPDATE|DELETE FROM|CREATE|VACUUM|BACKUP)/;
+const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|VACUUM|COMMIT)/;
+const GROWS = /^\s*(INSERT|UPDATE|DELETE FROM|CREATE|VACUUM)/;
 /** What a statement adds to the write-ahead log: a row's page, and its indexes'. */
 const PAGES_A_WRITE = 4;
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'busy_timeout'];
@@ -66,6 +66,8 @@ export function createDatabase(files, bytes, onKill) {
     statements: [],
     /** How many times a statement has killed it. */
     kills: 0,
+    /** How many times it has closed a connection under a running call. */
+    crashes: 0,
     rowsRead: 0,
     /** Shares the app's connection to its log, so it also sees an open transaction's work. */
     query: (sql, values) => query(log(), sql, values),
@@ -119,10 +121,17 @@ export function createDatabase(files, bytes, onKill) {
         const file = stored.get(uri) ?? { bytes: [] };
         if (name !== ':memory:') stored.set(uri, file);
         let own = generation;
-        const send = (sql, run) => {
+        let inFlight = 0;
+        const send = async (sql, run) => {
           if (own === null) throw new Error('Access to closed resource');
           if (own !== generation) throw new Error('java.lang.NullPointerException');
-          return database.execute(sql, run);
+          // Native calls run side by side, so one can outlast another that fails.
+          for (let turns = 50 * inFlight++; turns > 0; turns--) await null;
+          try {
+            return await whileAlive({ execute: database.execute }).execute(sql, run);
+          } finally {
+            inFlight -= 1;
+          }
         };
         const calls = whileAlive({
           execAsync: (sql) => send(sql, () => void sqliteOf(file).exec(sql)),
@@ -131,22 +140,15 @@ export function createDatabase(files, bytes, onKill) {
           getFirstAsync: (sql, values) => send(sql, () => query(file, sql, values)[0] ?? null),
           isInTransactionAsync: () => isInTransaction(file),
           closeAsync() {
+            if (inFlight > 0) database.crashes += 1;
             own = null;
             disconnect(file);
           },
         });
-        return { ...calls, file, send };
+        return calls;
       }
 
-      const backupDatabaseAsync = ({ sourceDatabase, destDatabase: { file, send } }) =>
-        send('BACKUP', () => {
-          // SQLite must be able to read a file's header to write over it.
-          query(file, 'PRAGMA user_version');
-          const [{ foreign_keys: keys }] = query(file, 'PRAGMA foreign_keys');
-          Object.assign(file, { bytes: bytesOf(sourceDatabase.file), sqlite: null });
-          query(file, `PRAGMA foreign_keys = ${keys}`);
-        });
-      return whileAlive({ openDatabaseAsync, backupDatabaseAsync });
+      return whileAlive({ openDatabaseAsync });
     },
   };
   return database;

@@ -96,9 +96,15 @@ export function createFiles(os) {
         }
         async copy(to, options) {
           const uri = to instanceof Directory ? join([to, this.name]) : to.uri;
-          step('COPY FILE', () => put(uri, { bytes: bytesOf(stored.get(this.uri)) }, options));
+          // Android trusts the size, which a provider that streams gives as 0.
+          const bytes = this.uri.startsWith('content:') ? [] : await this.bytes();
+          step('COPY FILE', () => put(uri, { bytes }, options));
+        }
+        async bytes() {
+          return bytesOf(stored.get(this.uri));
         }
         moveSync(to, options) {
+          if (options?.overwrite) step('DELETE FILE', () => stored.delete(to.uri));
           step('MOVE FILE', () => {
             put(to.uri, stored.get(this.uri), options);
             stored.delete(this.uri);

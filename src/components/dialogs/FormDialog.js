@@ -30,6 +30,7 @@ export function DialogForForm({
   confirm,
   failure = strings.errors.notSaved,
   hasTypedText,
+  cancelLabel = strings.common.cancel,
   onCancel,
   children,
   ...dialog
@@ -40,7 +41,7 @@ export function DialogForForm({
     <AppDialog
       {...dialog}
       holdsInput
-      cancel={{ onPress: () => form.isSubmitting || cancel() }}
+      cancel={{ label: cancelLabel, onPress: () => form.isSubmitting || cancel() }}
       confirm={{ label: strings.common.save, ...confirm, ...form.submitButton }}
     >
       {children}

@@ -1,6 +1,6 @@
 // All that the rest of the app may know of the meter. A meter's own fields are private to this folder.
 export { sortFixes } from './deliveriesToFixes';
-export { isUsableFix, metresBetween, NOTABLE_M } from './geometry';
+export { isUsableFix, isValidFix, metresBetween, NOTABLE_M } from './geometry';
 export {
   addFixes,
   addLatePoints,

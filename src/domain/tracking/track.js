@@ -30,6 +30,13 @@ export const newTrack = (shift) => ({
   life: newLife(shift.createdAt),
 });
 
+/** Stands in for a lost track, given the time of its shift's last point. */
+export const trackUpTo = (shift, lastFixAt) => ({
+  ...newTrack(shift),
+  stoppedAt: shift.endAt && Math.max(shift.endAt, lastFixAt - FINAL_FIX_WINDOW),
+  life: { ...newLife(lastFixAt), lastFixAt },
+});
+
 const isFinalFix = ({ stoppedAt }, fix) =>
   stoppedAt !== null && isUsableFix(fix) && fix.t >= stoppedAt - FINAL_FIX_AGE;
 

@@ -4,10 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { timesIn } from '../../components/format';
+import { Losses } from '../../components/Losses';
+import { Progress } from '../../components/Progress';
 import { SettingRow } from '../../components/SettingRow';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/strings';
-import { saveBackup } from '../../store/backupActions';
+import { makeBackup } from '../../store/backupActions';
 import { selectSettings } from '../../store/logSlice';
 import { Restore } from '../Restore';
 
@@ -18,6 +20,14 @@ export function BackupSettings() {
   const { backedUpAt } = useSelector(selectSettings);
   const zone = useNow((_, here) => here);
   const [isAsking, setAsking] = useState(false);
+  const [share, setShare] = useState(0);
+  const [shared, setShared] = useState(null);
+
+  async function save() {
+    setShare(0);
+    setShared(await dispatch(makeBackup(setShare)));
+  }
+
   return (
     <Card title={text.card}>
       <SettingRow
@@ -32,9 +42,22 @@ export function BackupSettings() {
           title={text.save}
           message={text.warning}
           failure={text.notSaved}
-          save={() => dispatch(saveBackup())}
+          save={save}
           onClose={() => setAsking(false)}
-        />
+        >
+          {(form) => form.isSubmitting && <Progress share={share} />}
+        </FormDialog>
+      )}
+      {shared && (
+        <FormDialog
+          {...text.wasKept}
+          confirm={{ label: text.kept }}
+          cancelLabel={text.notKept}
+          save={shared.confirm}
+          onClose={() => setShared(null)}
+        >
+          {() => <Losses losses={shared.losses} />}
+        </FormDialog>
       )}
     </Card>
   );

@@ -5,10 +5,9 @@ import { Card } from '../../components/Card';
 import { ChoiceDialog } from '../../components/dialogs/ChoiceDialog';
 import { TextDialog } from '../../components/dialogs/FormDialog';
 import { CURRENCY_FIELD, KM_RATE_FIELD } from '../../components/form/settingFields';
-import { WEEK_START_OPTIONS } from '../../components/options';
+import { ROUNDING_OPTIONS, WEEK_START_OPTIONS } from '../../components/options';
 import { SettingRow } from '../../components/SettingRow';
 import { readSettingsForm } from '../../domain/forms';
-import { ROUNDING_CHOICES } from '../../domain/pay';
 import { useMoney } from '../../hooks/useMoney';
 import { strings } from '../../i18n/strings';
 import { selectActivityTypes, selectSettings } from '../../store/logSlice';
@@ -16,11 +15,6 @@ import { orNotify } from '../../store/noticeSlice';
 import { saveSettings } from '../../store/settingsActions';
 
 const text = strings.settings;
-
-const ROUNDING_OPTIONS = ROUNDING_CHOICES.map((value) => ({
-  value,
-  label: text.roundingChoice(value),
-}));
 
 function TypedSetting({ name, icon, field, shown }) {
   const dispatch = useDispatch();

@@ -1,0 +1,148 @@
+// The one way to copy a log, for backup, restore and repair: every readable, valid row, into an empty
+// database. Copying pages would bring their damage and their deleted text along.
+import { isTooLong } from '../domain/shiftTimes';
+import { strings } from '../i18n/strings';
+import { copyPoints } from './copyPoints';
+import { insertDefaults } from './defaults';
+import { nullIfDamaged } from './failures';
+import { migrate, SCHEMA_VERSION } from './migrations';
+import { countRows, eachRowLookedUp, eachRowScanned } from './readableRows';
+import { mended } from './rowRules';
+import { IF_IT_FITS, insertRows } from './rows';
+
+const TABLES = [
+  'settings',
+  'clients',
+  'activityTypes',
+  'shifts',
+  'tracks',
+  'activityLogs',
+  'drafts',
+];
+
+/** By schema version. A damaged header can name any version, so a file is known by its shape. */
+const SHIFT_COLUMNS = [null, 14, 17, 18];
+
+const columnsOf = async (db, table) =>
+  ((await db.getAllAsync(`PRAGMA table_info(${table})`, []).catch(nullIfDamaged)) ?? []).map(
+    ({ name }) => name,
+  );
+
+/** The schema version that `db` has the shape of, or 0 if it is no log that can be read. */
+export async function versionByShape(db) {
+  const ours = await db
+    .getAllAsync(
+      "SELECT type FROM sqlite_schema WHERE type = 'view' OR name IN ('trackPoints', 'oneActiveShift')",
+      [],
+    )
+    .catch(nullIfDamaged);
+  // Reading a view would run whatever a stranger's file has put in it.
+  if (!ours?.length || ours.some(({ type }) => type === 'view')) return 0;
+  return Math.max(0, SHIFT_COLUMNS.indexOf((await columnsOf(db, 'shifts')).length));
+}
+
+/** Without this, SQLite refuses the whole of a file that is short, or has one bad line of schema. */
+export async function forgivingDamage(db, read) {
+  await db?.execAsync('PRAGMA writable_schema = ON').catch(nullIfDamaged);
+  return read().finally(() => db?.execAsync('PRAGMA writable_schema = OFF').catch(() => {}));
+}
+
+/** A shift is kept whatever is wrong with it, and its notes then say so. */
+function mendedShift(row, zone) {
+  const shift = mended('shifts', row);
+  if (!shift || !(shift.startAt ?? shift.endAt)) return null;
+  const { startAt, endAt, createdAt, status } = shift;
+  const hasTimes =
+    startAt !== null &&
+    (endAt === null ? status === 'active' : endAt > startAt && !isTooLong(startAt, endAt));
+  if (hasTimes && shift === row) return row;
+  const [trusted] = [startAt, endAt]
+    .filter(Boolean)
+    .sort((a, b) => Math.abs(a - createdAt) - Math.abs(b - createdAt));
+  return {
+    ...shift,
+    ...(!hasTimes && { startAt: trusted, endAt: trusted + 1, status: 'completed' }),
+    ...(shift.zone === null && { zone }),
+    notes: `${strings.recovery.mendedShift}\n${shift.notes}`.trim(),
+  };
+}
+
+/** Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`. */
+async function copyTable(source, copy, table, zone) {
+  const columns = await columnsOf(copy, table);
+  const altered = new Set();
+
+  function take(rows) {
+    const valid = rows.flatMap((read) => {
+      // By place, since damage can change a column's name.
+      const values = Object.values(read);
+      const row = Object.fromEntries(columns.map((column, i) => [column, values[i] ?? null]));
+      const sound = table === 'shifts' ? mendedShift(row, zone) : mended(table, row);
+      if (sound && sound !== row) altered.add(row.id);
+      return sound ?? [];
+    });
+    return insertRows(copy, table, valid, IF_IT_FITS);
+  }
+
+  await eachRowLookedUp(source, table, take);
+  const expected = await countRows(source, table);
+  if (expected !== (await countRows(copy, table))) await eachRowScanned(source, table, take);
+  const known = expected ?? (await countRows(source, `${table} NOT INDEXED`));
+  return {
+    lost: known === null ? null : Math.max(0, known - (await countRows(copy, table))),
+    altered: altered.size,
+  };
+}
+
+/** Rows whose shift is lost go with it. A lost client or activity gets a stand-in name. */
+async function mendReferences(db) {
+  for (const table of ['tracks', 'activityLogs', 'drafts']) {
+    await db.execAsync(`DELETE FROM ${table} WHERE shiftId NOT IN (SELECT id FROM shifts)`);
+  }
+  await db.runAsync(
+    `INSERT INTO clients (id, name, hourlyRate, notes, archived, createdAt, updatedAt)
+     SELECT clientId, ?, hourlyRate, '', 1, max(createdAt), createdAt FROM shifts
+     WHERE clientId NOT NULL AND clientId NOT IN (SELECT id FROM clients) GROUP BY clientId`,
+    [strings.recovery.lostClient],
+  );
+  await db.runAsync(
+    `INSERT INTO activityTypes (id, label, sortOrder, hidden)
+     SELECT activityTypeId, ?, 1000 + min(rowid), 1 FROM activityLogs
+     WHERE activityTypeId NOT IN (SELECT id FROM activityTypes) GROUP BY activityTypeId`,
+    [strings.recovery.lostActivity],
+  );
+}
+
+/**
+ * `source` is null where its file would not open. Resolves to the losses: for `shifts`, `clients`,
+ * `activities` and `settings`, how many or null if unknown, how many records were `altered`, and how
+ * many shifts lost `points`.
+ */
+export const copyLog = (source, copy, { zone, onProgress }) =>
+  forgivingDamage(source, async () => {
+    const version = source && (await versionByShape(source));
+    await copy.execAsync('PRAGMA secure_delete = ON; BEGIN');
+    await migrate(copy, 0, version || SCHEMA_VERSION, zone);
+    const copied = {};
+    for (const table of TABLES) {
+      copied[table] = version
+        ? await copyTable(source, copy, table, zone)
+        : { lost: null, altered: 0 };
+    }
+    const points = version ? await copyPoints(source, copy, onProgress) : 0;
+    await migrate(copy, version || SCHEMA_VERSION, SCHEMA_VERSION, zone);
+    const settings = 1 - (await countRows(copy, 'settings'));
+    // Lost settings may have held an opt-out. They leave the log to be set up again.
+    await insertDefaults(copy, { diagnosticsEnabled: false });
+    await mendReferences(copy);
+    await copy.execAsync('COMMIT');
+    const { shifts, clients, activityLogs } = copied;
+    return {
+      shifts: shifts.lost,
+      clients: clients.lost,
+      activities: activityLogs.lost,
+      settings,
+      altered: shifts.altered + clients.altered + activityLogs.altered,
+      points,
+    };
+  });

@@ -1,0 +1,51 @@
+// Points are nearly all of a log, so they travel as one SQL text for each shift, and not as objects.
+import { DAY, MINUTE } from '../domain/time';
+import { nullIfDamaged } from './failures';
+import { countRows, eachShift } from './readableRows';
+
+const COLUMNS = ['recordedAt', 'lat', 'lon', 'accuracyM', 'accepted'];
+
+// `quote` keeps every digit of a number, and escapes whatever damage has left in its place.
+const READ = `
+  SELECT group_concat('(' || ${COLUMNS.map((column) => `quote(${column})`).join(" || ',' || ")} || ')') AS points
+  FROM trackPoints WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?`;
+
+/** Resolves to whether all were readable. A range that is not is halved, down to a few minutes. */
+async function copyRange(source, copy, shiftId, [from, to]) {
+  const row = await source.getFirstAsync(READ, [shiftId, from, to]).catch(nullIfDamaged);
+  if (row?.points) {
+    await copy.runAsync(
+      `INSERT OR IGNORE INTO trackPoints (shiftId, ${COLUMNS}) SELECT ?, * FROM (VALUES ${row.points})`,
+      [shiftId],
+    );
+  } else if (!row && to - from > 5 * MINUTE) {
+    const middle = Math.round((from + to) / 2);
+    for (const half of [
+      [from, middle],
+      [middle, to],
+    ])
+      await copyRange(source, copy, shiftId, half);
+  }
+  return row !== null;
+}
+
+/** Copies the points of the shifts that `copy` has. Resolves to how many of them lost some. */
+export async function copyPoints(source, copy, onProgress) {
+  const total = await countRows(copy, 'shifts');
+  let [done, damaged] = [0, 0];
+  await eachShift(copy, async (shifts) => {
+    for (const { id, startAt, createdAt } of shifts) {
+      // Points run from the tap on Start until a day after the start, and that may have been corrected.
+      const from = createdAt || startAt;
+      if (
+        !(await copyRange(source, copy, id, [
+          from,
+          Math.min(Math.max(from, startAt), from + 30 * DAY) + 2 * DAY,
+        ]))
+      )
+        damaged += 1;
+    }
+    onProgress?.((done += shifts.length) / total);
+  });
+  return damaged;
+}
