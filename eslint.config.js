@@ -42,6 +42,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**', 'App.js', 'index.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+        ].map((name) => ({ ...name, message: 'Hermes does not have it.' })),
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': [

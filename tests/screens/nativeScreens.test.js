@@ -24,6 +24,7 @@ describe.each(PLATFORMS)('%s', (os) => {
     await step.draftShift(phone, { Notes: 'Typing' });
     await phone.tap('Back');
     expect(phone.keyboard.isOpen).toBe(false);
+    expect(phone.readerFocus).toBe('Discard your changes?');
     expect(screen.queryByLabelText('Notes', { includeHiddenElements: false })).toBeNull();
     await phone.tap('Keep editing');
     expect(screen.getByLabelText('Notes', { includeHiddenElements: false })).toBeTruthy();

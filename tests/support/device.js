@@ -97,6 +97,7 @@ export function createDevice({
       Keyboard: { dismiss: () => (phone.keyboard.isOpen = false) },
       AccessibilityInfo: {
         ...ReactNative.AccessibilityInfo,
+        sendAccessibilityEvent: (view) => (phone.readerFocus = view.props.children),
         announceForAccessibility: (text) => phone.announced.push(text),
       },
     };
@@ -122,7 +123,11 @@ export function createDevice({
       }),
       'expo-haptics': {
         ImpactFeedbackStyle: { Light: 'light' },
-        ...whileAlive({ impactAsync: (style) => phone.felt.push(style) }),
+        AndroidHaptics: { Virtual_Key: 'light' },
+        ...whileAlive({
+          impactAsync: (style) => os === 'ios' && phone.felt.push(style),
+          performAndroidHapticsAsync: (kind) => os === 'android' && phone.felt.push(kind),
+        }),
       },
       ...files.modulesFor((name, change) => {
         if (runtime === own) database.execute(name, change);
@@ -288,6 +293,7 @@ export function createDevice({
     dispose() {
       phone.kill();
       database.close();
+      expect(database.crashes).toBe(0);
     },
   };
   phone.setAccess(access);

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { radius, space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
+import { focusReaderOn } from '../../utils/announce';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Row, Share } from '../Row';
@@ -29,10 +30,13 @@ export const inPortal = (Content) =>
  * the dialog `holdsInput`. One that `takesFocus` opens the keyboard itself.
  */
 export function AppDialog({ title, message, confirm, cancel, holdsInput, takesFocus, children }) {
+  const heading = useRef(null);
   useEffect(countDialog, []);
   useEffect(() => {
+    if (takesFocus) return;
     // The dialog makes room only for a keyboard that opens after it.
-    if (!takesFocus) Keyboard.dismiss();
+    Keyboard.dismiss();
+    focusReaderOn(heading.current);
   }, [takesFocus]);
 
   return (
@@ -48,7 +52,7 @@ export function AppDialog({ title, message, confirm, cancel, holdsInput, takesFo
           <View role="dialog" aria-modal aria-label={title} style={styles.body}>
             <ScrollArea style={styles.scroller}>
               <View style={styles.content}>
-                <AppText variant="title" role="heading" aria-level={2}>
+                <AppText ref={heading} variant="title" role="heading" aria-level={2}>
                   {title}
                 </AppText>
                 {message && <AppText tone="muted">{message}</AppText>}

@@ -1,12 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useIsDialogOpen } from './openDialogs';
 
-/** Paper hides the page behind a dialog only from iOS's screen reader. This does it for Android's. */
+/** Hides the page from a phone's screen reader, which Paper does not. A browser has `aria-modal`. */
 export function BehindDialogs({ children }) {
-  const importance = useIsDialogOpen() ? 'no-hide-descendants' : 'auto';
+  const isHidden = useIsDialogOpen() && Platform.OS !== 'web';
   return (
-    <View collapsable={false} importantForAccessibility={importance} style={styles.page}>
+    <View collapsable={false} aria-hidden={isHidden} style={styles.page}>
       {children}
     </View>
   );
