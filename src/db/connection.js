@@ -13,6 +13,7 @@ import { isNewer, migrate, SCHEMA_VERSION, versionOf } from './migrations';
 
 const inTurn = createQueue();
 let connection = null;
+let opening = null;
 let rollbackOwed = false;
 let onDamage = null;
 
@@ -67,13 +68,19 @@ async function open() {
   }
 }
 
+/** Lets SQLite start up while the first screen is drawn. The first job gets the outcome. */
+export function openAhead() {
+  opening = open();
+  opening.catch(() => {});
+}
+
 async function disconnect() {
   await connection?.closeAsync().catch(() => {});
   connection = null;
 }
 
 async function onConnection(work) {
-  connection ??= await open();
+  connection ??= await (opening ?? open()).finally(() => (opening = null));
   if (rollbackOwed) await rollBack(connection);
   return work(connection);
 }

@@ -5,10 +5,11 @@ import { countRows, eachShift } from './readableRows';
 
 const COLUMNS = ['recordedAt', 'lat', 'lon', 'accuracyM', 'accepted'];
 
-// `quote` keeps every digit of a number, and escapes whatever damage has left in its place.
+// 17 digits keep a number exact, and whatever damage has left in its place comes out as a number too.
 const READ = `
-  SELECT group_concat('(' || ${COLUMNS.map((column) => `quote(${column})`).join(" || ',' || ")} || ')') AS points
-  FROM trackPoints WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?`;
+  SELECT group_concat(format('(%d,%!.17g,%!.17g,%!.17g,%d)', ${COLUMNS})) AS points FROM trackPoints
+  WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?
+    AND lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180 AND accuracyM BETWEEN 0 AND 1e9`;
 
 /** Resolves to whether all were readable. A range that is not is halved, down to a few minutes. */
 async function copyRange(source, copy, shiftId, [from, to]) {
