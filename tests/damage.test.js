@@ -184,3 +184,12 @@ test('a backup holds nothing that was deleted, even where the log still does', a
   expect(phone.database.bytes().includes('MARKED')).toBe(true);
   expect((await step.saveBackup(phone)).includes('MARKED')).toBe(false);
 });
+
+test('a bad byte in the version is no dead end', async () => {
+  const phone = await drivenShift();
+  phone.database.query('PRAGMA user_version = 67');
+  await phone.launch();
+  await phone.tap('Keep what can be read');
+  await phone.tap('Repair');
+  step.reads('live-km', '20.00 km');
+});

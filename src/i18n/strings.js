@@ -109,7 +109,7 @@ export const strings = {
     newer: {
       title: 'Update the app',
       message:
-        'Your log was saved by a newer version of this app. It is unchanged, and opens again once you update.',
+        'Your log was saved by a newer version of this app. It is unchanged, and opens again once you update. Only if there is no update is the file damaged.',
     },
     otherTab: {
       title: 'Already open in another tab',

@@ -49,7 +49,7 @@ export function RecoveryScreen({ reason }) {
         label={strings.common.retry}
         onPress={retry}
       />
-      {(isDamaged || reason === 'unreadable') && (
+      {reason !== 'otherTab' && (
         <>
           <ActionButton
             mode={isDamaged ? 'filled' : 'outlined'}
