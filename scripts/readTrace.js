@@ -9,10 +9,12 @@ const lineError = (line, problem) => new Error(`line ${line}: ${problem}`);
 
 function readNumber(cell, column, line) {
   if (/^(|null|nan)$/i.test(cell)) return null;
-  if (!/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(cell)) {
+  // A spreadsheet that separates with semicolons writes decimal commas.
+  const digits = cell.replace(',', '.');
+  if (!/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(digits)) {
     throw lineError(line, `${column} is "${cell}"; expected a plain number with a decimal point`);
   }
-  return Number(cell);
+  return Number(digits);
 }
 
 function readFix({ cells, line }, names) {
@@ -53,7 +55,7 @@ export function readTrace(file) {
   if (errors.length) throw lineError(errors[0].row + 1, errors[0].message);
 
   const [header = { cells: [], line: 1 }, ...rows] = data
-    .map((cells, i) => ({ cells: cells.map((cell) => cell.trim().replace(',', '.')), line: i + 1 }))
+    .map((cells, i) => ({ cells: cells.map((cell) => cell.trim()), line: i + 1 }))
     .filter(({ cells }) => cells.some(Boolean));
   const names = header.cells.map((name) => name.toLowerCase());
   if (!COLUMNS.every((column) => names.includes(column))) {
