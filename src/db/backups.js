@@ -25,7 +25,9 @@ export const checkBackup = (db) =>
     if (!(await versionByShape(db))) throw new LogError(isOurs ? 'damaged' : 'foreign');
   });
 
-/** What the `log` would lose to `copy`: how many `shifts` that lacks, and whether one `isRunning`. */
+/**
+ * What the `log` would lose to `copy`: how many `shifts` that lacks, and whether one `isRunning`.
+ */
 export async function countReplaced(log, copy) {
   let shifts = 0;
   await eachShift(log, async (some) => {
@@ -43,7 +45,9 @@ export async function countReplaced(log, copy) {
   };
 }
 
-/** Ends a shift that was running in a backup at its last sign. Resolves to whether there was one. */
+/**
+ * Ends a shift that was running in a backup at its last sign. Resolves to whether there was one.
+ */
 export async function endAtLastSign(db) {
   const shift = await getActiveShift(db);
   if (!shift) return false;

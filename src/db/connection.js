@@ -111,7 +111,9 @@ export function reportDamageTo(listener) {
   onDamage = listener;
 }
 
-/** Runs `read(db)` on the log as it is, with no upgrade. `db` is null where its file will not open. */
+/**
+ * Runs `read(db)` on the log as it is, with no upgrade. `db` is null where its file will not open.
+ */
 export const withDamagedDb = (read) =>
   inTurn(async () => {
     await disconnect();

@@ -1,5 +1,5 @@
-// The one way to copy a log, for backup, restore and repair: every readable, valid row, into an empty
-// database. Copying pages would bring their damage and their deleted text along.
+// The one way to copy a log, for backup, restore and repair: every readable, valid row, into an
+// empty database. Copying pages would bring their damage and their deleted text along.
 import { isTooLong } from '../domain/shiftTimes';
 import { strings } from '../i18n/strings';
 import { copyPoints } from './copyPoints';
@@ -41,7 +41,9 @@ export async function versionByShape(db) {
   return Math.max(0, SHIFT_COLUMNS.indexOf((await columnsOf(db, 'shifts')).length));
 }
 
-/** Without this, SQLite refuses the whole of a file that is short, or has one bad line of schema. */
+/**
+ * Without this, SQLite refuses the whole of a file that is short, or has one bad line of schema.
+ */
 export async function forgivingDamage(db, read) {
   await db?.execAsync('PRAGMA writable_schema = ON').catch(nullIfDamaged);
   return read().finally(() => db?.execAsync('PRAGMA writable_schema = OFF').catch(() => {}));
@@ -67,7 +69,9 @@ function mendedShift(row, zone) {
   };
 }
 
-/** Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`. */
+/**
+ * Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`.
+ */
 async function copyTable(source, copy, table, zone) {
   const columns = await columnsOf(copy, table);
   const altered = new Set();
@@ -115,8 +119,8 @@ async function mendReferences(db) {
 
 /**
  * `source` is null where its file would not open. Resolves to the losses: for `shifts`, `clients`,
- * `activities` and `settings`, how many or null if unknown, how many records were `altered`, and how
- * many shifts lost `points`.
+ * `activities` and `settings`, how many or null if unknown, how many records were `altered`, and
+ * how many shifts lost `points`.
  */
 export const copyLog = (source, copy, { zone, onProgress }) =>
   forgivingDamage(source, async () => {

@@ -1,11 +1,13 @@
-// Points are nearly all of a log, so they travel as one SQL text for each shift, and not as objects.
+// Points are nearly all of a log, so they travel as one SQL text for each shift, and not as
+// objects.
 import { DAY, MINUTE } from '../domain/time';
 import { nullIfDamaged } from './failures';
 import { countRows, eachShift } from './readableRows';
 
 const COLUMNS = ['recordedAt', 'lat', 'lon', 'accuracyM', 'accepted'];
 
-// 17 digits keep a number exact, and whatever damage has left in its place comes out as a number too.
+// 17 digits keep a number exact, and whatever damage has left in its place comes out as a number
+// too.
 const READ = `
   SELECT group_concat(format('(%d,%!.17g,%!.17g,%!.17g,%d)', ${COLUMNS})) AS points FROM trackPoints
   WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?
@@ -36,7 +38,8 @@ export async function copyPoints(source, copy, onProgress) {
   let [done, damaged] = [0, 0];
   await eachShift(copy, async (shifts) => {
     for (const { id, startAt, createdAt } of shifts) {
-      // Points run from the tap on Start until a day after the start, and that may have been corrected.
+      // Points run from the tap on Start until a day after the start, and that may have been
+      // corrected.
       const from = createdAt || startAt;
       if (
         !(await copyRange(source, copy, id, [

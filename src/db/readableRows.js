@@ -40,7 +40,9 @@ export async function eachRowLookedUp(db, table, take) {
   }
 }
 
-/** A damaged neighbour can hide a row from a look-up, but not from a scan that comes from its side. */
+/**
+ * A damaged neighbour can hide a row from a look-up, but not from a scan that comes from its side.
+ */
 export async function eachRowScanned(db, table, take) {
   for (const order of ['ASC', 'DESC']) {
     const sql = `SELECT * FROM ${table} NOT INDEXED ORDER BY rowid ${order} LIMIT ? OFFSET ?`;
@@ -54,7 +56,9 @@ export async function eachRowScanned(db, table, take) {
   }
 }
 
-/** Awaits `take(shifts)` for all the shifts of a sound log, each as `{ id, startAt, createdAt }`. */
+/**
+ * Awaits `take(shifts)` for all the shifts of a sound log, each as `{ id, startAt, createdAt }`.
+ */
 export async function eachShift(db, take) {
   const sql = `SELECT rowid, id, startAt, createdAt FROM shifts WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE}`;
   for (let shifts = await db.getAllAsync(sql, [0]); shifts.length > 0;) {
@@ -63,7 +67,9 @@ export async function eachShift(db, take) {
   }
 }
 
-/** Null where damage hides it. SQLite counts by an index, which seldom shares the table's damage. */
+/**
+ * Null where damage hides it. SQLite counts by an index, which seldom shares the table's damage.
+ */
 export const countRows = async (db, table) =>
   (await db.getFirstAsync(`SELECT count(*) AS count FROM ${table}`).catch(nullIfDamaged))?.count ??
   null;

@@ -90,7 +90,9 @@ const RULES = {
 const faultsOf = (table, row) =>
   Object.keys(row).filter((column) => RULES[table][column]?.[0](row[column]) === false);
 
-/** The row itself if it is sound, a copy with stand-in values if it can have those, or else null. */
+/**
+ * The row itself if it is sound, a copy with stand-in values if it can have those, or else null.
+ */
 export function mended(table, row) {
   const standIns = faultsOf(table, row).map((column) => [column, RULES[table][column][1]]);
   if (standIns.some(([, value]) => value === undefined)) return null;

@@ -24,8 +24,9 @@ function trackOf(row) {
 }
 
 /**
- * Returns a shift's `track`, whose row is first written when it changes. A meter that is lost, damaged
- * or of another version is made again from the points, and `rebuilt` then holds the changes to them.
+ * Returns a shift's `track`, whose row is first written when it changes. A meter that is lost,
+ * damaged or of another version is made again from the points, and `rebuilt` then holds the changes
+ * to them.
  */
 export async function readTrack(db, shift) {
   const row = await db.getFirstAsync(

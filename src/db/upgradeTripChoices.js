@@ -1,5 +1,5 @@
-// In schema 2 a switch held for every trip of its mode that it touched. Now it holds between its own
-// times, so each is given the times of the trips that its shift's stored meter listed.
+// In schema 2 a switch held for every trip of its mode that it touched. Now it holds between its
+// own times, so each is given the times of the trips that its shift's stored meter listed.
 import { groupRuns, lastOf } from '../domain/lists';
 import { MINUTE, overlaps } from '../domain/time';
 

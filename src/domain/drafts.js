@@ -1,5 +1,5 @@
-// A draft is `{ name, shiftId, changes }`: what a form holds that is not saved yet. A stored shift's
-// is named by its id.
+// A draft is `{ name, shiftId, changes }`: what a form holds that is not saved yet. A stored
+// shift's is named by its id.
 import isEqual from 'fast-deep-equal';
 
 import { isWithin } from './calendar';

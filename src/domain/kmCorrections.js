@@ -31,8 +31,9 @@ export const kmSinceTyped = (values, { chosenKm }, track) =>
     : Math.max(0, chosenKm - kmChosenIn([values], track, typedUntil(values)));
 
 /**
- * What the figure typed in `basis` comes to under `values`. Km typed above the trips are travel that
- * GPS missed, and stay on top. Km typed below them have taken something off, which is not taken twice.
+ * What the figure typed in `basis` comes to under `values`. Km typed above the trips are travel
+ * that GPS missed, and stay on top. Km typed below them have taken something off, which is not
+ * taken twice.
  */
 function figureUnder(values, basis, track) {
   const chosenIn = (...versions) => kmChosenIn(versions, track, typedUntil(values));
@@ -44,7 +45,8 @@ function figureUnder(values, basis, track) {
 
 /**
  * Takes a form from `values` to `next`, which has other times or switches, and moves a typed figure
- * with them. `kmBasis` keeps the figure as it was typed, with the times and switches of that moment.
+ * with them. `kmBasis` keeps the figure as it was typed, with the times and switches of that
+ * moment.
  */
 export function withKmCarried(values, next, track) {
   const typed = typedKmOf(values);

@@ -70,7 +70,9 @@ export function withClient(values, client, { settings, saved }) {
   };
 }
 
-/** Sets `times`. Activities move only with the whole shift: when both its ends have another date. */
+/**
+ * Sets `times`. Activities move only with the whole shift: when both its ends have another date.
+ */
 export function withTimes(values, times, zone) {
   const next = { ...values, ...times };
   if (isRunning(next)) return next;
@@ -92,7 +94,8 @@ export function withTimes(values, times, zone) {
 export function withStartAndEndDay(values, startAt, { zone, endAt: offeredEnd }) {
   const wall = (time) => wallOf(time, zone);
   const moved = dayOf(wall(startAt)) - dayOf(wall(values.startAt));
-  // An end that the worker has put before the start, and then the day before, make an overnight shift.
+  // An end that the worker has put before the start, and then the day before, make an overnight
+  // shift.
   const isEndPicked = (wall(values.endAt) - wall(offeredEnd)) % DAY !== 0;
   const isOvernight = isEndPicked && values.endAt <= values.startAt && moved === -DAY;
   const endAt = withWall(values.endAt, zone, wall(values.endAt) + (isOvernight ? 0 : moved));

@@ -16,8 +16,8 @@ export const measuredFigures = (shift, { gpsKm, chosenKm, tripChoices }) => ({
 
 /**
  * The figures for a shift with `edits`, whose `km` is null unless typed. The form shows these, and
- * Save stores them. A completed shift keeps its own while its times and switches are as saved, so a newer
- * meter never changes them by itself.
+ * Save stores them. A completed shift keeps its own while its times and switches are as saved, so a
+ * newer meter never changes them by itself.
  */
 export function figuresFor(shift, edits, measurement) {
   const isKept =

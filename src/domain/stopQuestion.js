@@ -5,7 +5,10 @@ import { HOUR } from './time';
 import { shiftTime } from './tracking/shiftTime';
 import { wallOf, wallStartOf } from './zones';
 
-/** A longer shift, or one that runs through this hour of the night, is a sleepover or a forgotten Stop. */
+/**
+ * A longer shift, or one that runs through this hour of the night, is a sleepover or a forgotten
+ * Stop.
+ */
 const USUAL_SHIFT = 12 * HOUR;
 const DEAD_OF_NIGHT = 3 * HOUR;
 

@@ -2,7 +2,10 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import { withKmCarried } from '../domain/kmCorrections';
 
-/** Returns `correct(change)`, for a change of a shift form's times or switches. It keeps its identity. */
+/**
+ * Returns `correct(change)`, for a change of a shift form's times or switches. It keeps its
+ * identity.
+ */
 export function useCorrection({ setValues }, track) {
   const latest = useRef(track);
   useEffect(() => {

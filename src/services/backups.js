@@ -23,7 +23,10 @@ export const shareBackup = (now, onProgress) =>
     return { losses };
   });
 
-/** Builds a log with `fill(next)`. Nothing changes until the worker has seen that, and `adopt` is called. */
+/**
+ * Builds a log with `fill(next)`. Nothing changes until the worker has seen that, and `adopt` is
+ * called.
+ */
 async function proposeLog(fill) {
   const discard = async () => deleteNextFile();
   const proposal = await buildNextLog(async (next) => ({
@@ -64,8 +67,8 @@ async function fillFromBackup(backup, next, onProgress) {
 }
 
 /**
- * Lets the worker pick a backup. Resolves to null, or to what it `holds`, whether a shift `wasRunning`
- * in it, what it `replaces` (null if that is unreadable), and `restore` and `discard`.
+ * Lets the worker pick a backup. Resolves to null, or to what it `holds`, whether a shift
+ * `wasRunning` in it, what it `replaces` (null if that is unreadable), and `restore` and `discard`.
  */
 export async function pickBackup(onProgress) {
   const picked = await pickDatabase();
@@ -82,7 +85,10 @@ export async function pickBackup(onProgress) {
   return { ...proposal, restore };
 }
 
-/** Resolves to what a repair `holds`, and to `repair`, which copies again since GPS may have gone on. */
+/**
+ * Resolves to what a repair `holds`, and to `repair`, which copies again since GPS may have gone
+ * on.
+ */
 export async function planRepair(onProgress) {
   const propose = (listener) =>
     proposeLog(async (next) => ({

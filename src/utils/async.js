@@ -16,7 +16,10 @@ export const withTimeout = (promise, ms) =>
     return () => clearTimeout(timer);
   });
 
-/** Unlike `Promise.all`, leaves nothing running when one fails: closing SQLite under a query crashes. */
+/**
+ * Unlike `Promise.all`, leaves nothing running when one fails: closing SQLite under a query
+ * crashes.
+ */
 export const allFinished = (promises) =>
   Promise.allSettled(promises).then(() => Promise.all(promises));
 

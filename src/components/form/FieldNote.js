@@ -7,8 +7,8 @@ import { RevealContext } from '../ScrollArea';
 import { useAnnouncement } from '../useAnnouncement';
 
 /**
- * Puts an error, a warning or a hint under its field. Each new `attention` scrolls an error into view, and
- * the field stays in view while `focused`.
+ * Puts an error, a warning or a hint under its field. Each new `attention` scrolls an error into
+ * view, and the field stays in view while `focused`.
  */
 export function FieldNote({ error, warning, hint, attention, focused, testID, children }) {
   const reveal = use(RevealContext);

@@ -22,7 +22,10 @@ const isStray = (cluster) => secondsAt(cluster) < STRAY_S;
 const isSamePlace = (a, b) => !isElsewhere(lastOf(a.points), b.points[0]);
 const lasts = (cluster) => secondsAt(cluster) >= LASTING_S;
 
-/** The heaviest sequence of `clusters` whose links are all possible, leading on from `from` if given. */
+/**
+ * The heaviest sequence of `clusters` whose links are all possible, leading on from `from` if
+ * given.
+ */
 function bestChain(from, clusters, start) {
   const weightOf = (cluster, i) => {
     if (cluster === start) return WEIGHTS.start;

@@ -1,4 +1,5 @@
-// Sorts fixes as they were delivered into the new and the late, and marks those that may be misdated.
+// Sorts fixes as they were delivered into the new and the late, and marks those that may be
+// misdated.
 import { byTime, lastOf } from '../lists';
 import {
   driftMetres,
@@ -63,7 +64,9 @@ export function sortFixes({ thinner }, delivered, now) {
   };
 }
 
-/** A suspect is only late if it lies between the stored `points` of its time, or back towards them. */
+/**
+ * A suspect is only late if it lies between the stored `points` of its time, or back towards them.
+ */
 export function withoutMisdated(points, late) {
   function fits({ first, newest }) {
     const after = points.find(({ t }) => t > first.t) ?? newest;

@@ -1,5 +1,5 @@
-// Chooses the fixes that become points. Whether to keep one rests on saved state alone, so a fix that
-// changes nothing needs no write. Only a turn is picked from the fixes that were passed over.
+// Chooses the fixes that become points. Whether to keep one rests on saved state alone, so a fix
+// that changes nothing needs no write. Only a turn is picked from the fixes that were passed over.
 import { lastOf, median } from '../lists';
 import { withoutMisdated } from './deliveriesToFixes';
 import { freezesAtSpeed } from './frozenSpells';
@@ -19,7 +19,7 @@ import {
 } from './geometry';
 import { turnBetween } from './turns';
 
-/** Caps travel at 800 points an hour, yet keeps every fix of an uneven 5 s cadence. */
+/** Caps a straight drive at 800 points an hour, yet keeps every fix of an uneven 5 s cadence. */
 const INTERVAL_S = 4.5;
 /** On foot, quicker steps mostly add up noise, and a later one is drift after a halt. */
 const ON_FOOT_S = { least: 25, most: 75 };
@@ -71,8 +71,8 @@ function isWorthKeeping({ recent }, fix) {
 
 /**
  * Returns the next thinner and the new points: the fix or none, after the last sighting or a turn
- * among the `passed` fixes.
- * The final fix is always kept. The thinner is the same object where nothing needs saving.
+ * among the `passed` fixes. The final fix is always kept. The thinner is the same object where
+ * nothing needs saving.
  */
 export function thin(thinner, fix, { isFinal, passed }) {
   const { recent, seen } = thinner;

@@ -1,4 +1,5 @@
-// All that the rest of the app may know of the meter. A meter's own fields are private to this folder.
+// All that the rest of the app may know of the meter. A meter's own fields are private to this
+// folder.
 export { sortFixes } from './deliveriesToFixes';
 export { isUsableFix, isValidFix, metresBetween, NOTABLE_M } from './geometry';
 export {

@@ -101,8 +101,9 @@ function silentSeconds(since, skipped, reachedAt) {
 }
 
 /**
- * `from.pace` is set where that cluster ended on the move. `skipped` are the clusters between the two,
- * taken to be false: time spent at those is no time in which to travel, so waiting proves nothing.
+ * `from.pace` is set where that cluster ended on the move. `skipped` are the clusters between the
+ * two, taken to be false: time spent at those is no time in which to travel, so waiting proves
+ * nothing.
  */
 export function isPossible(from, to, skipped) {
   const [left, reached] = [lastOf(from.points), to.points[0]];

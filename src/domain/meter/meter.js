@@ -5,7 +5,7 @@
 //   meter  `version`, and
 //            thinner  the newest points and sighting (fixesToPoints.js)
 //            path     what is decided for good, and measured (verdictsToPath.js)
-//            clusters     the points since, which later ones may show to be false (pointsToClusters.js)
+//            clusters the points since, which may yet prove false (pointsToClusters.js)
 //            rough    what the rough points showed (roughSpells.js)
 //            frozen   when the position was stuck (frozenSpells.js)
 //            usable   how many points are accurate enough to measure
@@ -100,8 +100,9 @@ function provisionalTimes(meter, untracked) {
 
 /**
  * Measures valid fixes that are in order, and newer than any seen. Returns the meter, which is the
- * same object if nothing needs saving, the new `points`, the times to `accept` and to `reject`, and the
- * newest fixes that were `passed` over. Give those again with the next fixes: a turn may be among them.
+ * same object if nothing needs saving, the new `points`, the times to `accept` and to `reject`, and
+ * the newest fixes that were `passed` over. Give those again with the next fixes: a turn may be
+ * among them.
  */
 export function addFixes(before, fixes, untracked, finalFix) {
   const context = { untracked, accepted: new Set() };

@@ -33,7 +33,9 @@ export const newOdometer = (anchor) => ({ anchor, behind: anchor, hasMoved: fals
 const isUnderWay = ({ hasMoved, anchor }, point) =>
   hasMoved && secondsBetween(anchor, point) <= STOPPED_S;
 
-/** Staying under way takes progress. In poor signal, scatter keeps pace too, but it gets nowhere. */
+/**
+ * Staying under way takes progress. In poor signal, scatter keeps pace too, but it gets nowhere.
+ */
 function goesOn(odometer, point) {
   const { anchor, behind } = odometer;
   const gain = metresBetween(behind, point) - metresBetween(behind, anchor);

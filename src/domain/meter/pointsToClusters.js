@@ -1,5 +1,6 @@
-// Cuts points into clusters that hang together. A cluster is `{ points, until, rough }`: its first and its
-// newest points, how long the phone went on claiming to be there, and the rough fix before it.
+// Cuts points into clusters that hang together. A cluster is `{ points, until, rough }`: its first
+// and its newest points, how long the phone went on claiming to be there, and the rough fix before
+// it.
 import { lastOf } from '../lists';
 import {
   isElsewhere,

@@ -1,7 +1,7 @@
 // Folds steps into legs. No leg has a halt inside it, and a gap is a leg of its own. A leg holds:
 //   from, to     its times
 //   start, end   its first and last place
-//   metres       its length, of which `fast` and `slow` were clearly faster than a walk, and at a walk's pace
+//   metres       its length: `fast` of it clearly faster than a walk, and `slow` at a walk's pace
 //   byMinute     the metres that were seen being made in each clock minute from `from` on
 //   gap          `{ from, isTimed }` if it is a straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one

@@ -30,7 +30,9 @@ function withSteps(path, { odometer, steps }, accepted) {
   return { ...path, odometer, legs: steps.reduce(addStep, path.legs) };
 }
 
-/** In these functions, `accepted` collects the times of the points that the distance passes through. */
+/**
+ * In these functions, `accepted` collects the times of the points that the distance passes through.
+ */
 export function extendPath(path, point, accepted) {
   const last = lastOf(path.end);
   if (!last) return { ...path, dropped: [], end: [point], odometer: newOdometer(point) };

@@ -1,5 +1,5 @@
-// Puts fixes on shift time. Android's can carry satellite time, which may be minutes from it.
-// A dating is `{ offset, rival }`: what to add to a fix's time, and another offset that is on trial.
+// Puts fixes on shift time. Android's can carry satellite time, which may be minutes from it. A
+// dating is `{ offset, rival }`: what to add to a fix's time, and another offset that is on trial.
 // Lateness alone never changes the offset, since the phone can hold its deliveries back.
 import { HOUR, SECOND } from '../time';
 

@@ -39,7 +39,10 @@ export function afterClockJump(track, jump, phoneTime) {
   return rewound(next, shiftTime(next, phoneTime));
 }
 
-/** Uptime stands still while a phone sleeps, so it shows a jump forward only if the phone cannot have. */
+/**
+ * Uptime stands still while a phone sleeps, so it shows a jump forward only if the phone cannot
+ * have.
+ */
 function provenJump({ life, untracked }, now, { time, uptimeSince, wasAwake }) {
   const jump = now - (time + uptimeSince);
   if (wasAwake) return Math.abs(jump) > CLOCK_DRIFT ? Math.round(jump) : 0;

@@ -9,7 +9,9 @@ import { MINUTE } from '../time';
 
 export const QUIET = 30 * MINUTE;
 
-/** Opening the app wakes GPS too, so a quiet spell that ended this recently was ended by the launch. */
+/**
+ * Opening the app wakes GPS too, so a quiet spell that ended this recently was ended by the launch.
+ */
 const WAKE_UP = 2 * MINUTE;
 
 export const newLife = (startedAt) => ({

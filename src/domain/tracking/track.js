@@ -74,8 +74,8 @@ export function claimFixes(shift, track, fixes, now, passed = []) {
 
 /**
  * Sets the active shift's dating by `deliveries`, each `{ fixes, at }`. Fixes up to the time
- * `seenBefore` were taken before this shift for certain. Returns the `track`, the `fixes` to use, the
- * shift time `now`, and the `delay` with which fixes steadily come.
+ * `seenBefore` were taken before this shift for certain. Returns the `track`, the `fixes` to use,
+ * the shift time `now`, and the `delay` with which fixes steadily come.
  */
 export function afterDeliveries(shift, track, deliveries, seenBefore) {
   const { fixes: latest, at } = lastOf(deliveries);

@@ -12,7 +12,9 @@ const FIRST_LINES = 4;
 const isUnseen = ({ metres, straightMetres }) =>
   straightMetres >= NOTABLE_M && metres - straightMetres < NOTABLE_M;
 
-/** A straight line with seen travel after it is a tunnel. One that nothing bears out is in doubt. */
+/**
+ * A straight line with seen travel after it is a tunnel. One that nothing bears out is in doubt.
+ */
 function withDoubt(trip) {
   const notable = trip.parts.filter(({ metres }) => metres >= NOTABLE_M);
   const parts = trip.parts.map((part) => ({
@@ -27,7 +29,10 @@ function withDoubt(trip) {
   };
 }
 
-/** Gives each trip and part its `doubt`, and the `stay` before it: `{ minutes, isHalt, isAtStart }` or null. */
+/**
+ * Gives each trip and part its `doubt`, and the `stay` before it: `{ minutes, isHalt, isAtStart }`
+ * or null.
+ */
 export function withStays({ trips, untracked }, startAt) {
   const origin = trips.find(({ start }) => start)?.start;
   let before = { to: startAt, end: origin };

@@ -77,7 +77,9 @@ export function measureShift(shift, track) {
   };
 }
 
-/** The km before `until` that are inside the times, and switched on, in all `versions` of a shift. */
+/**
+ * The km before `until` that are inside the times, and switched on, in all `versions` of a shift.
+ */
 export function kmChosenIn(versions, track, until) {
   const reading = readTrips(track);
   const times = versions

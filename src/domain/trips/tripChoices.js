@@ -1,6 +1,6 @@
-// The worker's switches. A choice is `{ from, to, mode, isOn }`, and is about the travel between its
-// two times, whatever trips that is later grouped into. `mode` is how it was listed when switched.
-// One that `isOpen` was made on a trip under way, and holds until that trip ends.
+// The worker's switches. A choice is `{ from, to, mode, isOn }`, and is about the travel between
+// its two times, whatever trips that is later grouped into. `mode` is how it was listed when
+// switched. One that `isOpen` was made on a trip under way, and holds until that trip ends.
 import { lastOf } from '../lists';
 import { overlaps } from '../time';
 
@@ -19,7 +19,10 @@ const latestFor = (choices, travel) => choices.findLast((choice) => holdsFor(cho
 /** `travel` is `{ mode, whole }`. The latest choice wins. */
 export const isOnBy = (choices, travel) => latestFor(choices, travel)?.isOn ?? !isDoubt(travel);
 
-/** Switches a trip or a part. Switching it back takes that choice away, so its parts are as they were. */
+/**
+ * Switches a trip or a part. Switching it back takes that choice away, so its parts are as they
+ * were.
+ */
 export function withSwitched(choices, line) {
   const { whole, mode, isUnderWay } = line;
   const latest = latestFor(choices, line);
@@ -29,7 +32,9 @@ export function withSwitched(choices, line) {
   return [...choices, { ...whole, mode, isOn: !line.isOn, ...(isUnderWay && { isOpen: true }) }];
 }
 
-/** Also holds for walks to come, and for the present `walks` if they later pass for part of a drive. */
+/**
+ * Also holds for walks to come, and for the present `walks` if they later pass for part of a drive.
+ */
 export function withWalkingSwitched(choices, isOn, walks = []) {
   const others = choices.filter(({ mode }) => mode !== 'foot');
   if (isOn) return others;
@@ -42,7 +47,9 @@ export function withWalkingSwitched(choices, isOn, walks = []) {
 
 export const leavesOutWalking = (choices) => choices.some(isForAllWalking);
 
-/** Lets open choices reach as far as their trips have gone, and closes those whose trips have ended. */
+/**
+ * Lets open choices reach as far as their trips have gone, and closes those whose trips have ended.
+ */
 export const withReach = (choices, { trips, underWay }) =>
   choices.map((choice) => {
     if (!choice.isOpen) return choice;

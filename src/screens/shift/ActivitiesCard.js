@@ -13,8 +13,9 @@ import { ActivityDialog } from './ActivityDialog';
 const text = strings.activities;
 
 /**
- * Edits the form's list of activities, which is saved with the shift. A running one's `times` end now.
- * The one that is open for `editing` is a value of the form too, so that it is in the form's draft.
+ * Edits the form's list of activities, which is saved with the shift. A running one's `times` end
+ * now. The one that is open for `editing` is a value of the form too, so that it is in the form's
+ * draft.
  */
 export const ActivitiesCard = memoByValue(function ActivitiesCard({
   value: activities,

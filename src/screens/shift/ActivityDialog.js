@@ -10,7 +10,10 @@ import { strings } from '../../i18n/strings';
 
 const text = strings.activities;
 
-/** `saved` is the activity as the list has it, if it does. `onChange` hears of each change to `activity`. */
+/**
+ * `saved` is the activity as the list has it, if it does. `onChange` hears of each change to
+ * `activity`.
+ */
 export const ActivityDialog = inPortal(
   ({ activity, saved, types, place, zone, save, onChange, onClose }) => {
     const form = useDialogForm({ initialValues: activity, read: readActivityForm, save, onClose });

@@ -26,8 +26,8 @@ import { ShiftRow } from './ShiftRow';
 const text = strings.shifts;
 
 /**
- * The list caches each row's offset under its key, and guesses it once that row has moved. Keyed by id,
- * one shift more or less mixes guessed offsets with measured ones, out of order.
+ * The list caches each row's offset under its key, and guesses it once that row has moved. Keyed by
+ * id, one shift more or less mixes guessed offsets with measured ones, out of order.
  */
 const byPlace = (_, index) => String(index);
 

@@ -8,7 +8,9 @@ import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { readActive, saveRecord } from './activeTrack';
 import { passedSince, withCurrentFixes } from './recording';
 
-/** Returns the `{ shift, track }` as saved, with the reason to `askForEnd` where it has no end yet. */
+/**
+ * Returns the `{ shift, track }` as saved, with the reason to `askForEnd` where it has no end yet.
+ */
 export async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const record = await readActive(db);
   if (record?.shift.id !== shiftId || !isRunning(record.shift)) return null;

@@ -10,8 +10,8 @@ const FINAL_FIX_WAIT = 9 * SECOND;
 const WAIT_FOR_STRAGGLERS = 0.5 * SECOND;
 
 /**
- * Waits until `deadline`, or until `begin(end)` ends it sooner. That may return a watcher. A pocketed
- * phone freezes its timers, so each delivery checks the deadline too.
+ * Waits until `deadline`, or until `begin(end)` ends it sooner. That may return a watcher. A
+ * pocketed phone freezes its timers, so each delivery checks the deadline too.
  */
 function waitUntil(deadline, begin) {
   let timer;
@@ -38,7 +38,9 @@ async function requestFinalFix(giveUp) {
   }
 }
 
-/** Waits for the first usable fix from any source, and for batches on their way. It never rejects. */
+/**
+ * Waits for the first usable fix from any source, and for batches on their way. It never rejects.
+ */
 export async function collectLastFixes(ended) {
   const deadline = Date.now() + FINAL_FIX_WAIT;
   await waitUntil(deadline, (end) => {

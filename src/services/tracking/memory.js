@@ -1,8 +1,11 @@
-// All that tracking holds outside SQLite. The phone can end the app at any moment, and this with it.
+// All that tracking holds outside SQLite. The phone can end the app at any moment, and this with
+// it.
 import { FRESH_STATUS, updateStatus } from './status';
 
 const ofOneShift = () => ({
-  /** The last few seconds' fixes that the meter passed over. A turn, or the end, may be among them. */
+  /**
+   * The last few seconds' fixes that the meter passed over. A turn, or the end, may be among them.
+   */
   passed: [],
   /** The shift time at the last reading of the phone's uptime. */
   timeReading: null,

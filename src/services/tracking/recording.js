@@ -44,7 +44,9 @@ export function withCurrentFixes(record, current, finalFix) {
 const withClaim = async (db, record, { late, current, finalFix }) =>
   withCurrentFixes(await withLateFixes(db, record, late), current, finalFix);
 
-/** Its time as the phone gave it. It matters only to fixes that seem older than the active shift. */
+/**
+ * Its time as the phone gave it. It matters only to fixes that seem older than the active shift.
+ */
 async function lastFixOfEarlierShifts(db, { shift, track }, deliveries) {
   const seemsEarlier = (fix) => dated(track.dating, fix).t < shift.createdAt;
   const [last] = lastOf(deliveries).fixes.some(seemsEarlier) ? await listLastStoppedShifts(db) : [];
@@ -68,7 +70,9 @@ async function measureActive(db, record, deliveries) {
   return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
 }
 
-/** A still phone's fixes change nothing, which needs no read. A write always rests on a fresh one. */
+/**
+ * A still phone's fixes change nothing, which needs no read. A write always rests on a fresh one.
+ */
 async function measureByMemoryOrLog(db, deliveries) {
   async function measure(before) {
     const active = before && (await measureActive(db, before, deliveries));
@@ -94,8 +98,8 @@ async function measureStopped(db, fixes, now) {
 
 /**
  * Gives each fix to the shift that its time falls in. Returns the `active` record, the `signs` that
- * were its own, the shift time `now`, their steady `delay`,
- * what was `saved` for it, and whether a past shift changed.
+ * were its own, the shift time `now`, their steady `delay`, what was `saved` for it, and whether a
+ * past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
   const { before, active, isDue } = await measureByMemoryOrLog(db, deliveries);

@@ -19,7 +19,9 @@ const wantsFinalFix = ({ pickedEnd }, { shift, track }) =>
   track.stoppedAt - shift.endAt < FINAL_FIX_WINDOW &&
   canTrack(trackingStatus().access);
 
-/** The end is saved first, so a kill during the wait for the final fix still ends the shift then. */
+/**
+ * The end is saved first, so a kill during the wait for the final fix still ends the shift then.
+ */
 async function endShift(stop) {
   const ended = await withTransaction((db) => saveEnd(db, stop));
   updateStatus({ unsavedEnd: null });
