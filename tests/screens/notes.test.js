@@ -27,7 +27,8 @@ test('Undo takes back the latest activity, however it was logged, and only brief
   await fill(phone, { Note: 'To the pool' });
   await phone.pass(MINUTE);
   await phone.tap('Save');
-  shows('Transport logged');
+  lacks('Hold to add a note');
+  expect(screen.getAllByText('Transport')).toHaveLength(3);
   await phone.tap('Undo Transport');
   expect(rowsOf(phone, 'activityLogs')).toMatchObject([{ activityTypeId: 'medication-prompt' }]);
 });

@@ -65,8 +65,13 @@ export const QuickActivities = memo(function QuickActivities({ shiftId, startAt,
               <AppText variant="section" role="heading" aria-level={2} {...cappedText}>
                 {text.quickTitle}
               </AppText>
-              <AppText variant="caption" tone="muted" numberOfLines={1} {...cappedText}>
-                {undoable ? text.announced(labelOf(undoable)) : text.quickHint}
+              <AppText
+                variant="caption"
+                tone={undoable ? 'green' : 'muted'}
+                numberOfLines={1}
+                {...cappedText}
+              >
+                {undoable ? labelOf(undoable) : text.quickHint}
               </AppText>
             </Fill>
             {/* Its room is always kept, so that the tiles never move. */}
