@@ -8,6 +8,7 @@ module.exports = defineConfig({
   testDir: 'tests/browser',
   testMatch: '*.spec.js',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },
