@@ -13,6 +13,12 @@ const READ = `
   WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?
     AND lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180 AND accuracyM BETWEEN 0 AND 1e9`;
 
+/** From the tap on Start until a day after the start, which may have been corrected. */
+function rangeOfPoints({ startAt, createdAt }) {
+  const from = createdAt || startAt;
+  return [from, Math.min(Math.max(from, startAt), from + 30 * DAY) + 2 * DAY];
+}
+
 /** Resolves to whether all were readable. A range that is not is halved, down to a few minutes. */
 async function copyRange(source, copy, shiftId, [from, to]) {
   const row = await source.getFirstAsync(READ, [shiftId, from, to]).catch(nullIfDamaged);
@@ -37,17 +43,9 @@ export async function copyPoints(source, copy, onProgress) {
   const total = await countRows(copy, 'shifts');
   let [done, damaged] = [0, 0];
   await eachShift(copy, async (shifts) => {
-    for (const { id, startAt, createdAt } of shifts) {
-      // Points run from the tap on Start until a day after the start, and that may have been
-      // corrected.
-      const from = createdAt || startAt;
-      if (
-        !(await copyRange(source, copy, id, [
-          from,
-          Math.min(Math.max(from, startAt), from + 30 * DAY) + 2 * DAY,
-        ]))
-      )
-        damaged += 1;
+    for (const shift of shifts) {
+      const isWhole = await copyRange(source, copy, shift.id, rangeOfPoints(shift));
+      if (!isWhole) damaged += 1;
     }
     onProgress?.((done += shifts.length) / total);
   });
