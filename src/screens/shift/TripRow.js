@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { inKm } from '../../components/figures';
+import { inKm, kmOf } from '../../components/figures';
 import { timesIn } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { memoByValue } from '../../components/memoByValue';
@@ -23,7 +23,7 @@ function timesOf({ from, to }, startAt, zone) {
 }
 
 function figureOf({ hundredths, claimed, isOn }) {
-  const all = strings.figures.inKm(hundredthsText(hundredths));
+  const all = kmOf({ kmHundredths: hundredths });
   return isOn && claimed < hundredths ? text.partOf(hundredthsText(claimed), all) : all;
 }
 

@@ -1,7 +1,7 @@
 // The one way in for every location. Deliveries wait here until they are saved, and those that pile
 // up meanwhile are saved together.
 import { withDb } from '../../db/connection';
-import { lastOf } from '../../domain/lists';
+import { lastOf, sum } from '../../domain/lists';
 import { MINUTE } from '../../domain/time';
 import { toFix } from '../../domain/tracking/dating';
 import { signalAfter } from '../../domain/tracking/status';
@@ -20,7 +20,7 @@ const PROBE = 10;
 const RECENT = MINUTE;
 
 function report({ signs, now, delay, saved, pastChanged }, deliveries) {
-  const count = deliveries.reduce((sum, { fixes }) => sum + fixes.length, 0);
+  const count = sum(deliveries.map(({ fixes }) => fixes.length));
   const fresh = signs.filter(({ t }) => now - delay - t <= RECENT);
   updateStatus({
     ...(signs.length > 0 && { paused: false }),
