@@ -1,10 +1,11 @@
 // What backup and restore need to know of a log, besides copying it.
 import { LONGEST_SHIFT } from '../domain/shiftTimes';
 import { listActivities } from './activities';
-import { forgivingDamage, versionByShape } from './copyLog';
+import { forgivingDamage } from './copyLog';
 import { LogError, mentions } from './failures';
 import { isNewer, versionOf } from './migrations';
 import { eachShift } from './readableRows';
+import { isLog } from './schemaShape';
 import { getActiveShift, updateShift } from './shifts';
 import { readTrack } from './tracks';
 
@@ -22,7 +23,7 @@ export const checkBackup = (db) =>
     });
     const isOurs = names.some(({ name }) => name === 'oneActiveShift');
     if (isOurs && isNewer(await versionOf(db))) throw new LogError('newer');
-    if (!(await versionByShape(db))) throw new LogError(isOurs ? 'damaged' : 'foreign');
+    if (!(await isLog(db))) throw new LogError(isOurs ? 'damaged' : 'foreign');
   });
 
 /**

@@ -7,6 +7,7 @@ import { LogError, mentions, nullIfDamaged, showsDamage } from './failures';
 import { onboarded } from './flags';
 import { adoptNextFile, beginNextFile, logFileName } from './logFile';
 import { isNewer, migrate, SCHEMA_VERSION, versionOf } from './migrations';
+import { closestSchema } from './schemaShape';
 
 // One connection serves the screens and the background task, and every read and write waits its
 // turn: expo-sqlite lets other statements join an open transaction.
@@ -22,7 +23,7 @@ async function rollBack(db) {
   rollbackOwed = false;
 }
 
-/** For a `withDb` job that reads first, and only sometimes has to write. */
+/** A `withDb` job that reads first, and only sometimes has to write, calls this itself. */
 export async function inTransaction(db, work) {
   try {
     await db.execAsync('BEGIN IMMEDIATE');
@@ -94,11 +95,21 @@ function reconnecting(work) {
   });
 }
 
+async function examine() {
+  const { integrity_check } = await connection.getFirstAsync('PRAGMA integrity_check(1)');
+  const blank = await openFile(':memory:');
+  const { misfits } = await closestSchema(connection, blank).finally(() => blank.closeAsync());
+  return integrity_check === 'ok' && misfits === 0;
+}
+
+/** A check that cannot be made, such as on a log that is not open, is no evidence of damage. */
+const isSound = () => examine().catch((error) => !mentions(error, /malformed|finalizing/));
+
 /** Runs reads, or a single write. */
 export const withDb = (work) =>
   inTurn(() =>
     reconnecting(work).catch(async (error) => {
-      if (await showsDamage(error, connection)) onDamage?.();
+      if (await showsDamage(error, isSound)) onDamage?.();
       throw error;
     }),
   );

@@ -6,44 +6,14 @@ import { copyPoints } from './copyPoints';
 import { insertDefaults } from './defaults';
 import { nullIfDamaged } from './failures';
 import { migrate, SCHEMA_VERSION } from './migrations';
-import { countRows, eachRowLookedUp, eachRowScanned } from './readableRows';
+import { columnsOf, countRows, eachRowLookedUp, eachRowScanned } from './readableRows';
 import { mended } from './rowRules';
 import { IF_IT_FITS, insertRows } from './rows';
+import { closestSchema, isLog } from './schemaShape';
 
-const TABLES = [
-  'settings',
-  'clients',
-  'activityTypes',
-  'shifts',
-  'tracks',
-  'activityLogs',
-  'drafts',
-];
+const TABLES = "SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'trackPoints'";
 
-/** By schema version. A damaged header can name any version, so a file is known by its shape. */
-const SHIFT_COLUMNS = [null, 14, 17, 18];
-
-const columnsOf = async (db, table) =>
-  ((await db.getAllAsync(`PRAGMA table_info(${table})`, []).catch(nullIfDamaged)) ?? []).map(
-    ({ name }) => name,
-  );
-
-/** The schema version that `db` has the shape of, or 0 if it is no log that can be read. */
-export async function versionByShape(db) {
-  const ours = await db
-    .getAllAsync(
-      "SELECT type FROM sqlite_schema WHERE type = 'view' OR name IN ('trackPoints', 'oneActiveShift')",
-      [],
-    )
-    .catch(nullIfDamaged);
-  // Reading a view would run whatever a stranger's file has put in it.
-  if (!ours?.length || ours.some(({ type }) => type === 'view')) return 0;
-  return Math.max(0, SHIFT_COLUMNS.indexOf((await columnsOf(db, 'shifts')).length));
-}
-
-/**
- * Without this, SQLite refuses the whole of a file that is short, or has one bad line of schema.
- */
+/** Without this, SQLite refuses the whole of a file that is short, or has one bad line of schema. */
 export async function forgivingDamage(db, read) {
   await db?.execAsync('PRAGMA writable_schema = ON').catch(nullIfDamaged);
   return read().finally(() => db?.execAsync('PRAGMA writable_schema = OFF').catch(() => {}));
@@ -78,7 +48,7 @@ async function copyTable(source, copy, table, zone) {
 
   function take(rows) {
     const valid = rows.flatMap((read) => {
-      // By place, since damage can change a column's name.
+      // Values are matched by their place, since damage can change a column's name.
       const values = Object.values(read);
       const row = Object.fromEntries(columns.map((column, i) => [column, values[i] ?? null]));
       const sound = table === 'shifts' ? mendedShift(row, zone) : mended(table, row);
@@ -124,13 +94,13 @@ async function mendReferences(db) {
  */
 export const copyLog = (source, copy, { zone, onProgress }) =>
   forgivingDamage(source, async () => {
-    const version = source && (await versionByShape(source));
+    const version = source && (await isLog(source)) && (await closestSchema(source, copy)).version;
     await copy.execAsync('PRAGMA secure_delete = ON; BEGIN');
     await migrate(copy, 0, version || SCHEMA_VERSION, zone);
     const copied = {};
-    for (const table of TABLES) {
-      copied[table] = version
-        ? await copyTable(source, copy, table, zone)
+    for (const { name } of await copy.getAllAsync(TABLES, [])) {
+      copied[name] = version
+        ? await copyTable(source, copy, name, zone)
         : { lost: null, altered: 0 };
     }
     const points = version ? await copyPoints(source, copy, onProgress) : 0;

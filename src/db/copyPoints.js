@@ -2,38 +2,36 @@
 // objects.
 import { DAY, MINUTE } from '../domain/time';
 import { nullIfDamaged } from './failures';
-import { countRows, eachShift } from './readableRows';
+import { columnsOf, countRows, eachShift } from './readableRows';
 
-const COLUMNS = ['recordedAt', 'lat', 'lon', 'accuracyM', 'accepted'];
-
-// 17 digits keep a number exact, and whatever damage has left in its place comes out as a number
-// too.
-const READ = `
-  SELECT group_concat(format('(%d,%!.17g,%!.17g,%!.17g,%d)', ${COLUMNS})) AS points FROM trackPoints
+// `quote` keeps a number exact, and turns whatever damage has left into a harmless SQL value.
+const readSql = (columns) => `
+  SELECT group_concat(format('(${columns.map(() => '%s')})', ${columns.map((name) => `quote(${name})`)}))
+    AS points FROM trackPoints
   WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?
     AND lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180 AND accuracyM BETWEEN 0 AND 1e9`;
 
-/** From the tap on Start until a day after the start, which may have been corrected. */
+/** Points lie between the tap on Start and a day after the start, which may have been corrected. */
 function rangeOfPoints({ startAt, createdAt }) {
   const from = createdAt || startAt;
   return [from, Math.min(Math.max(from, startAt), from + 30 * DAY) + 2 * DAY];
 }
 
 /** Resolves to whether all were readable. A range that is not is halved, down to a few minutes. */
-async function copyRange(source, copy, shiftId, [from, to]) {
-  const row = await source.getFirstAsync(READ, [shiftId, from, to]).catch(nullIfDamaged);
+async function copyRange(job, shiftId, [from, to]) {
+  const { source, copy, columns } = job;
+  const row = await source
+    .getFirstAsync(readSql(columns), [shiftId, from, to])
+    .catch(nullIfDamaged);
   if (row?.points) {
     await copy.runAsync(
-      `INSERT OR IGNORE INTO trackPoints (shiftId, ${COLUMNS}) SELECT ?, * FROM (VALUES ${row.points})`,
+      `INSERT OR IGNORE INTO trackPoints (shiftId, ${columns}) SELECT ?, * FROM (VALUES ${row.points})`,
       [shiftId],
     );
   } else if (!row && to - from > 5 * MINUTE) {
     const middle = Math.round((from + to) / 2);
-    for (const half of [
-      [from, middle],
-      [middle, to],
-    ])
-      await copyRange(source, copy, shiftId, half);
+    await copyRange(job, shiftId, [from, middle]);
+    await copyRange(job, shiftId, [middle, to]);
   }
   return row !== null;
 }
@@ -41,10 +39,11 @@ async function copyRange(source, copy, shiftId, [from, to]) {
 /** Copies the points of the shifts that `copy` has. Resolves to how many of them lost some. */
 export async function copyPoints(source, copy, onProgress) {
   const total = await countRows(copy, 'shifts');
+  const columns = (await columnsOf(copy, 'trackPoints')).filter((name) => name !== 'shiftId');
   let [done, damaged] = [0, 0];
   await eachShift(copy, async (shifts) => {
     for (const shift of shifts) {
-      const isWhole = await copyRange(source, copy, shift.id, rangeOfPoints(shift));
+      const isWhole = await copyRange({ source, copy, columns }, shift.id, rangeOfPoints(shift));
       if (!isWhole) damaged += 1;
     }
     onProgress?.((done += shifts.length) / total);

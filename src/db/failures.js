@@ -8,23 +8,22 @@ export class LogError extends Error {
 
 export const mentions = (error, pattern) => pattern.test(String(error?.message));
 
-const DAMAGE =
-  /malformed|not a database|file format|no such (column|table)|has no column|key mismatch/;
+const DAMAGE = /malformed|not a database|file format/;
 
-/** A damaged index can break a constraint, and a browser reports every failed statement alike. */
-const MAY_BE_DAMAGE = /constraint failed|Error finalizing statement/;
+/**
+ * These come from a damaged schema or index, but also from a mistake in our own SQL. A browser gives
+ * the last message for every statement that fails as it runs.
+ */
+const MAY_BE_DAMAGE =
+  /no such (column|table)|has no column|key mismatch|constraint failed|Error finalizing statement/;
 
-export async function isSound(db) {
-  const row = await db.getFirstAsync('PRAGMA integrity_check(1)').catch(() => null);
-  return row?.integrity_check === 'ok';
-}
-
-export async function showsDamage(error, db) {
+/** `isSound()` examines the log, and is called only where the error leaves room for doubt. */
+export async function showsDamage(error, isSound) {
   if (error?.reason === 'damaged' || mentions(error, DAMAGE)) return true;
-  return mentions(error, MAY_BE_DAMAGE) && db !== null && !(await isSound(db));
+  return mentions(error, MAY_BE_DAMAGE) && !(await isSound());
 }
 
-/** For a failed read of a file that may be damaged. A failure that may pass must not cost rows. */
+/** Takes a failed read for damage, unless the failure may pass: that must not cost rows. */
 export function nullIfDamaged(error) {
   if (mentions(error, /I\/O error|locked|is full|out of memory|NullPointer|closed resource/))
     throw error;

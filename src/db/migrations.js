@@ -2,7 +2,7 @@ import { upgradeTripChoices } from './upgradeTripChoices';
 
 // Migration n is entry n - 1, and `user_version` holds the last one applied.
 // Released entries never change: add a new one.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),

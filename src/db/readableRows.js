@@ -2,7 +2,7 @@
 import { lastOf } from '../domain/lists';
 import { nullIfDamaged } from './failures';
 
-export const PAGE = 200;
+const PAGE = 200;
 
 /** After this many pages in a row with nothing readable, the rest of a table is given up. */
 const MOST_MISSES = 3;
@@ -67,8 +67,12 @@ export async function eachShift(db, take) {
   }
 }
 
+export const columnsOf = async (db, table) =>
+  (await db.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
+
 /**
- * Null where damage hides it. SQLite counts by an index, which seldom shares the table's damage.
+ * Resolves to null where damage hides the count. SQLite counts by an index, which seldom shares
+ * the table's damage.
  */
 export const countRows = async (db, table) =>
   (await db.getFirstAsync(`SELECT count(*) AS count FROM ${table}`).catch(nullIfDamaged))?.count ??

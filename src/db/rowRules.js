@@ -34,7 +34,7 @@ const isBasis = (basis) =>
   orNull(isTime)(basis.endAt) &&
   areChoices(basis.tripChoices);
 
-/** By table and column: the rule, and what a copy puts in place of a value that breaks it. */
+/** Each column has its rule, and the stand-in that a copy uses for a value that breaks it. */
 const RULES = {
   settings: {
     defaultKmRate: [isDecimal],
@@ -83,23 +83,20 @@ const RULES = {
   },
   activityTypes: { id: [isText], label: [isText, strings.recovery.lostActivity] },
   activityLogs: { id: [isText], activityTypeId: [isText], at: [isTime, 0], note: [isText, ''] },
-  drafts: {},
 };
 
-/** An older schema's rows lack some columns. */
+/** An older schema's rows lack some columns, and a column or a table needs no rule. */
 const faultsOf = (table, row) =>
-  Object.keys(row).filter((column) => RULES[table][column]?.[0](row[column]) === false);
+  Object.keys(row).filter((column) => RULES[table]?.[column]?.[0](row[column]) === false);
 
-/**
- * The row itself if it is sound, a copy with stand-in values if it can have those, or else null.
- */
+/** Returns the row itself if it is sound, a copy with stand-ins if it can have those, or else null. */
 export function mended(table, row) {
   const standIns = faultsOf(table, row).map((column) => [column, RULES[table][column][1]]);
   if (standIns.some(([, value]) => value === undefined)) return null;
   return standIns.length === 0 ? row : { ...row, ...Object.fromEntries(standIns) };
 }
 
-/** For the worker's own records, which are never mended without their word. */
+/** Throws for a damaged row, because the worker's own records are never mended without their word. */
 export function checked(table, row) {
   const isSound =
     row && Object.entries(RULES[table]).every(([column, [isValid]]) => isValid(row[column]));

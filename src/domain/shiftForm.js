@@ -44,15 +44,22 @@ export const formOfShift = (shift, activities) => ({
   lastValidTimes: null,
 });
 
-/** The form's values that are columns of its shift. */
-export const shiftFieldsOf = ({
-  isRemeasured,
-  leavesOutWalking,
-  activities,
-  openActivity,
-  lastValidTimes,
-  ...fields
-}) => fields;
+const COLUMNS_IN_FORM = [
+  'clientId',
+  'startAt',
+  'endAt',
+  'breakMinutes',
+  'hourlyRate',
+  'kmRate',
+  'kmBasis',
+  'kmTypedAt',
+  'tripChoices',
+  'notes',
+];
+
+/** Picks the form's values that are stored in its shift as they are. */
+export const shiftFieldsOf = (values) =>
+  Object.fromEntries(COLUMNS_IN_FORM.map((column) => [column, values[column]]));
 
 const rateFields = ({ hourlyRate, kmRate }) => ({
   hourlyRate: rateText(hourlyRate),
