@@ -230,7 +230,7 @@ export const strings = {
     resume: 'Resume shift',
     stopNow: (length) => `Stop now, after ${length}`,
     offers: {
-      oldClock: 'Now, by the clock it started on',
+      oldClock: 'Now, by the clock as it was',
       phoneClock: 'Now, by this phone’s clock',
       lastSign: 'The last sign before tracking went quiet',
       lastActivity: 'Your last activity of the day',
@@ -344,6 +344,7 @@ export const strings = {
       off: 'Location was switched off',
       paused: 'Paused while the app was in the background',
       ended: 'The phone ended the app',
+      tooLong: 'The shift was over 24 hours old',
       heldBack: 'The phone held GPS back',
       weak: 'GPS was too rough while you moved',
       frozen: 'GPS was stuck on one spot',

@@ -87,7 +87,7 @@ test.each(['ios', 'android'])(
     if (os === 'android') Object.assign(phone.gps, { clockAhead: -HOUR }).endProcess();
     await go((day) => day.stay(60).drive(6000).stay(6780, { every: 30 }));
     await phone.tap('Stop shift');
-    await stopAtOffer(phone, /^12:00 · Now, by the clock it started on/);
+    await stopAtOffer(phone, /^12:00 · Now, by the clock as it was/);
     reads('paid-hours', /3\.00 h/);
     expectKm(latestShift(phone), 8);
   },
@@ -100,9 +100,7 @@ test('a clock set back is noticed without GPS too', async () => {
   await phone.pass(15 * SECOND);
   await phone.pass(2 * HOUR);
   await phone.tap('Stop shift');
-  expect(offers()).toContainEqual(
-    expect.stringMatching(/^13:00 · Now, by the clock it started on/),
-  );
+  expect(offers()).toContainEqual(expect.stringMatching(/^13:00 · Now, by the clock as it was/));
 });
 
 test('correcting the second 02:40 of a night to 02:30 takes ten minutes off', async () => {

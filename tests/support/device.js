@@ -253,6 +253,8 @@ export function createDevice({
       notUptime += time - Date.now();
       jest.setSystemTime(time);
     },
+    /** The phone sleeps so deeply that its uptime stops altogether, and nothing runs or arrives. */
+    sleep: (ms) => phone.setClock(Date.now() + ms),
     /** Time passes, and no timer runs. */
     skipTo,
     pass: (ms) => run(() => passTime(ms)),

@@ -1,13 +1,22 @@
 // What GPS should be doing. docs/tracking.md has this as a table.
+import { lastOf } from '../lists';
 import { isRunning, isTooLong } from '../shiftTimes';
-import { mayHaveWrongDate } from './shiftTime';
+import { QUIET } from './signOfLife';
+import { openCause } from './untracked';
 
 export const canTrack = (access) => access === 'always' || access === 'foreground';
 
-export function needsGps({ shift, track }, now, awaitsFinalFix) {
-  if (!isRunning(shift)) return awaitsFinalFix;
-  // Once it is off, nothing wakes the app to switch it on again.
-  return !isTooLong(shift.startAt, now) || mayHaveWrongDate(track, now);
+export const needsGps = (shift, now, awaitsFinalFix) =>
+  isRunning(shift) ? !isTooLong(shift.startAt, now) : awaitsFinalFix;
+
+/**
+ * A shift that passes 24 hours with no sign of life on the way may only have a wrong date. Once GPS
+ * is off nothing wakes the app again, so the task stands by for a while, and records nothing.
+ */
+export function planPastLimit({ shift, track: { life, untracked } }, now) {
+  const noticedAt = openCause(untracked) === 'tooLong' ? lastOf(untracked).from : now;
+  const isCertain = isTooLong(shift.startAt, life.aliveAt + QUIET) || now - noticedAt >= QUIET;
+  return { mode: isCertain ? 'off' : 'standby', cause: 'tooLong' };
 }
 
 /**

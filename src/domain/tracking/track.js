@@ -10,7 +10,7 @@ import { isUsableFix, newestPoints, newMeter, sortFixes } from '../meter';
 import { LONGEST_SHIFT } from '../shiftTimes';
 import { MINUTE, SECOND } from '../time';
 import { afterDelivery, AHEAD, dated, newDating } from './dating';
-import { afterClockJump, shiftTime, wholeHoursIn } from './shiftTime';
+import { shiftTime } from './shiftTime';
 import { afterFix, newLife } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 
@@ -81,22 +81,17 @@ export function afterDeliveries(shift, track, deliveries, seenBefore) {
   const { fixes: latest, at } = lastOf(deliveries);
   const now = shiftTime(track, at);
   const timeOf = (fix) => dated(track.dating, fix).t;
-  const goesBack = (fix) => timeOf(fix) < track.life.lastFixAt;
-  // Otherwise a fix that goes back is a repeated or an overtaken one.
-  const mayBeOnAnotherClock = (fix) =>
-    track.dating.offset !== track.correction || wholeHoursIn(now - timeOf(fix)) > 0;
+  // Unless the clock has been changed, a fix that goes back is a repeated or an overtaken one.
+  const mayBeOnAnotherClock = track.dating.offset !== track.correction;
   const cannotBeRight = (fix) =>
     timeOf(fix) > now + AHEAD ||
     (timeOf(fix) < shift.createdAt && fix.t > seenBefore) ||
-    (goesBack(fix) && mayBeOnAnotherClock(fix));
+    (timeOf(fix) < track.life.lastFixAt && mayBeOnAnotherClock);
 
   const newest = latest.reduce((a, b) => (b.t > a.t ? b : a));
   const delivery = { fixes: deliveries.flatMap((one) => one.fixes), newest, now };
   const { dating, fixes, delay = 0 } = afterDelivery(track.dating, delivery, cannotBeRight);
-  // Satellite time went on as before, so it was the phone's clock that jumped.
-  const jump = goesBack(newest) ? 0 : wholeHoursIn(delay);
-  const next = jump > 0 ? afterClockJump(track, jump, at) : track;
-  return { track: { ...next, dating }, fixes, now: shiftTime(next, at), delay };
+  return { track: { ...track, dating }, fixes, now, delay };
 }
 
 /** Notes signs of life, given in order. `isRevival` is for the first since the app began. */
@@ -111,7 +106,7 @@ export function afterSigns(track, signs, now, isRevival) {
   };
 }
 
-/** False where a delivery changed nothing that a restart would miss. */
+/** Returns false where a delivery changed nothing that a restart would miss. */
 export const isWorthSaving = (before, after) =>
   ['meter', 'dating', 'correction', 'untracked'].some((part) => before[part] !== after[part]) ||
   before.life.quietFrom !== after.life.quietFrom ||

@@ -1,6 +1,7 @@
 // The one place that brings GPS into line with the stored shift and the current permissions.
 import { withDb } from '../../db/connection';
-import { needsGps, planGps } from '../../domain/tracking/plan';
+import { isRunning } from '../../domain/shiftTimes';
+import { needsGps, planGps, planPastLimit } from '../../domain/tracking/plan';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { openCause, withCause } from '../../domain/tracking/untracked';
 import { createQueue } from '../../utils/async';
@@ -13,7 +14,7 @@ const inTurn = createQueue();
 
 /** `active` is a `{ shift, track }` or null, and `now` the shift time. */
 export const wantsGps = (active, now) =>
-  active !== null && needsGps(active, now, memory.awaitsFinalFix);
+  active !== null && needsGps(active.shift, now, memory.awaitsFinalFix);
 
 // Where this fails, the next alignment tries again.
 const noteCause = (cause) =>
@@ -23,8 +24,7 @@ const noteCause = (cause) =>
     return untracked === track.untracked ? track : { ...track, untracked };
   }).catch(() => {});
 
-async function followPlan({ untracked }, restart) {
-  const { mode, cause } = planGps(await refreshAccess(), isOnScreen());
+async function followPlan({ mode, cause }, { untracked }, restart) {
   if (cause === 'paused') updateStatus({ paused: true });
   let noted = openCause(untracked);
   const note = (next) => next !== noted && noteCause((noted = next));
@@ -41,8 +41,11 @@ async function align(restart) {
   // Stop's questions need the track, also where a full phone lets nothing be saved.
   if (active && restart) announceTrack(active);
   if (active && active.track !== active.stored) await saveClockCheck().catch(() => {});
-  const isWanted = wantsGps(active, shiftTime(active?.track, Date.now()));
-  await (isWanted ? followPlan(active.track, restart) : switchGps('off'));
+  const now = shiftTime(active?.track, Date.now());
+  const plan = wantsGps(active, now)
+    ? planGps(await refreshAccess(), isOnScreen())
+    : active && isRunning(active.shift) && planPastLimit(active, now);
+  await (plan ? followPlan(plan, active.track, restart) : switchGps('off'));
   return active?.shift;
 }
 

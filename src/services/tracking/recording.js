@@ -44,9 +44,7 @@ export function withCurrentFixes(record, current, finalFix) {
 const withClaim = async (db, record, { late, current, finalFix }) =>
   withCurrentFixes(await withLateFixes(db, record, late), current, finalFix);
 
-/**
- * Its time as the phone gave it. It matters only to fixes that seem older than the active shift.
- */
+/** Resolves to that fix's undated time, which only fixes that seem older than this shift need. */
 async function lastFixOfEarlierShifts(db, { shift, track }, deliveries) {
   const seemsEarlier = (fix) => dated(track.dating, fix).t < shift.createdAt;
   const [last] = lastOf(deliveries).fixes.some(seemsEarlier) ? await listLastStoppedShifts(db) : [];
@@ -63,16 +61,12 @@ async function measureActive(db, record, deliveries) {
     deliveries,
     seenBefore,
   );
-  // That reading was taken on a clock which the fixes have shown to be wrong.
-  if (track.correction !== record.track.correction) memory.timeReading = null;
   const claim = claimFixes(record.shift, track, fixes, now, passedSince(track.meter));
   const signed = { ...record, track: afterSigns(track, claim.signs, now, !memory.hasShownLife) };
   return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
 }
 
-/**
- * A still phone's fixes change nothing, which needs no read. A write always rests on a fresh one.
- */
+/** A still phone's fixes change nothing, and memory shows that. A write always follows a read. */
 async function measureByMemoryOrLog(db, deliveries) {
   async function measure(before) {
     const active = before && (await measureActive(db, before, deliveries));
