@@ -45,9 +45,9 @@ async function prepare(db) {
   // An empty file where a log has been is no new log.
   const isLost = version === 0 && (await onboarded.isSet());
   if (isLost || version < 0 || version > SCHEMA_VERSION) throw new LogError('damaged');
-  await db.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
+  // By default the write-ahead log grows to 4 MB, which would use up a full phone's reserve.
+  await db.execAsync(`PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 128;
+    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON`);
   if (version === SCHEMA_VERSION) return;
   await inTransaction(db, async () => {
     await migrate(db, version, SCHEMA_VERSION, phoneZone());

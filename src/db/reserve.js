@@ -1,17 +1,21 @@
-// A file that holds room for Stop, in case storage fills up during a shift.
+// Two files hold room in case storage fills up during a shift: one for its km, and one for Stop.
 import { File, Paths } from 'expo-file-system';
 
 import { DATABASE_NAME } from '../constants/build';
 
-/** Enough for Stop, and for a long shift's fixes that could not be saved. */
-const BYTES = 512 * 1024;
+/** This holds a full write-ahead log (connection.js), and several times what a long shift adds. */
+const BYTES = 1024 * 1024;
 
-const reserve = () => new File(Paths.document, `${DATABASE_NAME}.reserve`);
+const NAMES = { stop: `${DATABASE_NAME}.reserve`, km: `${DATABASE_NAME}.km-reserve` };
 
-export async function keepReserve() {
-  if (reserve().size < BYTES) await reserve().write(new Uint8Array(BYTES));
+export async function keepReserves() {
+  for (const name of Object.values(NAMES)) {
+    const reserve = new File(Paths.document, name);
+    if (reserve.size < BYTES) await reserve.write(new Uint8Array(BYTES));
+  }
 }
 
-export async function freeReserve() {
-  if (reserve().exists) reserve().delete();
+export async function freeReserve(purpose) {
+  const reserve = new File(Paths.document, NAMES[purpose]);
+  if (reserve.exists) reserve.delete();
 }

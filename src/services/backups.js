@@ -80,7 +80,7 @@ export async function pickBackup(onProgress) {
   const restore = ({ isDamaged } = {}) =>
     withGpsOff(async () => {
       await adopt({ keepsOld: isDamaged || !proposal.replaces });
-      forgetLog();
+      await forgetLog();
     });
   return { ...proposal, restore };
 }

@@ -19,6 +19,6 @@ export async function finishErasing() {
 export const eraseAllData = () =>
   withGpsOff(async () => {
     await withTransaction(deleteEverything);
-    forgetLog();
+    await forgetLog();
     await finishErasing();
   });

@@ -15,6 +15,8 @@ const never = () => new Promise(() => {});
 const sqliteOf = (file) =>
   (file.sqlite ??= new global.SqlJs.Database(new Uint8Array(file.bytes ?? 0)));
 
+const countPages = (file) => sqliteOf(file).exec('PRAGMA page_count')[0].values[0][0];
+
 function isInTransaction(file) {
   try {
     sqliteOf(file).run('BEGIN; ROLLBACK');
@@ -57,6 +59,27 @@ export function createDatabase(files, bytes, onKill) {
     const sprung = traps.filter((trap) => trap.pattern.test(sql) && trap.skip-- <= 0);
     traps = traps.filter((trap) => !sprung.includes(trap) || --trap.times > 0);
     return sprung[0];
+  }
+
+  /** The write-ahead log's file only grows, but is written from its start after a checkpoint. */
+  const wal = { pages: 0, used: 0, logPages: 0, checkpointsAt: 1000 };
+
+  function checkpoint() {
+    const pages = files.room === Infinity ? 0 : countPages(log());
+    // A checkpoint always needs a little room, and more where the log has grown since the last.
+    const grown = wal.logPages ? pages - wal.logPages : 0;
+    if (!files.takeRoom(Math.max(1, grown) * 4096)) return false;
+    return Object.assign(wal, { used: 0, logPages: pages });
+  }
+
+  function findRoomFor(sql) {
+    wal.checkpointsAt = Number(sql.match(/wal_autocheckpoint = (\d+)/)?.[1] ?? wal.checkpointsAt);
+    if (!GROWS.test(sql)) return true;
+    const used = wal.used + PAGES_A_WRITE;
+    if (!files.takeRoom(Math.max(0, used - wal.pages) * 4096)) return false;
+    Object.assign(wal, { used, pages: Math.max(used, wal.pages) });
+    if (used >= wal.checkpointsAt) checkpoint();
+    return true;
   }
 
   const setTrap = (trap) => traps.push({ skip: 0, times: 1, ...trap });
@@ -109,7 +132,7 @@ export function createDatabase(files, bytes, onKill) {
         return never();
       }
       if (trap) throw new Error(trap.message);
-      const lacksRoom = GROWS.test(sql) && !files.takeRoom(PAGES_A_WRITE * 4096);
+      const lacksRoom = !findRoomFor(sql);
       if (lacksRoom || (writesFail && WRITE.test(sql))) throw new Error('database or disk is full');
       return run();
     },

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR, MINUTE, SECOND } from '../../src/domain/time';
 import { strings } from '../../src/i18n/strings';
-import { reads } from '../screens/steps';
+import { eraseAll, reads } from '../screens/steps';
 import { MONDAY_9AM, openApp } from '../support/phone';
 import { EAST, NORTH, SOUTH } from '../support/traces';
 import { expectKm, journey, latestShift, PLATFORMS, storedPoints } from './helpers';
@@ -377,6 +377,33 @@ describe('when a write fails', () => {
     phone.fillStorage();
     await confirmStop(phone, 2 * SECOND);
     expect(phone.shifts()).toMatchObject([{ status: 'completed' }, { status: 'completed' }]);
+  });
+
+  test.each(PLATFORMS)('on %s, km driven with storage full outlast the app', async (os) => {
+    const { phone, go } = await onShift({ os });
+    await go(drive(1000));
+    await phone.background();
+    phone.fillStorage();
+    await go((route) => route.drive(20_000).stay(60));
+    phone.forceQuit();
+    expectKm(latestShift(phone), 21);
+
+    phone.fillStorage();
+    await phone.launch();
+    await confirmStop(phone, 2 * SECOND);
+    expect(latestShift(phone).status).toBe('completed');
+    expectKm(latestShift(phone), 21);
+  });
+
+  test('Delete all data leaves no trace of a Stop that the log refused', async () => {
+    const { phone } = await onShift();
+    const flags = () => [...phone.storage.values()].join();
+    const { id } = latestShift(phone);
+    phone.database.failAt(/^UPDATE shifts/, { times: Infinity });
+    await confirmStop(phone);
+    expect(flags()).toContain(id);
+    await eraseAll(phone);
+    expect(flags()).not.toContain(id);
   });
 
   test('a Stop that the log refuses outlasts the app', async () => {

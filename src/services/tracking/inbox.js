@@ -1,6 +1,7 @@
 // The one way in for every location. Deliveries wait here until they are saved, and those that pile
 // up meanwhile are saved together.
 import { withDb } from '../../db/connection';
+import { freeReserve } from '../../db/reserve';
 import { lastOf, sum } from '../../domain/lists';
 import { MINUTE } from '../../domain/time';
 import { toFix } from '../../domain/tracking/dating';
@@ -10,7 +11,7 @@ import { memory } from './memory';
 import { recordDeliveries } from './recording';
 import { announceLogChanged, announceTrack, trackingStatus, updateStatus } from './status';
 
-/** A whole shift at one fix a second. */
+/** This many deliveries are a whole shift at one fix a second. */
 const MOST_UNSAVED = 24 * 3600;
 
 /** While saving fails, only this many deliveries are tried, so each try costs the same. */
@@ -30,7 +31,10 @@ function report({ signs, now, delay, saved, pastChanged }, deliveries) {
   if (pastChanged) announceLogChanged();
 }
 
-/** iOS hands a backlog over one event at a time. Timers may be frozen, so a read is the wait. */
+/**
+ * iOS hands a backlog over one event at a time, so this waits until no more come, and they are saved
+ * together. It waits on a call to SQLite, because a timer may be frozen in the background.
+ */
 async function letBacklogArrive() {
   const isBehind = ({ fixes, at }) => at - lastOf(fixes).t > RECENT;
   for (let count = 0; memory.waiting.length > count && isBehind(lastOf(memory.waiting));) {
@@ -41,7 +45,8 @@ async function letBacklogArrive() {
 
 async function saveOldest(count) {
   const deliveries = memory.waiting.slice(0, count);
-  const outcome = await withRetries(() => withDb((db) => recordDeliveries(db, deliveries)));
+  const save = () => withDb((db) => recordDeliveries(db, deliveries));
+  const outcome = await withRetries(save).catch(() => freeReserve('km').then(save));
   memory.waiting.splice(0, deliveries.length);
   if (outcome.signs.length > 0) memory.hasShownLife = true;
   memory.passed = outcome.active?.passed ?? [];

@@ -1,18 +1,19 @@
-// All that tracking holds outside SQLite. The phone can end the app at any moment, and this with
-// it.
+// This is all that tracking holds outside SQLite. It is lost whenever the phone ends the app.
+import { refusedStop } from '../../db/flags';
 import { FRESH_STATUS, updateStatus } from './status';
 
 const ofOneShift = () => ({
-  /**
-   * The last few seconds' fixes that the meter passed over. A turn, or the end, may be among them.
-   */
+  /** A turn, or the end, may be among these fixes, which the meter passed over just now. */
   passed: [],
   /** The shift time at the last reading of the phone's uptime. */
   timeReading: null,
   /** A confirmed Stop, `{ shiftId, at, pickedEnd }`, that could not be saved. */
   unsavedStop: null,
   awaitsFinalFix: false,
-  /** The active `{ shift, track }` as last read, until either is written. It only spares reads. */
+  /**
+   * This is the active `{ shift, track }` as tracking last read it. A screen may have changed the
+   * shift since, so it serves only to tell whether a fix needs saving, and is never written back.
+   */
   lastRead: null,
 });
 
@@ -34,8 +35,10 @@ export function forgetShift() {
   updateStatus(FRESH_STATUS);
 }
 
-/** For a log that has been erased or replaced. */
-export function forgetLog() {
+/** Drops all that tracking holds about a log which has been erased or replaced. */
+export async function forgetLog() {
   forgetShift();
   memory.waiting = [];
+  // If this fails, the next launch finds no shift for that Stop, and clears the flag then.
+  await refusedStop.clear().catch(() => {});
 }

@@ -1,5 +1,5 @@
 import { withDb } from '../../db/connection';
-import { keepReserve } from '../../db/reserve';
+import { keepReserves } from '../../db/reserve';
 import { insertShift } from '../../db/shifts';
 import { newShift } from '../../domain/newShift';
 import { oneAtATime } from '../../utils/async';
@@ -14,7 +14,7 @@ import { announceLogChanged, trackingStatus } from './status';
 async function beginTracking() {
   forgetShift();
   await alignTracking({ restart: true });
-  keepReserve().catch(() => {});
+  keepReserves().catch(() => {});
   // Onboarding was skipped, or a permission given for one time has lapsed.
   if (trackingStatus().access === 'undetermined') await requestAccess('foreground');
 }

@@ -19,9 +19,7 @@ const wantsFinalFix = ({ pickedEnd }, { shift, track }) =>
   track.stoppedAt - shift.endAt < FINAL_FIX_WINDOW &&
   canTrack(trackingStatus().access);
 
-/**
- * The end is saved first, so a kill during the wait for the final fix still ends the shift then.
- */
+/** The end is saved first, so a kill during the wait for the final fix still ends the shift then. */
 async function endShift(stop) {
   const ended = await withTransaction((db) => saveEnd(db, stop));
   updateStatus({ unsavedEnd: null });
@@ -42,7 +40,7 @@ export const carryOutStop = oneAtATime(async (stop) => {
   try {
     const outcome = await endShift(stop).catch(async () => {
       memory.unsavedStop = stop;
-      await freeReserve();
+      await freeReserve('stop');
       return endShift(stop);
     });
     if (memory.unsavedStop) await refusedStop.clear().catch(() => {});
