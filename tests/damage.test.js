@@ -193,3 +193,31 @@ test('a bad byte in the version is no dead end', async () => {
   await phone.tap('Repair');
   step.reads('live-km', '20.00 km');
 });
+
+test('an end that damage has moved by years is not billed after a restore', async () => {
+  const phone = await openApp();
+  await step.addShift(phone, { 'Hourly rate': '60' });
+  phone.database.query('UPDATE shifts SET endAt = endAt + (1 << 36)');
+  await step.pickBackup(phone, await step.saveBackup(phone));
+  await phone.tap('Restore');
+  await step.openNewestShift(phone);
+  step.reads('earnings', /\$0\.00$/);
+  expect(step.typedIn('Notes')).toMatch(/^Damage changed/);
+});
+
+test('a shift whose row number is damaged hides none of its neighbours', async () => {
+  const { bytes } = await buildLog({ shifts: 12, clients: 1 }, MONDAY_9AM, global.SqlJs);
+  const phone = await openApp({ databaseBytes: bytes });
+  const [{ rootpage }] = phone.database.query(
+    "SELECT rootpage FROM sqlite_schema WHERE name = 'shifts'",
+  );
+  // A look-up begins at the middle row of a page. Its number follows its two bytes of length.
+  const file = phone.database.bytes();
+  const page = (rootpage - 1) * PAGE;
+  const rowNumberAt = page + file.readUInt16BE(page + 8 + 2 * 5) + 2;
+  expect(file[rowNumberAt]).toBe(6);
+  file[rowNumberAt] = 100;
+  await phone.tap('Settings');
+  await step.pickBackup(phone, file);
+  shows(/holds 1 client and 12 shifts/);
+});

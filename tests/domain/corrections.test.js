@@ -50,3 +50,26 @@ test('no travel changes sides when late fixes come, or when the meter is made ag
   });
   fc.assert(property, { seed: 20, numRuns: 60 });
 });
+
+test('a drive’s switch leaves alone an unconfirmed trip inside it', () => {
+  const silent = { silent: true, heading: NORTH };
+  const day = trace({ noise: 0, heading: NORTH }).stay(60).drive(2000, silent);
+  const shift = deliver([day.stay(20, { off: 2500 }).drive(2000, silent).stay(60).fixes]);
+  const { trips } = reading(shift);
+  const [drive, errand] = ['vehicle', 'unconfirmed'].map((mode) =>
+    trips.find((trip) => trip.mode === mode),
+  );
+  const tripChoices = [errand, drive].reduce(withSwitched, []);
+  expect(reading(shift, { tripChoices }).chosenKm).toBe(errand.hundredths / 100);
+});
+
+test('a late fix that adds a few steps to a trip which is off does not switch it on', () => {
+  const day = trace({ noise: 0, heading: NORTH }).drive(3000);
+  const prompt = [...day.fixes];
+  const late = day.drive(45, { kmh: 30 }).fixes.slice(prompt.length);
+  const before = deliver([prompt]);
+  const tripChoices = withSwitched([], reading(before).trips[0]);
+  const after = reading(deliver([late], before), { tripChoices });
+  expect(after.gpsKm).toBeGreaterThan(3.04);
+  expect(after.chosenKm).toBe(0);
+});

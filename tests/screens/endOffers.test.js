@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { HOUR } from '../../src/domain/time';
+import { HOUR, MINUTE } from '../../src/domain/time';
 import { MONDAY_9AM } from '../support/phone';
 import { NORTH } from '../support/traces';
 import { latestShift } from '../tracking/helpers';
@@ -125,4 +125,46 @@ test('a picked end moves km that were typed on the way home', async () => {
   reads('stop-facts', /10\.00 km/);
   await phone.tap('Stop');
   expect(typedIn('Km')).toBe('10.00');
+});
+
+test('GPS that wakes just down the street has seen the departure', async () => {
+  const { phone, go } = await shiftAt(9);
+  const silent = { silent: true };
+  await go((day) => day.stay(60).stay(3540, silent).drive(500, silent).drive(5000));
+  await phone.tap('Stop shift');
+  await phone.tap('Ended earlier?');
+  expect(timesOnOffer()).toEqual(['10:00']);
+});
+
+test('an activity in the minute of an end is not left outside it', async () => {
+  const { phone, go } = await shiftAt(9);
+  await go((day) => rest(day, 60.2).drive(500));
+  await phone.tap('Transport', { wait: 0 });
+  await go((day) => day.drive(5000));
+  await phone.tap('Stop shift');
+  await phone.tap('Ended earlier?');
+  expect(timesOnOffer()).toEqual(['10:00']);
+  lacks(/outside/);
+});
+
+test('no end is on offer at the start, after the end, or past 24 hours', async () => {
+  const { phone, go } = await shiftAt(9);
+  await go((day) => rest(day.stay(10).drive(3000), 57).drive(3000));
+  await phone.pass(25 * HOUR);
+  await phone.tap('Transport');
+  await phone.tap('Stop shift');
+  expect(timesOnOffer()).toEqual(['10:00']);
+  await stopAtOffer(phone, /10:00 · /);
+  await fill(phone, { 'Start time': '11:30', 'End time': '12:00' });
+  lacks('Ended earlier?');
+});
+
+test('a shift of over 12 hours within one day is asked about', async () => {
+  const { phone } = await shiftAt(6);
+  await phone.pass(12 * HOUR - MINUTE);
+  await phone.tap('Stop shift');
+  shows('Stop this shift?');
+  await phone.tap('Cancel', { wait: 2 * MINUTE });
+  await phone.tap('Stop shift');
+  shows('When did the shift end?');
 });

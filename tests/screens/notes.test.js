@@ -90,6 +90,28 @@ test('steady typing is stored within a second, and so is its last word', async (
   expect(stored()).toBe(21);
 });
 
+test('a draft goes when its changes are typed back', async () => {
+  const phone = await openApp();
+  await workShift(phone, 60);
+  for (const [notes, drafts] of [
+    ['Respite', 1],
+    ['', 0],
+  ]) {
+    await fill(phone, { Notes: notes });
+    await phone.pass(SECOND);
+    expect(rowsOf(phone, 'drafts')).toHaveLength(drafts);
+  }
+});
+
+test('a discarded draft is not stored again by a phone that is locked as the form closes', async () => {
+  const phone = await openApp();
+  await draftShift(phone, { Notes: 'Respite' });
+  await phone.tap('Back');
+  await phone.tap('Discard', { wait: 0 });
+  await phone.background();
+  expect(rowsOf(phone, 'drafts')).toEqual([]);
+});
+
 describe('a new shift’s draft', () => {
   async function interrupted() {
     const phone = await openApp();

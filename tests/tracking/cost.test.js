@@ -30,7 +30,7 @@ const workingDay = (indoors = { accuracy: 20 }) =>
 const INDOORS = [{ accuracy: 20 }, { accuracy: 30, noise: 0.66, memory: 0.1 }];
 
 test.each(INDOORS)(
-  'cost: an 8-hour shift with an hour of driving adds at most 130 KB (%p)',
+  'cost: an 8-hour shift with an hour of driving adds at most 100 KB (%p)',
   (indoors) =>
     withShift(async (phone) => {
       const before = phone.database.bytes().length;
@@ -38,7 +38,7 @@ test.each(INDOORS)(
       for (const batch of inBatchesOf(15, day.fixes)) await send(phone, batch);
       await phone.stop();
       expectKm(latestShift(phone), day.metres / 1000, 0.03);
-      expect(phone.database.bytes().length - before).toBeLessThanOrEqual(130_000);
+      expect(phone.database.bytes().length - before).toBeLessThanOrEqual(100_000);
     }),
 );
 
@@ -68,13 +68,13 @@ test('cost: a fix takes the same statements late in a long log, and none reads a
   }));
 
 test.each(INDOORS)(
-  'cost: that shift makes at most 2,000 commits, with gpsKm in step (%p)',
+  'cost: that shift makes at most 1,450 commits, with gpsKm in step (%p)',
   (indoors) =>
     withShift(async (phone) => {
       const day = workingDay(indoors);
       await phone.background();
       await phone.travel(day.fixes);
-      expect(commitsOf(phone)).toBeLessThanOrEqual(2000);
+      expect(commitsOf(phone)).toBeLessThanOrEqual(1450);
       expect(latestShift(phone).gpsKm).toBeCloseTo(
         kmOverAcceptedPoints(phone, latestShift(phone)),
         9,

@@ -1,7 +1,7 @@
-import { fill } from '../screens/steps';
+import { fill, lacks } from '../screens/steps';
 import { NORTH, SOUTH } from '../support/traces';
 import { expectKm, latestShift, PLATFORMS } from './helpers';
-import { confirmStop, expectStatus, onShift, untrackedLines } from './screens';
+import { confirmStop, expectStatus, onShift, tripLines, untrackedLines } from './screens';
 
 const drive = (metres, options) => (route) => route.drive(metres, options);
 const ROUGH = { accuracy: 90, heading: NORTH };
@@ -78,4 +78,16 @@ describe.each(PLATFORMS)('on %s a shift says when it was not tracked', (os) => {
     await expectLines(phone, /Paused/, /Paused/);
     expectKm(latestShift(phone), 10);
   });
+});
+
+test('time without tracking between two trips is not called a stay', async () => {
+  const { phone, go } = await onShift({ access: 'foreground' });
+  await go((route) => route.drive(3000).stay(60));
+  await phone.background();
+  await go((route) => route.stay(3600, { every: 600 }));
+  await phone.foreground();
+  await go((route) => route.stay(60).drive(3000));
+  await confirmStop(phone);
+  expect(tripLines()).toHaveLength(2);
+  lacks(/^Stayed/);
 });
