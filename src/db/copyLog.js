@@ -1,5 +1,5 @@
-// The one way to copy a log, for backup, restore and repair: every readable, valid row, into an
-// empty database. Copying pages would bring their damage and their deleted text along.
+// Backup, restore and repair all copy every readable, valid row into an empty database. Copying
+// pages would bring their damage and their deleted text along.
 import { isTooLong } from '../domain/shiftTimes';
 import { strings } from '../i18n/strings';
 import { copyPoints } from './copyPoints';
@@ -39,9 +39,7 @@ function mendedShift(row, zone) {
   };
 }
 
-/**
- * Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`.
- */
+/** Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`. */
 async function copyTable(source, copy, table, zone) {
   const columns = await columnsOf(copy, table);
   const altered = new Set();

@@ -1,4 +1,4 @@
-// What each column must hold. SQLite does not notice a damaged byte inside a value.
+// Says what each column must hold, since SQLite does not notice a damaged byte inside a value.
 import { ROUNDING_CHOICES } from '../domain/pay';
 import { isZone } from '../domain/zones';
 import { strings } from '../i18n/strings';

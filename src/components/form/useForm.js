@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { oneAtATime } from '../../utils/async';
 
 /**
- * Formik over one of the domain's form readers. `save` gets the clean data, and can return false
- * to leave the form open. A save that fails leaves every value as it was typed. With `isEager`, an
- * error shows at once.
+ * Runs Formik over one of the domain's form readers. `save` gets the clean data, and can return
+ * false to leave the form open. A save that fails leaves every value as it was typed.
  */
 export function useForm({ initialValues, read, save, isEager }) {
   const [once] = useState(() => oneAtATime((job) => job()));
@@ -57,7 +56,10 @@ export function useForm({ initialValues, read, save, isEager }) {
       disabled: formik.isSubmitting || status === 'done',
     },
 
-    /** Otherwise an error waits until its field has been changed and left, or Save has been tried. */
+    /**
+     * Gives a field its props. Unless the form `isEager`, an error shows only once the field has
+     * been changed and left, or Save has been tried.
+     */
     field: (name) => ({
       value: values[name],
       error: isDue(name) ? errors[name] : undefined,

@@ -5,15 +5,18 @@ import { PACE_RATIO } from './pointsToClusters';
 /** A minute's halt costs this much, less what the step before it may hide. */
 const HALT_S = 55;
 
-/** `before` is the `going` that the last step left, if that was seen. */
-export function goingAfter(before, { start, end }) {
+/**
+ * Tells whether a step `isAfterHalt`. `before` is the `momentum` that the last step left, if that
+ * step was seen: its `pace`, and the seconds of standing that it `hides`.
+ */
+export function momentumAfter(before, { start, end }) {
   const [pace, seconds] = [paceBetween(start, end), secondsBetween(start, end)];
-  const going = {
+  const momentum = {
     // One creeping step must not make the halt after it look like going on.
     pace: Math.max(pace, (before?.pace ?? 0) / PACE_RATIO),
     hides: pace < FAST_MPS ? 0 : Math.min(seconds, HALT_S / 2),
   };
-  if (!before) return { isAfterHalt: seconds >= HALT_S, going };
+  if (!before) return { isAfterHalt: seconds >= HALT_S, momentum };
 
   const since = before.since ?? start;
   const [metres, taken] = [metresBetween(since, end), secondsBetween(since, end)];
@@ -26,5 +29,5 @@ export function goingAfter(before, { start, end }) {
   const isAfterHalt = lost >= HALT_S - before.hides;
   // Noise can split a halt over several short steps.
   const mayBeHalting = !isAfterHalt && lost > taken / 2 && metres < 2 * noise;
-  return { isAfterHalt, going: mayBeHalting ? { ...before, since } : going };
+  return { isAfterHalt, momentum: mayBeHalting ? { ...before, since } : momentum };
 }

@@ -10,7 +10,8 @@ const PARKING_M = 240;
 /** Slow going is a queue if this share of it was fast, by the number of drives that it adjoins. */
 const QUEUE_SHARE = [0.6, 0.5, 0.15];
 
-const asOneLeg = (legs) => ({
+/** A stretch is legs in a row that are all fast or all slow, with no stay between them. */
+const stretchOf = (legs) => ({
   ...lastOf(legs),
   from: legs[0].from,
   start: legs[0].start,
@@ -26,19 +27,20 @@ const goesOn = ({ start, end, metres }) => metresBetween(start, end) > 0.6 * met
 /** The vehicle stood for a stay's length, while the worker walked about and came back to it. */
 const isPopIn = (before, slow, after) => !touches(before, after) && !goesOn(slow);
 
-function isDriven(going, before, after) {
-  if (going.isFast) return true;
-  const drives = Number(touches(before, going)) + Number(touches(going, after));
+function isDriven(stretch, before, after) {
+  if (stretch.isFast) return true;
+  const drives = Number(touches(before, stretch)) + Number(touches(stretch, after));
   const isBetween = drives === 2;
   // Creeping is what a queue and a frail walker both do, so it says less than a walker's pace.
-  const share = going.fast / Math.max(going.fast + going.slow, going.metres / 2);
-  if (isBetween && isPopIn(before, going, after)) return share >= QUEUE_SHARE[0];
+  const share = stretch.fast / Math.max(stretch.fast + stretch.slow, stretch.metres / 2);
+  if (isBetween && isPopIn(before, stretch, after)) return share >= QUEUE_SHARE[0];
   if (share >= QUEUE_SHARE[drives]) return true;
-  if (isBetween) return going.slow < PARKING_M || (goesOn(going) && !isWalkingPace(paceOf(going)));
+  if (isBetween)
+    return stretch.slow < PARKING_M || (goesOn(stretch) && !isWalkingPace(paceOf(stretch)));
   // Slow going that follows a silence is the way out of a station or a basement, on foot.
   const isWayOut =
-    touches(before, going) && before.legs.some(({ gap, to }) => gap && before.to - to < MINUTE);
-  return drives > 0 && !isWayOut && going.metres < PARKING_M;
+    touches(before, stretch) && before.legs.some(({ gap, to }) => gap && before.to - to < MINUTE);
+  return drives > 0 && !isWayOut && stretch.metres < PARKING_M;
 }
 
 const isLongGap = ({ gap, metres }) => Boolean(gap) && metres >= NOTABLE_M;
@@ -52,19 +54,19 @@ const withPaceOfNext = (leg, i, legs) =>
     : leg;
 
 export function tripsOf(legs) {
-  const goings = groupRuns(
+  const stretches = groupRuns(
     endBurst(legs).map(withPaceOfNext),
     (a, b) => touches(a, b) && a.isFast === b.isFast,
   )
-    .map(asOneLeg)
-    .map((going, i, all) => ({
-      ...going,
-      mode: isDriven(going, all[i - 1], all[i + 1]) ? 'vehicle' : 'foot',
+    .map(stretchOf)
+    .map((stretch, i, all) => ({
+      ...stretch,
+      mode: isDriven(stretch, all[i - 1], all[i + 1]) ? 'vehicle' : 'foot',
     }));
-  return groupRuns(goings, (a, b) => touches(a, b) && a.mode === b.mode).map((trip) => ({
+  return groupRuns(stretches, (a, b) => touches(a, b) && a.mode === b.mode).map((trip) => ({
     mode: trip[0].mode,
     parts: groupRuns(
-      trip.flatMap((going) => going.legs),
+      trip.flatMap((stretch) => stretch.legs),
       inOnePart,
     ),
   }));

@@ -6,11 +6,11 @@
 //   gap          `{ from, isTimed }` if it is a straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one
 //   isAfterHalt  whether the worker stood for about a minute or more before it
-//   going        on the last leg, what is needed to tell whether the next step ends a halt
+//   momentum     on the last leg, what is needed to tell whether the next step ends a halt
 import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
 import { FAST_MPS, isGap, metresBetween, NOTABLE_M, secondsBetween, SIGHTING_S } from './geometry';
-import { goingAfter } from './halts';
+import { momentumAfter } from './halts';
 import { TOWN_MPS } from './links';
 
 /** The mean pace of a walk, with its short waits. */
@@ -47,7 +47,7 @@ const isFasterThanWalking = (a, b) =>
 
 function legOf(step, last) {
   const { start, end, setOffAt } = step;
-  const { isAfterHalt, going } = goingAfter(last?.gap ? null : last?.going, step);
+  const { isAfterHalt, momentum } = momentumAfter(last?.gap ? null : last?.momentum, step);
   const metres = metresBetween(start, end);
   const pace = paceOf({ metres, from: setOffAt, to: end.t });
   const isSilent = isGap({ ...start, t: end.previousAt }, end);
@@ -76,7 +76,7 @@ function legOf(step, last) {
       : { byMinute: spreadOverMinutes(metres, from, end.t) }),
     isFast,
     isAfterHalt,
-    going: { ...going, endsWait: hasWait },
+    momentum: { ...momentum, endsWait: hasWait },
   };
 }
 
@@ -97,9 +97,9 @@ const canJoin = (a, b) => touches(a, b) && !b.isAfterHalt && !a.gap && !b.gap;
 /** The step that ends a wait has no pace of its own, so it goes with the steps after it. */
 function append(legs, next) {
   const last = lastOf(legs);
-  const isAlike = canJoin(last, next) && (last.isFast === next.isFast || last.going?.endsWait);
+  const isAlike = canJoin(last, next) && (last.isFast === next.isFast || last.momentum?.endsWait);
   if (isAlike) return [...legs.slice(0, -1), join(last, next)];
-  return last ? [...legs.slice(0, -1), { ...last, going: undefined }, next] : [next];
+  return last ? [...legs.slice(0, -1), { ...last, momentum: undefined }, next] : [next];
 }
 
 /** A burst of speed that has ended without becoming a drive joins the slow going around it. */

@@ -28,7 +28,10 @@ export function toFix({ timestamp, coords }, now) {
 
 export const dated = ({ offset }, fix) => (offset ? { ...fix, t: fix.t + offset } : fix);
 
-/** A rival has the least lag of the latest burst of deliveries, and of the burst `before`. */
+/**
+ * Deliveries come in bursts, and only the least lag of a burst says anything about the clock. The
+ * rival keeps that lag for the latest burst and for the one `before`, so that they can be compared.
+ */
 function nextRival(rival, latest) {
   if (!rival) return latest;
   const { lag, at, isNeeded } = rival;

@@ -1,4 +1,4 @@
-// What GPS should be doing. docs/tracking.md has this as a table.
+// Decides what GPS should be doing. docs/tracking.md has this as a table.
 import { lastOf } from '../lists';
 import { isRunning, isTooLong } from '../shiftTimes';
 import { QUIET } from './signOfLife';

@@ -14,7 +14,7 @@ import { shiftTime } from './shiftTime';
 import { afterFix, newLife } from './signOfLife';
 import { afterBacklog, afterRevival } from './untracked';
 
-/** How long after Stop its final fix may be taken, and how long before. */
+/** The final fix may be taken this long after Stop, or be this old at Stop. */
 export const FINAL_FIX_WINDOW = 10 * SECOND;
 const FINAL_FIX_AGE = SECOND;
 

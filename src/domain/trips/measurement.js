@@ -3,7 +3,7 @@ import { lastOf, sumOf } from '../lists';
 import { readMeter, STAY } from '../meter';
 import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
 import { gapsOf, silenceOf } from './legMetres';
-import { withReach } from './tripChoices';
+import { extendOpenChoices } from './tripChoices';
 import { claimedKmOf, tripsWithin } from './tripsWithin';
 
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
@@ -60,7 +60,7 @@ function readTrips({ meter, untracked, stoppedAt, life }) {
  */
 export function measureShift(shift, track) {
   const reading = readTrips(track);
-  const tripChoices = withReach(shift.tripChoices, reading);
+  const tripChoices = extendOpenChoices(shift.tripChoices, reading);
   const trips = tripsWithin(reading, measuredTimes(shift, track), [tripChoices]);
   return {
     measured: reading.measured,
@@ -89,7 +89,7 @@ export function kmChosenIn(versions, track, until) {
     tripsWithin(
       reading,
       times,
-      versions.map((shift) => withReach(shift.tripChoices, reading)),
+      versions.map((shift) => extendOpenChoices(shift.tripChoices, reading)),
     ),
   );
 }

@@ -50,7 +50,7 @@ export const leavesOutWalking = (choices) => choices.some(isForAllWalking);
 /**
  * Lets open choices reach as far as their trips have gone, and closes those whose trips have ended.
  */
-export const withReach = (choices, { trips, underWay }) =>
+export const extendOpenChoices = (choices, { trips, underWay }) =>
   choices.map((choice) => {
     if (!choice.isOpen) return choice;
     const { isOpen, ...closed } = choice;

@@ -58,5 +58,5 @@ export async function changeActiveTrack(change) {
   if (live) announceTrack(live);
 }
 
-/** For a clock that `readActive` has found to be changed. */
+/** Saves a change of the clock that `readActive` has found. */
 export const saveClockCheck = () => changeActiveTrack((track) => track);

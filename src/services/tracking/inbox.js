@@ -1,5 +1,5 @@
-// The one way in for every location. Deliveries wait here until they are saved, and those that pile
-// up meanwhile are saved together.
+// Every location comes in here. Deliveries wait until they are saved, and those that pile up
+// meanwhile are saved together.
 import { withDb } from '../../db/connection';
 import { freeReserve } from '../../db/reserve';
 import { lastOf, sum } from '../../domain/lists';

@@ -5,9 +5,9 @@ import { FRESH_STATUS, updateStatus } from './status';
 const ofOneShift = () => ({
   /** A turn, or the end, may be among these fixes, which the meter passed over just now. */
   passed: [],
-  /** The shift time at the last reading of the phone's uptime. */
+  /** This pairs the last reading of the phone's uptime with the shift time then. */
   timeReading: null,
-  /** A confirmed Stop, `{ shiftId, at, pickedEnd }`, that could not be saved. */
+  /** This is a confirmed Stop, `{ shiftId, at, pickedEnd }`, that could not be saved. */
   unsavedStop: null,
   awaitsFinalFix: false,
   /**
@@ -19,13 +19,13 @@ const ofOneShift = () => ({
 
 export const memory = {
   ...ofOneShift(),
-  /** Deliveries that are not saved yet. They may be a stopped shift's. */
+  /** These deliveries are not saved yet. They may be a stopped shift's. */
   waiting: [],
-  /** The GPS `mode` that was last started, and when it was last `heardAt`. */
+  /** This holds the GPS `mode` that was last started, and when it was last `heardAt`. */
   started: null,
-  /** False only once the log has been seen to have no active shift. */
+  /** This is false only once the log has been seen to have no active shift. */
   mayHaveShift: true,
-  /** False until this runtime first notes a sign of life. The time before that was an absence. */
+  /** The time before a runtime first notes a sign of life was an absence. */
   hasShownLife: false,
   hasRecalledStop: false,
 };

@@ -3,12 +3,12 @@ import { coalesced } from '../../utils/async';
 import { wantsGps } from './alignment';
 import { recordLocations } from './inbox';
 import { memory } from './memory';
-import { keepUp } from './upkeep';
+import { finishPendingWork } from './upkeep';
 
 /** iOS lets the task run on after "Always" is withdrawn, so the task checks for itself. */
 const RECHECK_ACCESS_EVERY = 30 * SECOND;
 
-// By the stored times, since Android may start a new runtime for each fix.
+// Periods are counted by stored times, since Android may start a new runtime for each fix.
 const periodOf = (time) => Math.floor(time / RECHECK_ACCESS_EVERY);
 
 const needsAligning = ({ active, now, saved, heardBefore }) =>
@@ -16,12 +16,12 @@ const needsAligning = ({ active, now, saved, heardBefore }) =>
   (saved && periodOf(saved.track.life.lastFixAt) !== periodOf(heardBefore));
 
 // Deliveries that were saved together share an outcome, and need this once.
-const keepUpOnce = coalesced(keepUp);
+const finishPendingOnce = coalesced(finishPendingWork);
 
 /** Takes what the task or the watch delivers. It needs no screen and no store. */
 export async function receiveLocations(locations) {
   if (locations.length > 0 && memory.started) memory.started.heardAt = Date.now();
   // Where the write fails, the inbox keeps the fixes for later and flags the failure.
   const outcome = await recordLocations(locations).catch(() => null);
-  if (outcome && (needsAligning(outcome) || memory.unsavedStop)) await keepUpOnce();
+  if (outcome && (needsAligning(outcome) || memory.unsavedStop)) await finishPendingOnce();
 }

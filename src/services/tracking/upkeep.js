@@ -15,7 +15,7 @@ import { carryOutStop, recallStop } from './stopping';
 /** Android's quick settings switch location on and off without the app leaving the screen. */
 const POLL = 10 * SECOND;
 
-export async function keepUp(options) {
+export async function finishPendingWork(options) {
   await recallStop().catch(() => {});
   if (memory.unsavedStop) await carryOutStop(memory.unsavedStop);
   await saveWaitingFixes().catch(() => {});
@@ -26,8 +26,8 @@ export async function keepUp(options) {
 }
 
 /**
- * Notes a sign of life and keeps up at launch, and whenever the app comes on screen or leaves it.
- * Returns its own stop.
+ * Notes a sign of life and finishes pending work at launch, and whenever the app comes on screen or
+ * leaves it. Returns the function that stops this.
  */
 export function followAppState() {
   // iOS can launch the app unseen, to deliver a fix. The launch that counts is the first on screen.
@@ -41,12 +41,12 @@ export function followAppState() {
   function onChange() {
     noteMaySleep();
     if (launched || isOnScreen()) noteVisit().catch(() => {});
-    keepUp({ restart: true });
+    finishPendingWork({ restart: true });
   }
 
   onChange();
   const subscription = AppState.addEventListener('change', onChange);
-  const poll = setInterval(() => memory.mayHaveShift && isOnScreen() && keepUp(), POLL);
+  const poll = setInterval(() => memory.mayHaveShift && isOnScreen() && finishPendingWork(), POLL);
   return () => {
     subscription.remove();
     clearInterval(poll);
