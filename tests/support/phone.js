@@ -34,6 +34,13 @@ Object.defineProperty(require('react-native'), 'InteractionManager', {
   value: require('react-native/Libraries/Interaction/InteractionManager').default,
 });
 
+// With an empty cache these take many seconds to compile, which would count against the time limit
+// of whichever test launched the app first.
+require('@react-navigation/bottom-tabs');
+require('@react-navigation/stack');
+require('@reduxjs/toolkit');
+require('react-native-paper');
+
 /** Long enough for a screen or a dialog to finish moving. */
 const TRANSITION = 700;
 
