@@ -95,6 +95,8 @@ test('the real sender posts to the build’s address, and drops events while it 
   );
   logEvent('pro_unlocked');
   expect(await received).toEqual(['POST', '/events', { name: 'pro_unlocked', props: {} }]);
+  // The answer is read to its end first, so that no request is left open when the server goes.
+  await (await sent.mock.results[0].value).text();
 
   server.closeAllConnections();
   await new Promise((resolve) => server.close(resolve));
