@@ -1,9 +1,11 @@
-// Damages each page of a log in turn, and seeded sectors and bytes. `npm run test:faults` tries more.
+// Damages each page of a log in turn, and seeded sectors and bytes. `npm test` tries a sample of
+// these, `.ci/run` tries them all, and `npm run test:faults` tries more.
 import { screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
 import { buildLog } from '../bench/logs';
 import { MONDAY_9AM, openApp } from './support/phone';
+import { sweep } from './support/sweeps';
 
 const [PAGE, SECTOR] = [4096, 512];
 const SHIFTS = 30;
@@ -96,7 +98,7 @@ test.each([
   'damage to %s leaves a working app, every readable shift, and a backup that restores',
   async (_, places, spoil) => {
     const faults = [];
-    for (const at of places()) {
+    for (const at of sweep(places())) {
       await expectWorkingApp(spoil(Buffer.from(sound), at)).catch((error) =>
         faults.push(`at ${at}: ${error.message.slice(0, 200)}`),
       );
