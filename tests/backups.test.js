@@ -144,7 +144,7 @@ async function restoredOnNewPhone(bytes, ...words) {
   return phone;
 }
 
-test.each(['schema-1', 'schema-2', 'schema-2-backup', 'schema-3'])(
+test.each(['schema-1', 'schema-2', 'schema-2-backup', 'schema-3', 'schema-3-backup'])(
   '%s, restored, exports what it does as a log',
   async (name) => {
     const opened = await openApp({

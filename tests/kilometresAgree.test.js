@@ -28,16 +28,21 @@ const minuteAt = (share, from, to) => clockOf(from + (share / 100) * (to - from)
 const RESET = 'Reset km to GPS value';
 const nameOf = ({ props }) => props.accessibilityLabel;
 const isOn = ({ props }) => props.accessibilityState.checked;
-const hundredthsIn = (text) => Math.round(100 * text.match(/[+−]?\d+\.\d\d/)[0].replace('−', '-'));
+const hundredthsIn = (text) => Math.round(100 * text.match(/\d+\.\d\d/)[0]);
+const missedKm = () => (screen.queryByLabelText('Missed km') ? Number(typedIn('Missed km')) : 0);
+
+/** The list's figure is in the Km field, unless a typed total differs from it. */
+function listKm() {
+  const beside = screen.queryByLabelText(/^Use the list/);
+  return beside ? hundredthsIn(nameOf(beside)) / 100 : Number(typedIn('Km'));
+}
 
 function expectLinesToAddUp() {
-  if (screen.queryAllByTestId('trip').length === 0) return;
   const lines = [
     ...screen.queryAllByTestId('trip').filter(isOn).map(nameOf),
     ...screen.queryAllByLabelText(/^Show \d+ more/).map(nameOf),
-    ...screen.queryAllByText(/^[+−][\d.]+ km$/).map(({ children }) => children[0]),
   ];
-  expect(sum(lines.map(hundredthsIn))).toBe(Math.round(100 * typedIn('Km')));
+  expect(sum(lines.map(hundredthsIn)) + 100 * missedKm()).toBe(Math.round(100 * listKm()));
   expect(
     screen.queryAllByLabelText(/ 0\.00 km$/).filter(({ props }) => props.role === 'switch'),
   ).toEqual([]);
@@ -47,10 +52,10 @@ function expectLinesToAddUp() {
 async function undoably(change, undo) {
   const figures = [];
   for (const step of [change, undo, change]) {
-    figures.push(Number(typedIn('Km')));
+    figures.push(listKm());
     await step();
   }
-  expect([figures[2], Number(typedIn('Km'))]).toEqual(figures.slice(0, 2));
+  expect([figures[2], listKm()]).toEqual(figures.slice(0, 2));
 }
 
 async function openAll(phone) {
@@ -61,10 +66,17 @@ async function openAll(phone) {
 }
 
 async function switchOne(phone, size, testId) {
-  const count = screen.queryAllByTestId(testId).length;
-  const press = () =>
-    phone.run(() => void fireEvent.press(screen.getAllByTestId(testId)[size % count]));
-  if (count > 0) await undoably(press, press);
+  if (screen.queryByLabelText(/^Show \d+ more/)) await phone.tap(/^Show \d+ more/);
+  const lines = () => screen.queryAllByTestId(testId);
+  const chosen = lines()[size % lines().length];
+  const others = () =>
+    lines().flatMap((line) => (line === chosen ? [] : [nameOf(line), isOn(line)]));
+  async function press() {
+    const before = others();
+    await phone.run(() => void fireEvent.press(chosen));
+    expect(others()).toEqual(before);
+  }
+  if (chosen) await undoably(press, press);
 }
 
 function retime(phone, label, time) {
@@ -77,6 +89,10 @@ function retime(phone, label, time) {
 
 const EDITS = {
   type: (phone, size) => fill(phone, { Km: String(size) }),
+  async missed(phone, size) {
+    if (screen.queryByText('Add missed km')) await phone.tap('Add missed km');
+    await fill(phone, { 'Missed km': String(size) });
+  },
   switch: (phone, size) => switchOne(phone, size, 'trip'),
   async part(phone, size) {
     await openAll(phone);
@@ -119,6 +135,12 @@ test.each(days)('day %d: Home, Stop, the form and Save agree on the km', async (
   const { phone, route, go } = await onShift({}, { seed });
   await go((leg) => leg.stay(600, { every: 60 }));
 
+  let typed = null;
+  function expectFigures() {
+    expectLinesToAddUp();
+    expect(Number(typedIn('Km'))).toBe(typed ?? listKm());
+  }
+
   for (const [index, { legs, edits, batch, restarts }] of day.entries()) {
     const isRunning = index < 3;
     if (index === 3) {
@@ -133,16 +155,18 @@ test.each(days)('day %d: Home, Stop, the form and Save agree on the km', async (
 
     for (const [kind, size] of edits) {
       await EDITS[kind](phone, size);
-      expectLinesToAddUp();
+      if (kind === 'type' || kind === 'reset') typed = kind === 'type' ? size : null;
+      expectFigures();
     }
     // These arrive while the form is open.
     const fixes = route.next((leg) => legs.forEach(([kind, size]) => LEGS[kind](leg, size)));
     const [late = [], ...prompt] = inBatchesOf(batch, fixes);
     for (const some of isRunning ? [...prompt, late] : []) await send(phone, some);
-    expectLinesToAddUp();
+    expectFigures();
     const figure = Number(typedIn('Km'));
     const gpsKm = parseFloat(gpsKmShown().children[0]);
     await phone.tap('Save');
+    if (screen.queryByText(/^Keep /)) await phone.tap(/^Keep /);
     expect(Number(latestShift(phone).km)).toBe(figure);
     expect(Math.abs(latestShift(phone).gpsKm - gpsKm)).toBeLessThanOrEqual(0.005);
 

@@ -100,14 +100,13 @@ describe('a log of schema version 1, left mid-drive', () => {
     expect(phone.shifts()[0]).toEqual(before);
   });
 
-  test('keeps km that the first meter got wrong, until the worker resets them', async () => {
+  test('keeps km that the first meter got wrong, until the worker takes the list’s', async () => {
     const phone = await open();
     await phone.tap('Shifts');
     await phone.tap(/11\.00 km/);
     expect(typedIn('Km')).toBe('11.00');
     reads('gps-km', /It was 11\.00 km.*5\.00 km/);
     reads('trip', /Vehicle · 5\.00 km/);
-    reads('difference', /earlier version.*\+6\.00 km/);
     await phone.tap(/Vehicle · 5\.00 km$/);
     await phone.tap(/Vehicle · 5\.00 km$/);
     await step.fill(phone, { Notes: 'Checked' });
@@ -115,7 +114,7 @@ describe('a log of schema version 1, left mid-drive', () => {
     expect(phone.shifts()[0]).toMatchObject({ km: '11.00', gpsKm: expect.closeTo(11, 2) });
 
     await phone.tap(/11\.00 km/);
-    await phone.tap('Reset km to GPS value');
+    await phone.tap('Use the list’s 5.00 km');
     await phone.tap('Save');
     expect(phone.shifts()[0]).toMatchObject({ km: '5.00', gpsKm: expect.closeTo(5, 2) });
   });
@@ -138,6 +137,7 @@ describe('a log of schema version 2', () => {
     shows(/^Last saved Mon 12 Oct/);
     await phone.tap('Shifts');
     await phone.tap(/7\.00 km/);
+    await phone.tap(/^1 walk left out/);
     expect(screen.getByLabelText(/On foot/)).not.toBeChecked();
     reads('untracked', /Location was switched off/);
   });
@@ -148,7 +148,7 @@ describe('a log of schema version 2', () => {
     await phone.travel(step.journey({ origin }).drive(1000).fixes);
     await step.stopShift(phone);
     expect(['Km', 'Notes'].map(typedIn)).toEqual(['5.00', 'Asked about respite']);
-    shows(/^Add the 1\.0\d km measured since/);
+    shows(/^Use the list’s 3\.0\d km/);
   });
 });
 
@@ -168,12 +168,12 @@ describe('a log of schema version 2, with switches', () => {
     expect(screen.getByLabelText(/Vehicle · 4\.00 km$/)).not.toBeChecked();
   });
 
-  test('keeps typed km, which a switch then moves', async () => {
+  test('keeps typed km, which a switch leaves alone', async () => {
     const phone = await open();
     await phone.tap('Shifts');
     await phone.tap(/9\.00 km/);
     await phone.tap(/Vehicle · 2\.00 km$/);
-    expect(typedIn('Km')).toBe('7.00');
+    expect(typedIn('Km')).toBe('9.00');
   });
 
   test('keeps a draft’s switch on the trip that was under way, to its end', async () => {
@@ -191,19 +191,66 @@ describe('a log of schema version 3', () => {
       databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-3.db')),
     });
 
-  test('keeps a typed figure with the corrections that moved it', async () => {
+  test('keeps a figure that switches had moved, as a typed total', async () => {
     const phone = await open();
     await phone.tap('Shifts');
     for (const name of [/8\.41 km/, '1 stop on the way', /Part 2/, 'Count walking'])
       await phone.tap(name);
-    expect(typedIn('Km')).toBe('20.00');
+    expect(typedIn('Km')).toBe('8.41');
   });
 
   test('keeps its running shift without walking, and the note that was being typed', async () => {
     const phone = await open();
     reads('live-km', '2.00 km');
-    shows('Without walking');
+    shows('Distance without walking');
     await phone.tap('Open it');
     expect(typedIn('Note')).toBe('Felt dizzy');
+  });
+});
+
+describe.each(['log', 'backup'])('a %s of schema version 3, with typed km', (kind) => {
+  const fixture = (name) => readFileSync(join(__dirname, 'fixtures', `schema-3-${name}.db`));
+  const now = Date.parse('2026-10-11T23:15:09Z');
+  async function open() {
+    if (kind === 'log') return openApp({ now, databaseBytes: fixture('typed') });
+    const phone = await openApp({ now, onboarded: false });
+    await step.pickBackup(phone, fixture('backup'));
+    await phone.tap('Restore');
+    return phone;
+  }
+
+  test('keeps its km, and the same trips off', async () => {
+    const phone = await open();
+    expect(phone.shifts()).toMatchObject([
+      { km: '12.00', kmEdited: 0 },
+      { km: '7.00', kmEdited: 1 },
+      { km: '9.00', kmEdited: 1 },
+    ]);
+    await phone.tap('Shifts');
+    await phone.tap(/12\.00 km/);
+    expect(typedIn('Km')).toBe('12.00');
+    expect(screen.getByLabelText(/Vehicle · 4\.00 of 10\.00 km$/)).toBeChecked();
+    shows('1 walk left out, 1.00 km');
+    step.lacks(/^Use the list/);
+  });
+
+  test('keeps a draft’s figure and its switch', async () => {
+    const phone = await open();
+    await phone.tap('Open it');
+    expect(typedIn('Km')).toBe('6.00');
+    expect(screen.getByLabelText(/Vehicle · 5\.00 km$/)).not.toBeChecked();
+    await phone.tap('Save');
+    await phone.tap('Keep 6.00 km');
+    expect(phone.shifts()[1]).toMatchObject({ km: '6.00', kmEdited: 1 });
+  });
+
+  if (kind === 'backup') return;
+  test('keeps a running shift’s typed km, and goes on measuring', async () => {
+    const phone = await open();
+    const origin = { lat: -37.5312107, lon: 144.96 };
+    await phone.travel(step.journey({ origin }).drive(1000).fixes);
+    await step.stopShift(phone);
+    expect(typedIn('Km')).toBe('9.00');
+    shows('Use the list’s 5.00 km');
   });
 });

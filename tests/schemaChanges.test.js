@@ -10,7 +10,6 @@ const VALID_VALUES = {
   kmRateOverride: "'0.5'",
   diagnosticsEnabled: '0',
   tripChoices: `'[{"from":1,"to":2,"mode":"foot","isOn":false}]'`,
-  kmBasis: `'{"km":1,"startAt":1,"endAt":2,"tripChoices":[]}'`,
   dating: `'{"offset":9,"rival":null}'`,
   untracked: `'[{"from":1,"to":2,"cause":"off"}]'`,
   quietSpells: `'[{"from":1,"to":2}]'`,

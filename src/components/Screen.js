@@ -2,14 +2,14 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { column, space, TARGET } from '../constants/theme';
+import { cappedText, column, space, TARGET } from '../constants/theme';
 import { strings } from '../i18n/strings';
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
 import { IconAction } from './IconAction';
 import { ScrollArea } from './ScrollArea';
 
-function Header({ title, onBack, action }) {
+function Header({ title, subtitle, onBack, action }) {
   return (
     <View style={[styles.header, action && styles.withAction]}>
       <View style={styles.slot}>
@@ -17,9 +17,16 @@ function Header({ title, onBack, action }) {
           <IconAction icon="arrow-left" tone="text" label={strings.common.back} onPress={onBack} />
         )}
       </View>
-      <AppText variant="title" role="heading" aria-level={1} centred style={styles.fill}>
-        {title}
-      </AppText>
+      <View accessible role="heading" aria-level={1} style={styles.fill}>
+        <AppText variant="title" centred numberOfLines={subtitle && 1} {...cappedText}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText tone="muted" centred {...cappedText}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       <View style={styles.slot}>{action}</View>
     </View>
   );
@@ -29,7 +36,8 @@ function Header({ title, onBack, action }) {
  * A page of cards. `footer` stays above the keyboard. With `scrolls` off, the children bring their
  * own list.
  */
-export function Screen({ title, onBack, action, footer, isTab, scrolls = true, children }) {
+export function Screen({ footer, isTab, scrolls = true, children, ...header }) {
+  const { title, onBack } = header;
   const { palette } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   // On a tab, the tab bar already keeps clear of the home bar.
@@ -38,7 +46,7 @@ export function Screen({ title, onBack, action, footer, isTab, scrolls = true, c
     <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom }]}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, column]}>
         <View style={{ height: top }} />
-        {title && <Header {...{ title, onBack, action }} />}
+        {title && <Header {...header} />}
         {scrolls ? (
           <ScrollArea>
             <FadeIn style={[styles.cards, title && styles.underHeader]}>{children}</FadeIn>

@@ -118,6 +118,11 @@ export const MIGRATIONS = [
   ALTER TABLE shifts ADD COLUMN kmBasis TEXT;
   ALTER TABLE settings ADD COLUMN leavesOutWalking INTEGER NOT NULL DEFAULT 0;
   `,
+  `
+  ALTER TABLE shifts DROP COLUMN kmBasis;
+  ALTER TABLE shifts DROP COLUMN kmTypedAt;
+  ALTER TABLE shifts ADD COLUMN missedKm TEXT NOT NULL DEFAULT '0.00';
+  `,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

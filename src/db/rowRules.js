@@ -28,11 +28,6 @@ const areChoices = (list) =>
     ({ mode, isOn }) =>
       isOneOf('vehicle', 'foot', 'unconfirmed')(mode) && isOneOf(true, false)(isOn),
   );
-const isBasis = (basis) =>
-  Number.isFinite(basis?.km) &&
-  isTime(basis.startAt) &&
-  orNull(isTime)(basis.endAt) &&
-  areChoices(basis.tripChoices);
 
 /** Each column has its rule, and the stand-in that a copy uses for a value that breaks it. */
 const RULES = {
@@ -67,8 +62,7 @@ const RULES = {
     updatedAt: [isTime, 0],
     zone: [isZone, null],
     tripChoices: [isJson(areChoices), '[]'],
-    kmTypedAt: [orNull(isTime), null],
-    kmBasis: [orNull(isJson(isBasis)), null],
+    missedKm: [isDecimal, '0.00'],
   },
   tracks: {
     stoppedAt: [orNull(isTime), null],

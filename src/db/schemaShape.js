@@ -6,7 +6,7 @@ import { migrate, SCHEMA_VERSION, versionOf } from './migrations';
 /** Each column, constraint and index of the schema is one clause or a few. */
 const clausesOf = async (db) =>
   (await db.getAllAsync('SELECT sql FROM sqlite_schema', [])).flatMap(({ sql }) =>
-    String(sql).split(','),
+    String(sql).split(/\s*,\s*/),
   );
 
 /** Whether `db` is a log from which rows can be copied. */

@@ -9,7 +9,6 @@ const toShift = (row) =>
   row && {
     ...checked('shifts', row),
     kmEdited: row.kmEdited === 1,
-    kmBasis: JSON.parse(row.kmBasis),
     tripChoices: JSON.parse(row.tripChoices),
   };
 
@@ -27,7 +26,7 @@ export const getShift = (db, id) => one(db, 'WHERE id = ?', [id]);
 /** An active shift that has an end is one that Stop has not finished with yet. */
 export const getActiveShift = (db) => one(db, "WHERE status = 'active'");
 
-/** Those whose last fixes may still be on their way. */
+/** The last fixes of these shifts may still be on their way. */
 export const listLastStoppedShifts = (db) =>
   all(
     db,

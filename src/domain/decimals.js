@@ -11,5 +11,3 @@ export const hoursText = (minutes, places = 2) => Big(minutes).div(60).toFixed(p
 /** At least two decimals, and more where the rate has them. */
 export const rateText = (rate) =>
   Big(rate).round(2).eq(rate) ? Big(rate).toFixed(2) : Big(rate).toFixed();
-
-export const kmSum = (a, b) => kmText(Big(a).plus(kmText(b)));

@@ -19,7 +19,11 @@ export function shiftDraftOf(values, initialValues, { shift, isNew }) {
   const changed = Object.entries(values).filter(
     ([name, value]) => !isEqual(value, initialValues[name]),
   );
-  return { shiftId: shift.id, changes: { ...Object.fromEntries(changed), knownActivities } };
+  const { typedOver } = values;
+  return {
+    shiftId: shift.id,
+    changes: { ...Object.fromEntries(changed), typedOver, knownActivities },
+  };
 }
 
 /** Activities that were logged after the draft was made are kept beside its own. */

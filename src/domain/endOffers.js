@@ -7,7 +7,7 @@ import { shiftTime } from './tracking/shiftTime';
 import { quietSpellsOf } from './tracking/signOfLife';
 import { withStays } from './trips/dayLines';
 import { measureShift } from './trips/measurement';
-import { SLIVER_M } from './trips/partsWithin';
+import { SLIVER_M } from './trips/tripChoices';
 import { wallOf } from './zones';
 
 /** Each has the `stay` before it, and the `mode` and `hundredths` of the travel up to the next. */
@@ -17,6 +17,7 @@ const departuresIn = (measurement, startAt) =>
     // A few steps to the car, or a shuffle in a queue, belong to the departure after them.
     return groupRuns(moves, (move) => sumOf(move, 'metres') < SLIVER_M).map((some) => ({
       at: lastOf(some)[0].setOffAt,
+      until: lastOf(lastOf(some)).to,
       reason: 'setOff',
       stay: some[0][0].stay,
       mode: parts[0].mode,
@@ -89,3 +90,11 @@ export const earlierEnds = ({ startAt, endAt, activities }, { zone, measurement,
     { startAt, zone },
     { measurement, life, activities, until: startOfClockMinute(endAt) - 1 },
   );
+
+/** Finds the offer that ends a shift where the last parts of `trip`, all switched off, began. */
+export function offerBeforeOffParts(offers, { parts }) {
+  const firstOff = parts[parts.findLastIndex(({ isOn }) => isOn) + 1];
+  return (
+    firstOff && offers.find(({ at, until }) => at <= firstOff.setOffAt && firstOff.to <= until)
+  );
+}

@@ -27,10 +27,12 @@ function numberField({ unit, max, places, store, ifBlank }) {
 }
 
 const RATE = { unit: UNITS.money, max: 10000, places: 4, store: rateText };
+const KM = { unit: UNITS.km, max: MOST_KM, store: kmText };
 
 export const rateField = numberField(RATE);
 export const optionalRateField = numberField({ ...RATE, ifBlank: null });
-export const kmField = numberField({ unit: UNITS.km, max: MOST_KM, store: kmText });
+export const kmField = numberField(KM);
+export const missedKmField = numberField({ ...KM, ifBlank: kmText(0) });
 export const breakField = numberField({
   unit: UNITS.minutes,
   max: 24 * 60,
@@ -44,7 +46,7 @@ const HIGH_KM_RATE = 10;
 export const kmRateWarning = (text) =>
   rateField.safeParse(text).data >= HIGH_KM_RATE ? strings.shift.highKmRate : undefined;
 
-// Counted in characters, so that an emoji is not two.
+// Length is counted in characters, so that an emoji is not two.
 export const textField = (max) =>
   z.string().refine(
     (text) => text.length <= max || [...text].length <= max,

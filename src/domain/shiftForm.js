@@ -4,9 +4,10 @@ import { strings } from '../i18n/strings';
 import { placeInside } from './activityTimes';
 import { dayOf } from './calendar';
 import { rateText } from './decimals';
-import { breakField, kmField, rateField, readForm, textField } from './fields';
+import { breakField, kmField, missedKmField, rateField, readForm, textField } from './fields';
+import { listValuesOf, readKm } from './kmForm';
 import { MOST_NOTES } from './limits';
-import { payFor, ratesFor } from './pay';
+import { ratesFor } from './pay';
 import { endError, isRunning, runningStartError } from './shiftTimes';
 import { clockMinutesBetween, DAY } from './time';
 import { wallOf, withWall } from './zones';
@@ -16,16 +17,13 @@ const FIGURES = z.object({
   hourlyRate: rateField,
   kmRate: rateField,
   km: kmField,
+  missedKm: missedKmField,
 });
 
 /** Longer notes that are stored already stay whole, but cannot grow. */
 const WITH_NOTES = FIGURES.extend({ notes: textField(MOST_NOTES) });
 
-/**
- * `km` is null while it follows the trips, so that an open form has no old figure to write back.
- * `kmTypedAt` is when it was typed, if the shift was running then. `isRemeasured` is set by Reset,
- * and `leavesOutWalking` by the walking button, for new shifts to begin with.
- */
+/** kmForm.js describes the km values. `leavesOutWalking` is a choice for new shifts to begin with. */
 export const formOfShift = (shift, activities) => ({
   clientId: shift.clientId,
   startAt: shift.startAt,
@@ -33,8 +31,8 @@ export const formOfShift = (shift, activities) => ({
   breakMinutes: String(shift.breakMinutes),
   ...rateFields(shift),
   km: shift.kmEdited ? shift.km : null,
-  kmBasis: shift.kmBasis,
-  kmTypedAt: shift.kmTypedAt,
+  missedKm: shift.missedKm > 0 ? shift.missedKm : '',
+  typedOver: listValuesOf(shift),
   tripChoices: shift.tripChoices,
   isRemeasured: false,
   leavesOutWalking: null,
@@ -51,8 +49,7 @@ const COLUMNS_IN_FORM = [
   'breakMinutes',
   'hourlyRate',
   'kmRate',
-  'kmBasis',
-  'kmTypedAt',
+  'missedKm',
   'tripChoices',
   'notes',
 ];
@@ -109,27 +106,25 @@ export function withStartAndEndDay(values, startAt, { zone, endAt: offeredEnd })
   return withTimes(values, { startAt, endAt }, zone);
 }
 
-function timeErrors(values, { savedStartAt, zone, now }) {
+function timeErrors(values, saved, now) {
   const { startAt, endAt } = values;
   const errors = isRunning(values)
-    ? { startAt: startAt !== savedStartAt && runningStartError(startAt, now) }
-    : { endAt: endError(startAt, endAt, zone) };
+    ? { startAt: startAt !== saved.startAt && runningStartError(startAt, now) }
+    : { endAt: endError(startAt, endAt, saved.zone) };
   if (errors.startAt || errors.endAt) return errors;
   const length = Math.max(0, clockMinutesBetween(startAt, endAt ?? now));
   const breakMinutes = breakField.safeParse(values.breakMinutes).data;
   return breakMinutes > length ? { breakMinutes: strings.errors.breakTooLong(length) } : {};
 }
 
-/**
- * `shownKm` is the shift's km where none is typed. In `data`, `km` is null unless the worker's own
- * figure is to be paid.
- */
-export function readShiftForm(values, { shownKm, savedNotes, ...times }) {
-  const schema = values.notes.length <= savedNotes.length ? FIGURES : WITH_NOTES;
-  const form = readForm(schema, { ...values, km: values.km ?? shownKm });
-  const errors = { ...form.errors, ...timeErrors(values, times) };
-  if (Object.keys(errors).length > 0) return { errors };
-  return { errors, data: { ...values, ...form.data, km: values.km && form.data.km } };
+/** Also returns what `readKm` does. In `data`, `km` is null unless a total was typed. */
+export function readShiftForm(values, { shift, track }, now) {
+  const reading = readKm(values, shift, track);
+  const schema = values.notes.length <= shift.notes.length ? FIGURES : WITH_NOTES;
+  const form = readForm(schema, { ...values, km: reading.km });
+  const errors = { ...form.errors, ...reading.errors, ...timeErrors(values, shift, now) };
+  if (Object.keys(errors).length > 0) return { ...reading, errors };
+  return { ...reading, data: { ...values, ...form.data, km: values.km && form.data.km } };
 }
 
 const isZero = (rate) => rateField.safeParse(rate).data === '0.00';
@@ -138,7 +133,3 @@ export const zeroRatesOf = ({ hourlyRate, kmRate }) => [
   ...(isZero(hourlyRate) ? ['hourlyRate'] : []),
   ...(isZero(kmRate) ? ['kmRate'] : []),
 ];
-
-/** The pay for a form's clean `data`. `payUntil` is its end, or the present while it runs. */
-export const payOfForm = (data, { shownKm, payUntil, roundingMinutes }) =>
-  payFor({ ...data, endAt: payUntil, km: data.km ?? shownKm }, roundingMinutes);

@@ -1,44 +1,41 @@
-// Which kilometres a shift is paid: the typed figure, or else the trips that are switched on.
+// A shift is paid its typed total if it has one, and otherwise its list: the trips that are switched
+// on, and any missed km.
+import { Big } from 'big.js';
 import isEqual from 'fast-deep-equal';
 
 import { kmText } from './decimals';
+import { MOST_KM } from './limits';
 
-/** A typed figure this many times the measured one, or as many times less, may be a slip. */
-const FAR_RATIO = 3;
-const FAR_KM = 5;
+/** GPS can go on after missed km were entered, but never takes the list past the limit. */
+const listKmOf = (tripsKm, missedKm) => kmText(Math.min(MOST_KM, Big(tripsKm).plus(missedKm)));
 
-/** The shift's `gpsKm`, `km` and switches once it has been measured again. */
+/** Gives the shift's `gpsKm`, `km` and switches once it has been measured again. */
 export const measuredFigures = (shift, { gpsKm, chosenKm, tripChoices }) => ({
   gpsKm,
   tripChoices,
-  km: shift.kmEdited ? shift.km : kmText(chosenKm),
+  km: shift.kmEdited ? shift.km : listKmOf(chosenKm, shift.missedKm),
 });
 
 /**
- * The figures for a shift with `edits`, whose `km` is null unless typed. The form shows these, and
- * Save stores them. A completed shift keeps its own while its times and switches are as saved, so a
- * newer meter never changes them by itself.
+ * Gives the figures for a shift with `edits`, whose `km` is null unless typed. A completed shift
+ * keeps what it was measured at while its times and switches are as saved, so that a newer meter
+ * never changes it. It also does where damage has left nothing to measure.
  */
 export function figuresFor(shift, edits, measurement) {
-  const isKept =
-    shift.status === 'completed' &&
+  const isAsSaved =
     !edits.isRemeasured &&
-    isEqual(edits.tripChoices, shift.tripChoices) &&
-    edits.startAt === shift.startAt &&
-    edits.endAt === shift.endAt;
+    ['startAt', 'endAt', 'tripChoices'].every((name) => isEqual(edits[name], shift[name]));
+  const isKept = shift.status === 'completed' && (isAsSaved || !measurement.measured);
+  const kept = isKept && {
+    gpsKm: shift.gpsKm,
+    ...(!shift.kmEdited && { chosenKm: Math.max(0, Big(shift.km).minus(shift.missedKm)) }),
+  };
   const kmEdited = edits.km !== null;
-  // Damage can leave a shift with its km, and nothing to measure them by.
-  if (isKept || (shift.status === 'completed' && !measurement.measured))
-    return { gpsKm: shift.gpsKm, km: edits.km ?? shift.km, kmEdited };
-  return { ...measuredFigures({ km: edits.km, kmEdited }, measurement), kmEdited };
+  return { ...measuredFigures({ ...edits, kmEdited }, { ...measurement, ...kept }), kmEdited };
 }
 
-/** Only where GPS saw the whole shift is it fit to question the worker's own figure. */
-export function isFarFromGps(km, { measured, untracked, trips, chosenKm, gpsKm }) {
-  const isSure = ({ mode, metres, straightMetres }) =>
-    mode !== 'unconfirmed' && straightMetres < metres / 2;
-  const isFarFrom = (figure) =>
-    Math.abs(km - figure) >= FAR_KM && Math.max(km, figure) >= FAR_RATIO * Math.min(km, figure);
-  const isWellMeasured = measured && untracked.length === 0 && trips.every(isSure);
-  return isWellMeasured && isFarFrom(gpsKm) && isFarFrom(chosenKm);
+/** Returns the list's km where there is a list, and it comes to another figure than `km`. */
+export function rivalListKm({ km, missedKm }, { measured, chosenKm }) {
+  const listKm = listKmOf(chosenKm, missedKm);
+  return (measured || missedKm > 0) && listKm !== km ? listKm : undefined;
 }

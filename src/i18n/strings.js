@@ -1,9 +1,12 @@
 const counted = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
 
-const hoursAndMinutes = (minutes) => `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+function hoursAndMinutes(minutes) {
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+}
 
 const stay = ({ minutes, isHalt, isAtStart }) =>
-  `${isHalt ? 'Stopped' : 'Stayed'} ${minutes < 60 ? `${minutes} min` : hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
+  `${isHalt ? 'Stopped' : 'Stayed'} ${hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
 
 const activityCount = (number) => (number === 1 ? '1 activity' : `${number} activities`);
 
@@ -87,6 +90,7 @@ export const strings = {
     rangeBackwards: 'The last day cannot be before the first.',
     shiftTooLong: 'A shift can last at most 24 hours.',
     startInFuture: 'A running shift cannot start in the future.',
+    tooFar: (max) => `With the trips, that is over ${max} km. Check the figure.`,
     tooLong: (max, length) => `Use at most ${max} characters. This has ${length}.`,
     typeDelete: 'Type DELETE in capital letters.',
   },
@@ -168,7 +172,7 @@ export const strings = {
     editShift: 'Edit this shift',
     since: (time) => `Since ${time}`,
     distance: 'Distance',
-    drivenDistance: 'Without walking',
+    drivenDistance: 'Distance without walking',
     typedDistance: 'Distance, as typed',
     gpsBeside: (km) => `GPS has measured ${km}`,
     thisWeek: 'This week',
@@ -267,7 +271,6 @@ export const strings = {
   shift: {
     title: 'Shift',
     newTitle: 'New shift',
-    runningTitle: 'Running shift',
     timeCard: 'Client and time',
     ratesCard: 'Rates',
     client: 'Client',
@@ -287,11 +290,13 @@ export const strings = {
     retimed: (km) => `For the new times. It was ${km}.`,
     resetKm: 'Reset km to GPS value',
     remeasured: (km) => `Measured again by this version. It was ${km}.`,
-    typedWhileRunning:
-      'Typed km stay as they are while GPS goes on. After Stop you can add the rest.',
-    addSince: (km) => `Add the ${km} measured since`,
-    farFromGps: (km) =>
-      `GPS measured ${km} for the whole shift. Check this figure before you save.`,
+    bothKm: (typed, list) => `You typed ${typed} km. The list comes to ${list} km.`,
+    useList: (km) => `Use the list’s ${km} km`,
+    keepTyped: (km) => `Keep ${km} km`,
+    whichKm: 'Which km should be saved?',
+    addMissed: 'Add missed km',
+    missed: 'Missed km',
+    missedHint: 'Travel that GPS did not measure. It is added to the trips.',
     highKmRate: 'That is a very high rate for one km. For 99 cents, type 0.99.',
     zeroRates: {
       hourlyRate: 'The hourly rate is 0, so these hours earn nothing.',
@@ -305,7 +310,6 @@ export const strings = {
     restored: 'Your unsaved changes have been brought back.',
     gone: 'This shift has been deleted.',
     overlap: (client, times) => `This overlaps another shift: ${client}, ${times}.`,
-    earningsSoFar: 'Earnings so far',
     saved: 'Shift saved',
     delete: 'Delete shift',
     confirmDelete: {
@@ -323,11 +327,8 @@ export const strings = {
     parts: (number) => counted(number, 'part'),
     part: (number) => `Part ${number}`,
     partOf: (on, all) => `${on} of ${all}`,
-    differences: {
-      added: 'Added by you',
-      takenOff: 'Taken off by you',
-      earlierMeter: 'As an earlier version measured it',
-    },
+    walksLeftOut: (number, km) => `${counted(number, 'walk')} left out, ${km}`,
+    endAt: (time) => `End the shift at ${time}`,
     doubts: {
       unseen:
         'GPS did not see this trip, so it may not have happened. Switch it off if it did not.',
@@ -386,7 +387,7 @@ export const strings = {
     name: 'Name',
     ratesHint: 'New shifts take these rates. Existing shifts keep theirs.',
     kmRateOverride: 'Km rate override',
-    kmRateHint: (rate) => `Leave blank to use your default, ${rate}.`,
+    kmRateHint: (rate) => `${rate} is your default. Leave blank to use it.`,
     archivedHint: 'Hidden from Home. Their shifts are kept.',
     delete: 'Delete client',
     confirmDelete: { title: 'Delete this client?', message: 'This cannot be undone.' },

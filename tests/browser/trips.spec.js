@@ -145,3 +145,29 @@ test('after Stop, three trips are in view without scrolling', async ({ worker })
   await expect(worker.part('trip').nth(2)).toBeInViewport({ ratio: 1 });
   await expect(worker.part('footer-km')).toBeInViewport({ ratio: 1 });
 });
+
+test('an appointment shows its client, day, hours, trips and Km without scrolling', async ({
+  worker,
+}) => {
+  const back = { heading: 180 };
+  const day = trace({ heading: 0 }).stay(60).drive(4000).stay(80).drive(4000).stay(70).walk(330);
+  day
+    .stay(3600, { every: 60 })
+    .walk(330, back)
+    .stay(70)
+    .drive(4000, back)
+    .stay(80)
+    .drive(4000, back);
+  await worker.onboard();
+  await worker.addClient('Client A', '70.23');
+  await worker.start();
+  await worker.travel(day.fixes);
+  await worker.stop();
+  await expect(worker.part('trip')).toHaveCount(4);
+  for (const part of [
+    worker.page.getByRole('heading', { name: 'Client A Wed 6 Jan' }),
+    worker.part('footer-hours'),
+    worker.field('Km'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+});

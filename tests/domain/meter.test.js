@@ -236,7 +236,16 @@ describe('distance between corrected times', () => {
     expectNear(metresWithin(day, -Infinity, endAt), 2000);
   });
 
-  test('does not spread a silent trip over the silence, and offers it instead', () => {
+  test('leaves out a silent trip that came after rough fixes had shown the phone staying', () => {
+    const day = trace()
+      .drive(2000)
+      .stay(3 * HOUR, { every: 60, accuracy: 80 });
+    const endAt = day.now;
+    day.drive(10_000, SILENT).stay(120);
+    expectNear(metresWithin(day, -Infinity, endAt), 2000);
+  });
+
+  test('never spreads a silent trip over its silence: it counts whole, or is unconfirmed', () => {
     const day = trace()
       .drive(8000)
       .stay(3 * HOUR, SILENT);
@@ -245,7 +254,8 @@ describe('distance between corrected times', () => {
       .drive(2500, { ...SILENT, kmh: 50 })
       .fix()
       .drive(2000);
-    const { metres, trips } = reading(measure(day.fixes), { endAt });
+    expectNear(reading(measure(day.fixes), { endAt }).metres, 10_500, 0.01);
+    const { metres, trips } = reading(measure(day.fixes), { endAt: endAt - 2000 * HOUR });
     expectNear(metres, 8000, 0.01);
     expect(trips.at(-1)).toMatchObject({ mode: 'unconfirmed', reason: 'undated', isOn: false });
   });

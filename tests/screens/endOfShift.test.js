@@ -72,7 +72,7 @@ test('the confirmation names the client, length and km, and can discard only a s
   await phone.tap('Start shift');
   await phone.travel(step.journey().drive(5000).fixes);
   await phone.tap('Stop shift');
-  reads('stop-facts', 'Client A · 0 h 5 min · 5.00 km');
+  reads('stop-facts', 'Client A · 5 min · 5.00 km');
   lacks(/^Discard/);
 });
 

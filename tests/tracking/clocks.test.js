@@ -85,7 +85,7 @@ describe.each([
       expect(phone.gps.isOn()).toBe(true);
       await phone.launch();
       await confirmStop(phone);
-      reads('paid-hours', /0 h 15 min/);
+      reads('paid-hours', /hours15 min/);
       expectKm(latestShift(phone), 15.25, 0.01);
     },
   );
@@ -102,7 +102,7 @@ describe.each([
     const isNoticed = os === 'ios' || runtimes === 'in one runtime';
     if (isNoticed) await phone.tap(/^09:15 · Now, by this phone/);
     await phone.tap('Stop');
-    reads('paid-hours', /0 h 15 min/);
+    reads('paid-hours', /hours15 min/);
     expectKm(latestShift(phone), 15, 0.01);
   });
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { strings } from '../../src/i18n/strings';
+import { stopShift } from '../screens/steps';
 import { openApp } from '../support/phone';
+import { NORTH } from '../support/traces';
 import { journey } from './helpers';
 
 const { chips, causes } = strings.gps;
@@ -45,3 +47,14 @@ const textOf = (node) =>
 export const untrackedLines = () => screen.queryAllByTestId('untracked').map(textOf);
 
 export const tripLines = () => screen.queryAllByTestId('trip').map(textOf);
+
+/** Draws exact fixes along one road, so that a test can name each trip's km. */
+export const exactShift = (options) => onShift(options, { noise: 0, heading: NORTH });
+
+/** Works a whole shift, and leaves its form open. */
+export async function worked(draw) {
+  const { phone, go } = await exactShift();
+  await go((day) => draw(day.stay(5)).stay(20));
+  await stopShift(phone);
+  return phone;
+}

@@ -252,9 +252,12 @@ describe.each(PLATFORMS)('%s', (os) => {
       await phone.pick('End time', '15:00');
       await phone.tap('Stop');
       expect(screen.getByText(errors.endInFuture)).toBeOnTheScreen();
+      // The way home lies in a silence from 10:02 to 11:12, and counts if most of that is inside.
       await phone.pick('End time', '11:00');
+      reads('stop-facts', /12\.00 km/);
+      await phone.pick('End time', '10:30');
       await phone.tap('Stop');
-      expect(latestShift(phone).endAt).toBe(MONDAY_9AM + 2 * HOUR);
+      expect(latestShift(phone).endAt).toBe(MONDAY_9AM + 1.5 * HOUR);
       expectKm(latestShift(phone), 2);
     });
 

@@ -18,7 +18,7 @@ export function FormFooter({ form, label = strings.common.save, childrenWidth, c
       )}
       <Row>
         {children && <Share least={childrenWidth}>{children}</Share>}
-        <Share>
+        <Share least={childrenWidth && 70}>
           <ActionButton mode="filled" label={label} {...form.submitButton} />
         </Share>
       </Row>

@@ -47,15 +47,17 @@ const isLongGap = ({ gap, metres }) => Boolean(gap) && metres >= NOTABLE_M;
 
 const inOnePart = (a, b) => !b.isAfterHalt && !isLongGap(a) && !isLongGap(b);
 
-/** Where GPS wakes at speed, the gap before it was the start of the drive. */
-const withPaceOfNext = (leg, i, legs) =>
-  leg.gap?.isTimed === false && legs[i + 1]?.isFast && legs[i + 1].from === leg.to
-    ? { ...leg, isFast: true }
-    : leg;
+/** A gap with travel on both sides is a tunnel. Any other that ends at speed began the drive. */
+function withNeighbours(leg, i, legs) {
+  if (!leg.gap || legs[i + 1]?.from !== leg.to) return leg;
+  return legs[i - 1]?.to === leg.from
+    ? { ...leg, gap: { ...leg.gap, isTunnel: true } }
+    : { ...leg, isFast: leg.isFast || legs[i + 1].isFast };
+}
 
 export function tripsOf(legs) {
   const stretches = groupRuns(
-    endBurst(legs).map(withPaceOfNext),
+    endBurst(legs).map(withNeighbours),
     (a, b) => touches(a, b) && a.isFast === b.isFast,
   )
     .map(stretchOf)

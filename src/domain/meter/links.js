@@ -51,10 +51,8 @@ function reachAt(pace, seconds) {
 }
 
 /** A rough fix that fits the old place and not the new one shows that the phone had not left. */
-function lastSighting(from, to) {
-  const [left, reached] = [lastOf(from.points), to.points[0]];
-  const { rough } = to;
-  if (!rough || rough.t < left.t || travels(to)) return left;
+export function lastSighting(left, { rough, points: [reached] }) {
+  if (!rough || rough.t < left.t) return left;
   const fits = (point) =>
     metresBetween(rough, point) <= ROUGH_MARGIN * rough.accuracy + driftMetres(point, point);
   return fits(left) && !fits(reached) ? rough : left;
@@ -112,8 +110,8 @@ export function isPossible(from, to, skipped) {
   if (pace >= MOVING_MPS) return isPossibleOnTheMove(from, to, pace);
   const between = [...(from.dropped ?? []), ...skipped];
   if (between.length === 1 && isGlimpsedOnTheWay(left, between[0], reached)) return true;
-  const misplaced = travels(to) ? [] : between;
-  const unseen = silentSeconds(lastSighting(from, to).t, misplaced, reached.t);
+  const [since, misplaced] = travels(to) ? [left, []] : [lastSighting(left, to), between];
+  const unseen = silentSeconds(since.t, misplaced, reached.t);
   return metresBetween(left, reached) <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
 }
 

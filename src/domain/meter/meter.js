@@ -22,7 +22,7 @@ import { afterRoughPoint, newRoughSpells } from './roughSpells';
 import { applyVerdict, closePath, endOf, extendPath, newPath, withDropped } from './verdictsToPath';
 
 /** Raise this with any change to a meter's shape, or to what it makes of the same points. */
-const METER_VERSION = 3;
+const METER_VERSION = 4;
 
 /** Beyond this many open clusters, the older half is decided, so that a meter stays small. */
 const MOST_CLUSTERS = 8;

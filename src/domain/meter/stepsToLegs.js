@@ -3,7 +3,7 @@
 //   start, end   its first and last place
 //   metres       its length: `fast` of it clearly faster than a walk, and `slow` at a walk's pace
 //   byMinute     the metres that were seen being made in each clock minute from `from` on
-//   gap          `{ from, isTimed }` if it is a straight line across a silence
+//   gap          `{ from }` if it is a straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one
 //   isAfterHalt  whether the worker stood for about a minute or more before it
 //   momentum     on the last leg, what is needed to tell whether the next step ends a halt
@@ -72,7 +72,7 @@ function legOf(step, last) {
     fast: seemsDriven ? Math.round(metres) : 0,
     slow: seemsDriven || hasWait || pace < WALK_MPS.least ? 0 : Math.round(metres),
     ...(isSilent
-      ? { gap: { from: silentFrom, isTimed: from === setOffAt } }
+      ? { gap: { from: Math.max(silentFrom, end.stayedUntil ?? 0) } }
       : { byMinute: spreadOverMinutes(metres, from, end.t) }),
     isFast,
     isAfterHalt,

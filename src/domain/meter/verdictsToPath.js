@@ -1,6 +1,7 @@
 // The part of a shift that is decided for good: its trusted points, measured.
 import { lastOf } from '../lists';
 import { isTooFast, metresBetween, NOTABLE_M, paceBetween } from './geometry';
+import { lastSighting } from './links';
 import { advance, closeOdometer, newOdometer } from './pathToSteps';
 import { addStep } from './stepsToLegs';
 
@@ -43,8 +44,13 @@ export function extendPath(path, point, accepted) {
 export const closePath = (path, accepted) =>
   path.odometer ? withSteps(path, closeOdometer(path.odometer), accepted) : path;
 
-const withDoubt = (path, doubt) =>
-  doubt.metres < NOTABLE_M ? path : { ...path, doubts: [...path.doubts, doubt] };
+/** No two doubts share any time, since a switch is about the travel between two times. */
+function withDoubt(path, doubt) {
+  const from = Math.max(doubt.from, lastOf(path.doubts)?.to ?? 0);
+  return doubt.metres < NOTABLE_M
+    ? path
+    : { ...path, doubts: [...path.doubts, { ...doubt, from }] };
+}
 
 /** The jump is no part of the distance. It is a doubt if the phone could have been stuck. */
 function jumpTo(open, landing, accepted) {
@@ -70,5 +76,8 @@ export function applyVerdict(path, { cluster, verdict, doubt }, accepted) {
   if (verdict === 'false') return path;
   if (verdict === 'doubt') return withDoubt(path, doubt);
   const start = verdict === 'jumped' ? jumpTo(path, cluster.points[0], accepted) : path;
-  return cluster.points.reduce((soFar, point) => extendPath(soFar, point, accepted), start);
+  const [first, ...rest] = cluster.points;
+  const stayedUntil = start.end.length > 0 ? lastSighting(lastOf(start.end), cluster).t : 0;
+  const points = [{ ...first, stayedUntil }, ...rest];
+  return points.reduce((soFar, point) => extendPath(soFar, point, accepted), start);
 }

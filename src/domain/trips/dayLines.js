@@ -1,7 +1,7 @@
 // A shift's trips as the day went: with the stays between them, and what GPS did not see.
-import { lastOf, sum } from '../lists';
-import { metresBetween, NOTABLE_M } from '../meter';
-import { cutTo, MINUTE, overlaps } from '../time';
+import { groupRuns, lastOf, sum, sumOf } from '../lists';
+import { metresBetween, NOTABLE_M, STAY } from '../meter';
+import { cutTo, MINUTE } from '../time';
 
 /** A trip begins and ends within this of the door. */
 const SAME_PLACE_M = NOTABLE_M / 2;
@@ -59,20 +59,30 @@ export function withStays({ trips, untracked }, startAt) {
   });
 }
 
-/** The trips and the untracked spans, in order. The list has stays only between its trips. */
-export function dayLines(measurement, startAt) {
-  const trips = withStays(measurement, startAt).map((trip, i) =>
-    i === 0 ? { ...trip, stay: null } : trip,
-  );
+/** A trip takes over the stays before the folded walks that led up to it, without the brief waits. */
+function lastWithStays(trips) {
+  const stays = trips.map(({ stay }) => stay).filter((stay) => stay?.minutes * MINUTE >= STAY);
+  const stay = stays.length > 0 ? { ...lastOf(stays), minutes: sumOf(stays, 'minutes') } : null;
+  return trips.length > 1 ? { ...lastOf(trips), stay } : trips[0];
+}
+
+export const isWalkLeftOut = ({ mode, isOn }) => mode === 'foot' && !isOn;
+
+/** Lists the untracked spans and the trips, but for any that `isFolded`, with stays between them. */
+export function dayLines(measurement, startAt, isFolded) {
+  const trips = groupRuns(withStays(measurement, startAt), isFolded)
+    .map(lastWithStays)
+    .filter((trip) => !isFolded(trip))
+    .map((trip, i) => (i === 0 ? { ...trip, stay: null } : trip));
   return [...trips, ...measurement.untracked].sort((a, b) => a.from - b.from);
 }
 
 const needsALook = (line) => Boolean(line.cause || line.doubt) || line.claimed < line.hundredths;
 
-/** The lines that show before "Show more", with any that have just been `switched`. */
-export function firstLines(lines, switched) {
+/** Picks the lines that show before "Show more". */
+export function firstLines(lines, wasJustSwitched) {
   const first = lines.filter(
-    (line, i) => i < FIRST_LINES || needsALook(line) || switched.some((one) => overlaps(one, line)),
+    (line, i) => i < FIRST_LINES || needsALook(line) || wasJustSwitched(line),
   );
   return lines.length - first.length > 2 ? first : lines;
 }

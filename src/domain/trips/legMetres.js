@@ -1,4 +1,4 @@
-// How much of one of the meter's legs was made between two times.
+// Works out how much of one of the meter's legs was made between two times.
 import { sum } from '../lists';
 import { cutTo, MINUTE, startOfClockMinute } from '../time';
 
@@ -21,14 +21,16 @@ export const gapsOf = (trips) =>
 
 export const silenceOf = ({ gap, to }) => ({ from: gap.from, to });
 
-/** A silence with a stay in it is not shared out: its trip was made on one side of the time. */
-export const isUndatable = (leg, times) =>
-  leg.gap?.isTimed === false && shareWithin(silenceOf(leg), times) < 1;
+/** Nobody knows when in its silence such a trip was made, so it is never shared out. */
+export const isUndated = ({ gap }) => Boolean(gap) && !gap.isTunnel;
+
+export const isMostlyOutside = (leg, times) =>
+  isUndated(leg) && shareWithin(silenceOf(leg), times) <= 0.5;
 
 export function metresWithin(leg, times) {
-  if (isUndatable(leg, times)) return 0;
+  if (isUndated(leg)) return isMostlyOutside(leg, times) ? 0 : leg.metres;
   return leg.metres * (leg.gap ? shareWithin(silenceOf(leg), times) : shareSeenWithin(leg, times));
 }
 
-/** All the time in which the leg may have been made. */
+/** Gives all the time in which the leg may have been made. */
 export const spanOf = ({ from, to, gap }) => ({ from: Math.min(from, gap?.from ?? from), to });

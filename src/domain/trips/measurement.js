@@ -40,7 +40,7 @@ function untrackedWithin(shift, { untracked, stoppedAt }, { trips, roughSpells, 
     .sort((a, b) => a.from - b.from);
 }
 
-/** The meter's reading, with the trip that is `underWay`, if any. */
+/** Gives the meter's reading, with the trip that is `underWay`, if any. */
 function readTrips({ meter, untracked, stoppedAt, life }) {
   const reading = readMeter(meter, untracked);
   const last = lastOf(reading.trips);
@@ -61,35 +61,15 @@ function readTrips({ meter, untracked, stoppedAt, life }) {
 export function measureShift(shift, track) {
   const reading = readTrips(track);
   const tripChoices = extendOpenChoices(shift.tripChoices, reading);
-  const trips = tripsWithin(reading, measuredTimes(shift, track), [tripChoices]);
+  const trips = tripsWithin(reading, measuredTimes(shift, track), tripChoices);
+  const counted = trips.filter(({ mode }) => mode !== 'unconfirmed');
   return {
     measured: reading.measured,
     trips,
     // How far an open one reaches is not known for good until its trip has ended.
     tripChoices: tripChoices.map((choice, i) => (choice.isOpen ? shift.tripChoices[i] : choice)),
     untracked: reading.measured ? untrackedWithin(shift, track, reading) : [],
-    gpsKm:
-      sumOf(
-        trips.filter(({ mode }) => mode !== 'unconfirmed'),
-        'metres',
-      ) / 1000,
+    gpsKm: sumOf(counted, 'metres') / 1000,
     chosenKm: claimedKmOf(trips),
   };
-}
-
-/**
- * The km before `until` that are inside the times, and switched on, in all `versions` of a shift.
- */
-export function kmChosenIn(versions, track, until) {
-  const reading = readTrips(track);
-  const times = versions
-    .map((shift) => measuredTimes(shift, track))
-    .reduce(cutTo, { from: 0, to: until });
-  return claimedKmOf(
-    tripsWithin(
-      reading,
-      times,
-      versions.map((shift) => extendOpenChoices(shift.tripChoices, reading)),
-    ),
-  );
 }

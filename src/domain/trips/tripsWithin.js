@@ -11,7 +11,7 @@ import { MOST_KM } from '../limits';
 import { lastOf, sumOf } from '../lists';
 import { NOTABLE_M } from '../meter';
 import { cutTo, overlaps } from '../time';
-import { gapsOf, isUndatable, silenceOf } from './legMetres';
+import { gapsOf, isMostlyOutside, silenceOf } from './legMetres';
 import { partsWithin } from './partsWithin';
 import { isOnBy } from './tripChoices';
 
@@ -29,16 +29,14 @@ const tripOf = (parts) => ({
   start: parts[0].start,
   whole: { from: parts[0].whole.from, to: lastOf(parts).whole.to },
   isOn: parts.some(({ isOn }) => isOn),
-  ...Object.fromEntries(
-    ['metres', 'straightMetres', 'hundredths', 'claimed'].map((figure) => [
-      figure,
-      sumOf(parts, figure),
-    ]),
-  ),
+  metres: sumOf(parts, 'metres'),
+  straightMetres: sumOf(parts, 'straightMetres'),
+  hundredths: sumOf(parts, 'hundredths'),
+  claimed: sumOf(parts, 'claimed'),
   parts,
 });
 
-function unconfirmedTrip({ from, to, metres, reason }, times, switches) {
+function unconfirmedTrip({ from, to, metres, reason }, times, choices) {
   const line = {
     ...cutTo({ from, to }, times),
     whole: { from, to },
@@ -47,18 +45,13 @@ function unconfirmedTrip({ from, to, metres, reason }, times, switches) {
     metres,
     straightMetres: 0,
   };
-  return tripOf([withFigures({ ...line, isOn: switches.isOn(line) }, hundredthsOf(metres))]);
+  return tripOf([withFigures({ ...line, isOn: isOnBy(choices, line) }, hundredthsOf(metres))]);
 }
 
-/** Returns the trips in order. Travel is on only if it is by every one of `choiceLists`. */
-export function tripsWithin(reading, times, choiceLists) {
-  const edges = choiceLists.flat().flatMap(({ from, to }) => [from, to]);
-  const switches = {
-    edges: [...new Set(edges)].sort((a, b) => a - b),
-    isOn: (travel) => choiceLists.every((choices) => isOnBy(choices, travel)),
-  };
+/** Returns the trips in order. */
+export function tripsWithin(reading, times, choices) {
   const undatable = gapsOf(reading.trips)
-    .filter((leg) => isUndatable(leg, times) && leg.metres >= NOTABLE_M)
+    .filter((leg) => isMostlyOutside(leg, times) && leg.metres >= NOTABLE_M)
     .map((leg) => ({ ...silenceOf(leg), metres: leg.metres, reason: 'undated' }));
   const doubts = [...reading.doubts, ...undatable];
   const trips = [];
@@ -72,7 +65,7 @@ export function tripsWithin(reading, times, choiceLists) {
   }
 
   for (const trip of reading.trips) {
-    const parts = partsWithin(trip, times, switches);
+    const parts = partsWithin(trip, times, choices);
     const metres = sumOf(parts, 'metres');
     if (counted + metres > MOST_KM * 1000) {
       doubts.push({ ...tripOf(parts).whole, metres, reason: 'overLimit' });
@@ -86,7 +79,7 @@ export function tripsWithin(reading, times, choiceLists) {
   }
   const unconfirmed = doubts
     .filter((doubt) => overlaps(doubt, times))
-    .map((doubt) => unconfirmedTrip(doubt, times, switches));
+    .map((doubt) => unconfirmedTrip(doubt, times, choices));
   return [...trips, ...unconfirmed].sort((a, b) => a.from - b.from);
 }
 

@@ -1,35 +1,31 @@
 import { StyleSheet } from 'react-native';
 
 import { Figure } from '../../components/Figure';
-import { kmOf } from '../../components/figures';
+import { hoursOf, kmOf } from '../../components/figures';
 import { Row } from '../../components/Row';
-import { cappedText, space } from '../../constants/theme';
+import { cappedText } from '../../constants/theme';
 import { useMoney } from '../../hooks/useMoney';
 import { strings } from '../../i18n/strings';
 
-/** What Save will store. `pay` is undefined while the form has an error. */
-export function FooterFigures({ pay, isRunning }) {
+const { figures, shift: text } = strings;
+
+/** Shows what Save will store. `pay` is undefined while the form has an error. */
+export function FooterFigures({ pay }) {
   const money = useMoney();
-  const { unknown } = strings.common;
-  const look = { centred: false, variant: 'section', ...cappedText };
+  const look = (format) => ({
+    value: pay ? format(pay) : strings.common.unknown,
+    centred: false,
+    variant: 'strong',
+    ...cappedText,
+  });
+  const earningsOf = ({ cents }) => money.amount(cents);
   return (
     <Row wraps style={styles.figures}>
-      <Figure
-        {...look}
-        tone="green"
-        testID="earnings"
-        label={isRunning ? strings.shift.earningsSoFar : strings.figures.earnings}
-        value={pay ? money.amount(pay.cents) : unknown}
-      />
-      <Figure
-        {...look}
-        tone="amber"
-        testID="footer-km"
-        label={strings.figures.km}
-        value={pay ? kmOf(pay) : unknown}
-      />
+      <Figure tone="blue" testID="footer-hours" label={text.paidHours} {...look(hoursOf)} />
+      <Figure tone="amber" testID="footer-km" label={figures.km} {...look(kmOf)} />
+      <Figure tone="green" testID="earnings" label={figures.earnings} {...look(earningsOf)} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: space.md, rowGap: 0 } });
+const styles = StyleSheet.create({ figures: { justifyContent: 'space-between', rowGap: 0 } });

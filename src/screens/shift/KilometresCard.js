@@ -1,24 +1,18 @@
-import { useCallback } from 'react';
+import { useState } from 'react';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
 import { inKm } from '../../components/figures';
-import { Notice } from '../../components/Notice';
+import { NUMERIC, TextField } from '../../components/form/TextField';
+import { QuietAction } from '../../components/QuietAction';
 import { ValueRow } from '../../components/ValueRow';
-import { kmSum, kmText } from '../../domain/decimals';
-import { kmSinceTyped, typedKmOf, withKmReset, withTypedKm } from '../../domain/kmCorrections';
-import { isFarFromGps } from '../../domain/shiftKm';
+import { hasKmEdits, withKmReset, withListKm } from '../../domain/kmForm';
 import { isRunning } from '../../domain/shiftTimes';
-import { withSwitched, withWalkingSwitched } from '../../domain/trips/tripChoices';
-import { useReadShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
 import { KmField } from './KmField';
 import { TripList } from './TripList';
 
 const text = strings.shift;
-
-const isSwitched = ({ mode, claimed, hundredths }) =>
-  claimed !== (mode === 'unconfirmed' ? 0 : hundredths);
 
 function changeNote({ startAt, endAt }, shift, gpsKm) {
   const isRetimed = startAt !== shift.startAt || endAt !== shift.endAt;
@@ -26,50 +20,40 @@ function changeNote({ startAt, endAt }, shift, gpsKm) {
   return (isRetimed ? text.retimed : text.remeasured)(inKm(shift.gpsKm));
 }
 
-/** `correct(change)` applies a change of switches to the form's values. */
-export function KilometresCard({ form, shift, track, correct }) {
-  const readShiftTime = useReadShiftTime();
+export function KilometresCard({ form, shift, offers }) {
   const { values, setValues } = form;
-  const { gps, km } = form.reading;
-  const type = (figure) => setValues(withTypedKm(values, figure, readShiftTime()));
-  const switchLine = useCallback(
-    (line) => correct((now) => ({ ...now, tripChoices: withSwitched(now.tripChoices, line) })),
-    [correct],
-  );
-  const switchWalking = (isOn, walks) =>
-    correct((now) => ({
-      ...now,
-      tripChoices: withWalkingSwitched(now.tripChoices, isOn, walks),
-      leavesOutWalking: !isOn,
-    }));
-  const isTyped = values.km !== null;
-  const typed = typedKmOf(values);
-  const isSettled = typed !== undefined && !isRunning(values);
-  const since = isSettled ? kmSinceTyped(values, gps, track) : 0;
-  const hasSince = kmText(since) !== kmText(0);
-  const isReset = !isTyped && km === kmText(gps.gpsKm) && !gps.trips.some(isSwitched);
+  const { gps, listKm } = form.reading;
+  // Each request draws the field anew, which gives it the focus.
+  const [requests, setRequests] = useState(0);
+  const [hasMissed, setHasMissed] = useState(false);
+  if (!hasMissed && (requests > 0 || values.missedKm !== '')) setHasMissed(true);
+  const addMissed = () => setRequests(requests + 1);
 
   return (
     <Card title={strings.figures.km}>
       <TripList
-        {...{ gps, isTyped }}
-        km={isTyped ? typed : km}
+        {...{ gps, offers, setValues }}
         startAt={values.startAt}
         zone={shift.zone}
-        onSwitch={switchLine}
-        onSwitchWalking={switchWalking}
-      />
-      <KmField {...{ form, km }} onType={type} />
-      {hasSince && (
-        <ActionButton
-          mode="filled"
-          icon="plus"
-          label={text.addSince(inKm(since))}
-          onPress={() => type(kmSum(typed, since))}
+        onAddMissed={addMissed}
+      >
+        {!hasMissed && (gps.measured || isRunning(values)) && (
+          <QuietAction label={text.addMissed} onPress={addMissed} />
+        )}
+      </TripList>
+      {hasMissed && (
+        <TextField
+          key={requests}
+          label={text.missed}
+          hint={text.missedHint}
+          autoFocus={requests > 0}
+          {...NUMERIC}
+          {...form.field('missedKm')}
         />
       )}
-      {isSettled && !hasSince && isFarFromGps(Number(typed), gps) && (
-        <Notice text={text.farFromGps(inKm(gps.gpsKm))} />
+      <KmField form={form} />
+      {listKm && (
+        <ActionButton label={text.useList(listKm)} onPress={() => setValues(withListKm)} />
       )}
       <ValueRow
         testID="gps-km"
@@ -78,12 +62,12 @@ export function KilometresCard({ form, shift, track, correct }) {
         detail={gps.measured ? changeNote(values, shift, gps.gpsKm) : undefined}
         value={gps.measured ? inKm(gps.gpsKm) : text.notMeasured}
       />
-      {gps.measured && !isReset && (
+      {gps.measured && hasKmEdits(values) && (
         <ActionButton
           mode="text"
           icon="restore"
           label={text.resetKm}
-          onPress={() => setValues(withKmReset(values))}
+          onPress={() => setValues(withKmReset)}
         />
       )}
     </Card>

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
 import { NUMERIC, TextField } from '../../components/form/TextField';
+import { withTypedKm } from '../../domain/kmForm';
 import { isRunning } from '../../domain/shiftTimes';
 import { strings } from '../../i18n/strings';
 
-/** `km` is the figure to show, typed or not. */
-export function KmField({ form, km, onType }) {
+export function KmField({ form }) {
+  const { km } = form.reading;
   const [focused, setFocused] = useState(false);
   const field = form.field('km');
   const running = isRunning(form.values);
@@ -14,17 +15,13 @@ export function KmField({ form, km, onType }) {
   return (
     <TextField
       label={strings.shift.km}
-      hint={running && field.value !== null ? strings.shift.typedWhileRunning : undefined}
       {...NUMERIC}
       {...field}
       value={givesWay ? '' : km}
       placeholder={givesWay ? km : undefined}
-      onChange={onType}
+      onChange={(typed) => form.setValues(withTypedKm(form.values, typed))}
       onFocus={() => setFocused(true)}
-      onBlur={() => {
-        setFocused(false);
-        field.onBlur();
-      }}
+      onBlur={() => setFocused(false)}
     />
   );
 }

@@ -14,27 +14,24 @@ export function Ruled({ children }) {
   );
 }
 
-/** One line of the trip list. It is a switch where it has `onPress`. `figure` follows `label`. */
-export function ListLine({ icon, isOn, title, label, figure, caption, onPress, testID }) {
-  const Frame = onPress ? Touchable : View;
-  const control = onPress
-    ? {
-        role: 'switch',
-        'aria-checked': isOn,
-        label: [title, label, figure].join(' · '),
-        accessibilityHint: caption,
-        onPress,
-      }
-    : { accessible: true };
+/** A line of the trip list is a switch, unless it names the `action` that it leads to. */
+export function ListLine({ icon, isOn, title, label, figure, caption, action, ...props }) {
   return (
-    <Frame style={styles.line} testID={testID} {...control}>
+    <Touchable
+      role={action ? 'button' : 'switch'}
+      aria-checked={isOn}
+      label={[title, label, figure ?? action].join(' · ')}
+      accessibilityHint={caption}
+      style={styles.line}
+      {...props}
+    >
       {icon && <Icon name={icon} tone={isOn ? 'blue' : 'muted'} />}
       <Fill>
         <AppText variant="strong" tone={isOn ? 'text' : 'muted'}>
           {title}
         </AppText>
         <View style={styles.facts}>
-          {label && <AppText tone="muted">{figure ? `${label} · ` : label}</AppText>}
+          <AppText tone="muted">{figure ? `${label} · ` : label}</AppText>
           {figure && (
             <AppText variant="strong" tone={isOn ? 'amber' : 'muted'}>
               {figure}
@@ -47,8 +44,8 @@ export function ListLine({ icon, isOn, title, label, figure, caption, onPress, t
           </AppText>
         )}
       </Fill>
-      {onPress && <DrawnSwitch value={isOn} />}
-    </Frame>
+      {action ? <Icon name="plus-circle-outline" tone="blue" /> : <DrawnSwitch value={isOn} />}
+    </Touchable>
   );
 }
 

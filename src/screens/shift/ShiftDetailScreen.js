@@ -41,6 +41,7 @@ function StoredShift({ shiftId, onBack }) {
   const [isEditing, setEditing] = useState(false);
   if (query.data?.shift && !isEditing) setEditing(true);
   if (isEditing) return <ShiftEditor record={query.data} draftName={shiftId} onBack={onBack} />;
+  if (!query.data && !query.failed) return null;
   return (
     <Screen title={strings.shift.title} onBack={onBack}>
       <LoadFailure query={query} />

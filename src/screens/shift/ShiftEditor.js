@@ -8,22 +8,21 @@ import { FormFooter } from '../../components/form/FormFooter';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
+import { timesIn } from '../../components/format';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { isInside } from '../../domain/activityTimes';
 import { earlierEnds } from '../../domain/endOffers';
-import { formOfShift, payOfForm, readShiftForm } from '../../domain/shiftForm';
-import { figuresFor } from '../../domain/shiftKm';
+import { isListChangedSinceTyped } from '../../domain/kmForm';
+import { payFor } from '../../domain/pay';
+import { formOfShift, readShiftForm } from '../../domain/shiftForm';
 import { isRunning } from '../../domain/shiftTimes';
 import { startOfClockMinute } from '../../domain/time';
 import { shiftTime } from '../../domain/tracking/shiftTime';
-import { measureShift } from '../../domain/trips/measurement';
-import { useCorrection } from '../../hooks/useCorrection';
 import { useNow } from '../../hooks/useNow';
 import { useShiftDraft } from '../../hooks/useShiftDraft';
-import { useReadShiftTime } from '../../hooks/useShiftTime';
 import { strings } from '../../i18n/strings';
-import { selectActivityTypes, selectSettings } from '../../store/logSlice';
+import { selectActivityTypes, selectClients, selectSettings } from '../../store/logSlice';
 import { noticeShown, orNotify } from '../../store/noticeSlice';
 import { removeShift, saveShift } from '../../store/shiftActions';
 import { ActivitiesCard } from './ActivitiesCard';
@@ -31,6 +30,7 @@ import { FooterFigures } from './FooterFigures';
 import { KilometresCard } from './KilometresCard';
 import { RatesCard } from './RatesCard';
 import { TimeCard } from './TimeCard';
+import { WhichKmDialog } from './WhichKmDialog';
 
 const text = strings.shift;
 
@@ -43,33 +43,21 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
   // `record` follows the database, and loses its shift on delete. The form keeps its first view.
   const [opened] = useState(record);
   const shift = record.shift ?? opened.shift;
-
   const track = record.track ?? opened.track;
-  const readShiftTime = useReadShiftTime();
 
-  function read(values) {
-    const { startAt, endAt, tripChoices } = values;
-    const gps = measureShift(
-      { ...shift, startAt, endAt: endAt ?? shift.endAt, tripChoices },
-      track,
-    );
-    const { km } = figuresFor(shift, values, gps);
-    const checked = readShiftForm(values, {
-      savedStartAt: opened.shift.startAt,
-      savedNotes: opened.shift.notes,
-      shownKm: km,
-      zone: shift.zone,
-      now: shift.endAt ?? readShiftTime(),
-    });
-    return { ...checked, gps, km };
-  }
+  const [question, setQuestion] = useState(null);
+  const askWhichKm = () =>
+    new Promise((onAnswer) => setQuestion({ onAnswer })).finally(() => setQuestion(null));
 
   const form = useForm({
     // Every error here blanks the earnings, which must not happen without a word.
     isEager: true,
     initialValues: formOfShift(opened.shift, opened.activities),
-    read,
-    save: async (edits) => {
+    read: (values) =>
+      readShiftForm(values, { shift, track }, shift.endAt ?? shiftTime(track, Date.now())),
+    save: async (data) => {
+      const edits = isListChangedSinceTyped(data, shift, track) ? await askWhichKm() : data;
+      if (!edits) return false;
       await dispatch(saveShift({ opened: opened.shift, form: edits, draftName }));
       dispatch(noticeShown(text.saved));
     },
@@ -77,13 +65,17 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
   const draft = useShiftDraft(form, draftName, { shift, isNew });
   const running = isRunning(form.values);
   const { gps, km } = form.reading;
-  const correct = useCorrection(form, track);
+  const offers =
+    running || isNew
+      ? []
+      : earlierEnds(form.values, { zone: shift.zone, measurement: gps, life: track.life });
   // Trips are what a worker has to check, so they come first. The order then stays as it opened.
   const [hasTrips] = useState(gps.trips.length > 0);
-  const kilometres = <KilometresCard {...{ form, shift, track, correct }} />;
+  const kilometres = <KilometresCard {...{ form, shift, offers }} />;
   const now = useNow((time) => startOfClockMinute(shiftTime(track, time)));
   const endAt = form.values.endAt ?? shift.endAt ?? now;
-  const pay = form.data && payOfForm(form.data, { shownKm: km, payUntil: endAt, roundingMinutes });
+  const pay = form.data && payFor({ ...form.data, endAt, km: form.data.km ?? km }, roundingMinutes);
+  const client = useSelector(selectClients).find(({ id }) => id === form.values.clientId);
 
   const times = { startAt: form.values.startAt, endAt, isRunning: running };
   const outside = form.data?.activities.filter(({ at }) => !isInside(at, times)).length;
@@ -94,11 +86,12 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
 
   return (
     <Screen
-      title={isNew ? text.newTitle : running ? text.runningTitle : text.title}
+      title={isNew ? text.newTitle : (client?.name ?? strings.noClient)}
+      subtitle={timesIn(shift.zone).day(form.values.startAt)}
       onBack={onBack}
       footer={
-        <FormFooter form={form} childrenWidth={220}>
-          <FooterFigures pay={pay} isRunning={running} />
+        <FormFooter form={form} childrenWidth={210}>
+          <FooterFigures pay={pay} />
         </FormFooter>
       }
     >
@@ -106,15 +99,10 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
       {outside > 0 && <Notice text={strings.activities.someOutside(outside)} />}
       {hasTrips && kilometres}
       <TimeCard
-        {...{ now, isNew, correct }}
+        {...{ now, isNew, offers }}
         fields={Object.fromEntries(TIME_FIELDS.map((name) => [name, form.field(name)]))}
         setValues={form.setValues}
         shift={opened.shift}
-        offers={
-          running || isNew
-            ? []
-            : earlierEnds(form.values, { zone: shift.zone, measurement: gps, life: track.life })
-        }
         paidMinutes={pay?.minutes}
       />
       {!hasTrips && kilometres}
@@ -135,6 +123,7 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
           {(close) => <DeleteShiftDialog shift={shift} onConfirm={remove} onClose={close} />}
         </DeleteButton>
       )}
+      {question && <WhichKmDialog reading={form.reading} {...question} />}
       <LeaveGuard form={form} onDiscard={draft.discard} />
     </Screen>
   );

@@ -29,7 +29,7 @@ function describeOverlap(other) {
 
 /** `fields` are the form's, `shift` is as the form opened it, and `now` is by its clock. */
 export const TimeCard = memoByValue(function TimeCard(props) {
-  const { fields, setValues, correct, shift, offers, paidMinutes, now, isNew } = props;
+  const { fields, setValues, shift, offers, paidMinutes, now, isNew } = props;
   const settings = useSelector(selectSettings);
   const values = { startAt: fields.startAt.value, endAt: fields.endAt.value };
   const { zone } = shift;
@@ -47,10 +47,10 @@ export const TimeCard = memoByValue(function TimeCard(props) {
     setValues((form) => withClient(form, client, { settings, saved: shift }));
   }
   const changeStart = (startAt) =>
-    correct((form) =>
+    setValues((form) =>
       isNew ? withStartAndEndDay(form, startAt, shift) : withTimes(form, { startAt }, zone),
     );
-  const changeEnd = (endAt) => correct((form) => withTimes(form, { endAt }, zone));
+  const changeEnd = (endAt) => setValues((form) => withTimes(form, { endAt }, zone));
 
   return (
     <Card title={text.timeCard}>

@@ -1,92 +1,109 @@
-import { Big } from 'big.js';
 import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { inKm } from '../../components/figures';
-import { kmText } from '../../domain/decimals';
-import { dayLines, firstLines } from '../../domain/trips/dayLines';
-import { claimedKmOf } from '../../domain/trips/tripsWithin';
+import { QuietAction } from '../../components/QuietAction';
+import { Row } from '../../components/Row';
+import { space } from '../../constants/theme';
+import { offerBeforeOffParts } from '../../domain/endOffers';
+import { sumOf } from '../../domain/lists';
+import { withTimes } from '../../domain/shiftForm';
+import { overlaps } from '../../domain/time';
+import { dayLines, firstLines, isWalkLeftOut } from '../../domain/trips/dayLines';
+import { withSwitched, withWalkingSwitched } from '../../domain/trips/tripChoices';
 import { strings } from '../../i18n/strings';
-import { ListLine, Ruled } from './ListLine';
 import { TripRow, UntrackedRow } from './TripRow';
 
 const text = strings.trips;
 
-/** What lies between the trips that are on and the figure `km`, so that the list adds up. */
-function Difference({ km, chosenKm, isTyped }) {
-  const amount = Big(km).minus(kmText(chosenKm));
-  if (amount.eq(0)) return null;
-  const kind = amount.gt(0) ? 'added' : 'takenOff';
-  return (
-    <Ruled>
-      <ListLine
-        isOn
-        testID="difference"
-        icon={isTyped ? 'pencil-outline' : 'history'}
-        title={text.differences[isTyped ? kind : 'earlierMeter']}
-        figure={`${amount.gt(0) ? '+' : '−'}${inKm(amount.abs())}`}
-      />
-    </Ruled>
-  );
-}
+const kmOfAll = (lines) => inKm(sumOf(lines, 'hundredths') / 100);
 
-/** `km` is undefined while what is typed cannot be read. */
-export function TripList({ gps, km, isTyped, startAt, zone, onSwitch, onSwitchWalking }) {
+/** `setValues` is the form's. `children` are further actions for the row under the list. */
+export function TripList({ gps, offers, startAt, zone, setValues, onAddMissed, children }) {
   const [showsAll, setShowsAll] = useState(false);
-  // A line that showed because it was off must not vanish under the thumb that switches it on.
+  const [showsWalks, setShowsWalks] = useState(false);
+  // A line must not vanish under the thumb that has just switched it.
   const [switched, setSwitched] = useState([]);
-  const switchLine = useCallback(
+  const wasJustSwitched = (line) => switched.some((one) => overlaps(one, line));
+  const onSwitch = useCallback(
     (line) => {
       setSwitched((others) => [...others, line]);
-      onSwitch(line);
+      setValues((form) => ({ ...form, tripChoices: withSwitched(form.tripChoices, line) }));
     },
-    [onSwitch],
+    [setValues],
   );
-  const lines = dayLines(gps, startAt);
-  if (lines.length === 0) return null;
+  const onEnd = useCallback(
+    (endAt) => setValues((form) => withTimes(form, { endAt }, zone)),
+    [setValues, zone],
+  );
 
-  const shown = showsAll ? lines : firstLines(lines, switched);
   const walks = gps.trips.filter(({ mode }) => mode === 'foot');
-  const countsWalking = walks.some(({ isOn }) => isOn);
+  const leftOut = walks.filter(isWalkLeftOut);
+  const countsWalking = leftOut.length < walks.length;
+  function switchWalking() {
+    setSwitched(switched.filter(({ mode }) => mode !== 'foot'));
+    setValues((form) => ({
+      ...form,
+      tripChoices: withWalkingSwitched(form.tripChoices, !countsWalking, walks),
+      leavesOutWalking: countsWalking,
+    }));
+  }
+
+  const isFolded = (trip) => !showsWalks && isWalkLeftOut(trip) && !wasJustSwitched(trip);
+  const lines = dayLines(gps, startAt, isFolded);
+  const shown = showsAll ? lines : firstLines(lines, wasJustSwitched);
+  const more = lines.filter((line) => !shown.includes(line));
+  const lastTrip = lines.findLast((line) => line.parts);
+  if (lines.length + walks.length === 0) return children;
 
   return (
-    <>
-      {gps.trips.length > 0 && <AppText tone="muted">{text.purpose}</AppText>}
-      <View>
-        {shown.map((line) =>
-          line.cause ? (
-            <UntrackedRow key={line.cause + line.from} span={line} {...{ startAt, zone }} />
-          ) : (
-            <TripRow
-              key={line.mode + line.whole.from}
-              trip={line}
-              {...{ startAt, zone }}
-              onSwitch={switchLine}
-            />
-          ),
-        )}
-        {shown.length < lines.length && (
-          <ActionButton
-            mode="text"
-            icon="chevron-down"
-            label={text.showAll(
-              lines.length - shown.length,
-              inKm(claimedKmOf(lines.filter((line) => !shown.includes(line)))),
-            )}
+    <View>
+      {gps.trips.length > 0 && (
+        <AppText tone="muted" style={styles.purpose}>
+          {text.purpose}
+        </AppText>
+      )}
+      {shown.map((line) =>
+        line.cause ? (
+          <UntrackedRow key={line.cause + line.from} {...{ line, startAt, zone, onAddMissed }} />
+        ) : (
+          <TripRow
+            key={line.mode + line.whole.from}
+            trip={line}
+            endAt={line === lastTrip ? offerBeforeOffParts(offers, line)?.at : undefined}
+            {...{ startAt, zone, onSwitch, onEnd }}
+          />
+        ),
+      )}
+      <Row wraps style={styles.actions}>
+        {more.length > 0 && (
+          <QuietAction
+            isOpen={false}
+            label={text.showAll(more.length, kmOfAll(more))}
             onPress={() => setShowsAll(true)}
           />
         )}
-        {km !== undefined && <Difference {...{ km, isTyped }} chosenKm={gps.chosenKm} />}
-      </View>
-      {walks.length > 0 && (
-        <ActionButton
-          icon="walk"
-          label={countsWalking ? text.leaveOutWalking : text.countWalking}
-          onPress={() => onSwitchWalking(!countsWalking, walks)}
-        />
-      )}
-    </>
+        {leftOut.length > 0 && (
+          <QuietAction
+            isOpen={showsWalks}
+            label={text.walksLeftOut(leftOut.length, kmOfAll(leftOut))}
+            onPress={() => setShowsWalks(!showsWalks)}
+          />
+        )}
+        {walks.length > 0 && (
+          <QuietAction
+            label={countsWalking ? text.leaveOutWalking : text.countWalking}
+            onPress={switchWalking}
+          />
+        )}
+        {children}
+      </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  purpose: { paddingBottom: space.sm },
+  actions: { columnGap: space.lg, rowGap: 0 },
+});

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { inKm, kmOf } from '../../components/figures';
 import { timesIn } from '../../components/format';
-import { Icon } from '../../components/Icon';
 import { memoByValue } from '../../components/memoByValue';
-import { Touchable } from '../../components/Touchable';
+import { QuietAction } from '../../components/QuietAction';
 import { MODE_ICONS } from '../../constants/icons';
 import { space } from '../../constants/theme';
 import { hundredthsText } from '../../domain/decimals';
 import { NOTABLE_M } from '../../domain/meter';
+import { clockMinutesBetween } from '../../domain/time';
 import { strings } from '../../i18n/strings';
 import { ListLine, Ruled } from './ListLine';
 
@@ -19,7 +19,8 @@ const text = strings.trips;
 function timesOf({ from, to }, startAt, zone) {
   const { timeFrom } = timesIn(zone);
   const start = timeFrom(startAt, from);
-  return to === Infinity ? strings.home.since(start) : `${start}–${timeFrom(from, to)}`;
+  if (to === Infinity) return strings.home.since(start);
+  return clockMinutesBetween(from, to) > 0 ? `${start}–${timeFrom(from, to)}` : start;
 }
 
 function figureOf({ hundredths, claimed, isOn }) {
@@ -52,11 +53,13 @@ function Stay({ stay, style }) {
   );
 }
 
-/** A trip, under the stay before it. One with parts opens to show them. */
-export const TripRow = memoByValue(function TripRow({ trip, ...shared }) {
+/** Shows a trip under the stay before it. `endAt` is an end for the shift that its row offers. */
+export const TripRow = memoByValue(function TripRow({ trip, endAt, onEnd, ...shared }) {
   const [isOpen, setOpen] = useState(false);
   const { mode, parts, stay } = trip;
-  const stops = parts.slice(1).filter((part) => part.stay).length;
+  const stops = mode === 'foot' ? 0 : parts.slice(1).filter((part) => part.stay).length;
+  // A walk's pauses matter to nobody, so it opens only where its parts are switched differently.
+  const opens = mode !== 'foot' || isOpen || parts.some(({ isOn }) => isOn !== trip.isOn);
   return (
     <>
       {stay && (
@@ -72,42 +75,46 @@ export const TripRow = memoByValue(function TripRow({ trip, ...shared }) {
           label={text.modes[mode]}
           {...shared}
         />
-        {parts.length > 1 && (
-          <View style={styles.parts}>
-            <Touchable
-              aria-expanded={isOpen}
+        <View style={styles.parts}>
+          {opens && parts.length > 1 && (
+            <QuietAction
               testID="open-parts"
-              style={styles.opener}
+              isOpen={isOpen}
+              label={stops > 0 ? text.stops(stops) : text.parts(parts.length)}
               onPress={() => setOpen(!isOpen)}
-            >
-              <AppText tone="blue" style={styles.shrinks}>
-                {stops > 0 ? text.stops(stops) : text.parts(parts.length)}
-              </AppText>
-              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="blue" size={20} />
-            </Touchable>
-            {isOpen &&
-              parts.map((part, i) => (
-                <Fragment key={part.whole.from}>
-                  {i > 0 && part.stay && <Stay stay={part.stay} />}
-                  <Travel testID="part" line={part} label={text.part(i + 1)} {...shared} />
-                </Fragment>
-              ))}
-          </View>
-        )}
+            />
+          )}
+          {isOpen &&
+            parts.length > 1 &&
+            parts.map((part, i) => (
+              <Fragment key={part.whole.from}>
+                {i > 0 && part.stay && <Stay stay={part.stay} />}
+                <Travel testID="part" line={part} label={text.part(i + 1)} {...shared} />
+              </Fragment>
+            ))}
+          {endAt && (
+            <QuietAction
+              label={text.endAt(timesIn(shared.zone).timeFrom(shared.startAt, endAt))}
+              onPress={() => onEnd(endAt)}
+            />
+          )}
+        </View>
       </Ruled>
     </>
   );
 });
 
-export function UntrackedRow({ span, startAt, zone }) {
+export function UntrackedRow({ line, startAt, zone, onAddMissed }) {
   return (
     <Ruled>
       <ListLine
         testID="untracked"
         icon="crosshairs-off"
-        title={timesOf(span, startAt, zone)}
+        title={timesOf(line, startAt, zone)}
         label={text.untracked}
-        caption={text.causes[span.cause]}
+        caption={text.causes[line.cause]}
+        action={strings.shift.addMissed}
+        onPress={onAddMissed}
       />
     </Ruled>
   );
@@ -116,6 +123,4 @@ export function UntrackedRow({ span, startAt, zone }) {
 const styles = StyleSheet.create({
   stay: { paddingVertical: space.xs },
   parts: { paddingLeft: space.xl + space.xs },
-  opener: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: -space.sm },
-  shrinks: { flexShrink: 1 },
 });

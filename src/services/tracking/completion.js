@@ -1,6 +1,6 @@
 // The two writes that end a shift: its end, when the worker confirms, and then its completion.
 // Each belongs inside a transaction, and does nothing where it has been made already.
-import { endedAt } from '../../domain/endedShift';
+import { stoppedTrack } from '../../domain/endedShift';
 import { lastOf } from '../../domain/lists';
 import { isRunning } from '../../domain/shiftTimes';
 import { reasonToAskForEnd } from '../../domain/stopQuestion';
@@ -8,9 +8,7 @@ import { afterAnswer } from '../../domain/tracking/signOfLife';
 import { readActive, saveRecord } from './activeTrack';
 import { passedSince, withCurrentFixes } from './recording';
 
-/**
- * Returns the `{ shift, track }` as saved, with the reason to `askForEnd` where it has no end yet.
- */
+/** Returns the `{ shift, track }` as saved, with the reason to `askForEnd` where it has no end yet. */
 export async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const record = await readActive(db);
   if (record?.shift.id !== shiftId || !isRunning(record.shift)) return null;
@@ -18,8 +16,8 @@ export async function saveEnd(db, { shiftId, at, pickedEnd }) {
   const askForEnd = pickedEnd === undefined && reasonToAskForEnd(shift, track, at);
   if (askForEnd) return { askForEnd, ...(await saveRecord(db, record)) };
   const endAt = pickedEnd ?? Math.max(at, shift.startAt + 1);
-  const ended = endedAt(record, endAt, Date.now());
-  return saveRecord(db, { ...record, track: ended.track }, { ...ended.changes, updatedAt: at });
+  const stopped = { ...record, track: stoppedTrack(track, endAt, Date.now()) };
+  return saveRecord(db, stopped, { endAt, updatedAt: at });
 }
 
 export async function saveCompletion(db) {
