@@ -217,3 +217,19 @@ test.each([
     expectNear(measure(day.fixes).metres, 8000);
   }
 });
+
+test.each([
+  [3000, 6],
+  [900, 3],
+])(
+  'a phone that is %d m out for its first %d minutes bills only the later drive',
+  (off, minutes) => {
+    for (const day of phones((t) =>
+      placed(t, off, minutes)
+        .stay(30 * MIN, INDOORS)
+        .drive(5000),
+    )) {
+      expectNear(measure(day.fixes).metres, 5000);
+    }
+  },
+);

@@ -67,3 +67,11 @@ test('ten hours of town traffic leave a small meter', () => {
     30_000,
   );
 });
+
+test('a minute’s drop-off up a driveway always cuts the trip', () => {
+  for (let seed = 1; seed <= 40; seed++) {
+    const day = trace({ seed, noise: 0.66 }).drive(6000, { heading: NORTH });
+    day.drive(40, { heading: EAST, kmh: 10 }).stay(62).drive(40, { heading: 270, kmh: 10 });
+    expect(kmOfParts(day.drive(9000, { heading: 180 }))).toEqual([[6, 9]]);
+  }
+});

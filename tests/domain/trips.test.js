@@ -36,9 +36,14 @@ test.each([
     (t) => t.drive(3000).walk(500).walk(500, { heading: SOUTH }).drive(3000),
   ],
   [
-    'nor is a walk to the station',
-    ['vehicle', 'foot', 'vehicle'],
+    'slow going that leads on to another drive is, at any pace',
+    ['vehicle'],
     (t) => t.drive(3000).walk(900, { heading: EAST }).drive(9000),
+  ],
+  [
+    'unless it ends in a stay',
+    ['vehicle', 'foot', 'vehicle'],
+    (t) => t.drive(3000).walk(900, { heading: EAST }).stay(STAY).drive(9000),
   ],
   [
     'a silent trip is a vehicle’s',
@@ -71,6 +76,15 @@ test.each([
     'so is a jam at a walker’s mean pace',
     ['vehicle'],
     (t) => hops(t.drive(2000), 30, 60, 35).drive(2000),
+  ],
+  [
+    'and a kilometre of queue in 25 m hops',
+    ['vehicle'],
+    (t) =>
+      t
+        .drive(2000)
+        .repeat(40, () => t.drive(25, { ...north, kmh: 10 }).stay(10))
+        .drive(2000),
   ],
   ['and a queue out of a car park', ['vehicle'], (t) => hops(t, 5, 85, 45).drive(3000)],
   [
@@ -118,4 +132,18 @@ test('a very slow walk is a walk, with a dash in it or a drive after it', () => 
     .walk(600, slowly)
     .drive(2000);
   expect(measure(fixes).trips.map(({ mode }) => mode)).toEqual(['foot', 'foot', 'vehicle']);
+});
+
+describe.each([260, 800])('creeping for %d m through a car park', (metres) => {
+  const creep = (t) => t.drive(metres, { ...north, kmh: 9 });
+  test.each([
+    ['after the walk to the car', (t) => creep(t.walk(400, west).stay(80)).drive(4000)],
+    ['before the walk from it', (t) => creep(t.drive(4000)).stay(80).walk(400, west)],
+  ])('%s is part of the drive, and the walk is not', (_, draw) => {
+    for (const [seed, every] of [1, 1, 5, 5].entries()) {
+      const { trips } = measure(draw(trace({ seed, every }).stay(STAY)).stay(STAY).fixes);
+      const walks = trips.filter(({ mode }) => mode === 'foot');
+      expect(walks).toMatchObject([{ metres: expect.closeTo(400, -2) }]);
+    }
+  });
 });

@@ -46,6 +46,12 @@ describe.each(PLATFORMS)('on %s a shift says when it was not tracked', (os) => {
     await expectLines(phone, /^09:00–09:0[12].*too rough/, /^09:07–09:0[89].*too rough/);
   });
 
+  test('rough fixes for a whole drive', async () => {
+    const { phone, go } = await onShift({ os });
+    await go((route) => route.drive(9000, { ...ROUGH, accuracy: 65 }));
+    await expectLines(phone, /^09:00–09:0[89].*GPS was too rough while you moved/);
+  });
+
   test('a position that froze at speed, which the chip says at the time', async () => {
     const { phone, go } = await onShift({ os });
     await go((route) => route.drive(2000).drive(8000, route.stuck()));

@@ -11,9 +11,10 @@ const HALT_S = 55;
  */
 export function momentumAfter(before, { start, end }) {
   const [pace, seconds] = [paceBetween(start, end), secondsBetween(start, end)];
+  const earlier = before?.pace ?? 0;
   const momentum = {
     // One creeping step must not make the halt after it look like going on.
-    pace: Math.max(pace, (before?.pace ?? 0) / PACE_RATIO),
+    pace: Math.max(pace, earlier < FAST_MPS ? (pace + earlier) / 2 : earlier / PACE_RATIO),
     hides: pace < FAST_MPS ? 0 : Math.min(seconds, HALT_S / 2),
   };
   if (!before) return { isAfterHalt: seconds >= HALT_S, momentum };
@@ -29,5 +30,8 @@ export function momentumAfter(before, { start, end }) {
   const isAfterHalt = lost >= HALT_S - before.hides;
   // Noise can split a halt over several short steps.
   const mayBeHalting = !isAfterHalt && lost > taken / 2 && metres < 2 * noise;
-  return { isAfterHalt, momentum: mayBeHalting ? { ...before, since } : momentum };
+  if (mayBeHalting) return { isAfterHalt, momentum: { ...before, since } };
+  // The car may have crept up to its halt, which then began within this step.
+  const isSlowing = !isAfterHalt && pace < momentum.pace;
+  return { isAfterHalt, momentum: isSlowing ? { ...momentum, since: start } : momentum };
 }

@@ -3,12 +3,12 @@
 import { groupRuns, lastOf, sumOf } from '../lists';
 import { MINUTE } from '../time';
 import { metresBetween, NOTABLE_M } from './geometry';
-import { endBurst, isWalkingPace, paceOf, touches } from './stepsToLegs';
+import { endBurst, isBrisk, touches } from './stepsToLegs';
 
 /** This much slow going at either end of a drive is parking, and between two it is traffic. */
 const PARKING_M = 240;
-/** Slow going is a queue if this share of it was fast, by the number of drives that it adjoins. */
-const QUEUE_SHARE = [0.6, 0.5, 0.15];
+/** Slow going is a queue if this share of it was faster than anyone walks. */
+const QUEUE_SHARE = 0.6;
 
 /** A stretch is legs in a row that are all fast or all slow, with no stay between them. */
 const stretchOf = (legs) => ({
@@ -21,26 +21,20 @@ const stretchOf = (legs) => ({
   legs,
 });
 
-/** A way with a corner in it goes on. One round three sides of a block does not. */
-const goesOn = ({ start, end, metres }) => metresBetween(start, end) > 0.6 * metres;
-
-/** The vehicle stood for a stay's length, while the worker walked about and came back to it. */
-const isPopIn = (before, slow, after) => !touches(before, after) && !goesOn(slow);
+/** A way with a corner in it goes on. One round three sides of a block comes back. */
+const comesBack = ({ start, end, metres }) => metresBetween(start, end) <= 0.6 * metres;
 
 function isDriven(stretch, before, after) {
-  if (stretch.isFast) return true;
-  const drives = Number(touches(before, stretch)) + Number(touches(stretch, after));
-  const isBetween = drives === 2;
   // Creeping is what a queue and a frail walker both do, so it says less than a walker's pace.
   const share = stretch.fast / Math.max(stretch.fast + stretch.slow, stretch.metres / 2);
-  if (isBetween && isPopIn(before, stretch, after)) return share >= QUEUE_SHARE[0];
-  if (share >= QUEUE_SHARE[drives]) return true;
-  if (isBetween)
-    return stretch.slow < PARKING_M || (goesOn(stretch) && !isWalkingPace(paceOf(stretch)));
+  if (stretch.isFast || share >= QUEUE_SHARE) return true;
+  const [followsDrive, leadsToDrive] = [touches(before, stretch), touches(stretch, after)];
+  if (followsDrive && leadsToDrive)
+    return !comesBack(stretch) || (touches(before, after) && stretch.slow < PARKING_M);
   // Slow going that follows a silence is the way out of a station or a basement, on foot.
   const isWayOut =
-    touches(before, stretch) && before.legs.some(({ gap, to }) => gap && before.to - to < MINUTE);
-  return drives > 0 && !isWayOut && stretch.metres < PARKING_M;
+    followsDrive && before.legs.some(({ gap, to }) => gap && before.to - to < MINUTE);
+  return (followsDrive || leadsToDrive) && !isWayOut && stretch.metres < PARKING_M;
 }
 
 const isLongGap = ({ gap, metres }) => Boolean(gap) && metres >= NOTABLE_M;
@@ -55,9 +49,15 @@ function withNeighbours(leg, i, legs) {
     : { ...leg, isFast: leg.isFast || legs[i + 1].isFast };
 }
 
+/** A drive takes in the legs beside it, however slow, for as long as they outpace a walker. */
+const withDrivesWidened = (legs) =>
+  groupRuns(legs, (a, b) => touches(a, b) && isBrisk(a) && isBrisk(b)).flatMap((run) =>
+    run.some(({ isFast }) => isFast) ? run.map((leg) => ({ ...leg, isFast: true })) : run,
+  );
+
 export function tripsOf(legs) {
   const stretches = groupRuns(
-    endBurst(legs).map(withNeighbours),
+    withDrivesWidened(endBurst(legs).map(withNeighbours)),
     (a, b) => touches(a, b) && a.isFast === b.isFast,
   )
     .map(stretchOf)

@@ -1,5 +1,5 @@
 // Judges whether the worker could have got from the end of one cluster to the start of another.
-import { lastOf } from '../lists';
+import { lastOf, sum } from '../lists';
 import {
   driftMetres,
   isElsewhere,
@@ -90,12 +90,14 @@ function isGlimpsedOnTheWay(left, cluster, reached) {
   );
 }
 
-/** The time in which the phone claimed no place at all, counting only true silences. */
-function silentSeconds(since, skipped, reachedAt) {
-  const ends = [since, ...skipped.map(({ until }) => until)];
-  return [...skipped.map(({ points }) => points[0].t), reachedAt]
-    .map((start, i) => (start - Math.max(since, ends[i])) / 1000)
-    .reduce((sum, seconds) => sum + (seconds > SILENCE_S ? seconds : 0), 0);
+/** Adds up the silences between `clusters` from which the phone came out somewhere else. */
+function silentSeconds(clusters) {
+  const silences = clusters.slice(1).map(({ points: [next] }, i) => {
+    const { points, until } = clusters[i];
+    const seconds = (next.t - Math.max(clusters[0].until, until)) / 1000;
+    return seconds > SILENCE_S && isElsewhere(lastOf(points), next) ? seconds : 0;
+  });
+  return sum(silences);
 }
 
 /**
@@ -106,12 +108,18 @@ function silentSeconds(since, skipped, reachedAt) {
 export function isPossible(from, to, skipped) {
   const [left, reached] = [lastOf(from.points), to.points[0]];
   if (!isElsewhere(left, reached)) return true;
+  // The place that a drive is seen to leave from is true, so any earlier one must lead there.
+  const mayBeOrigin = (place) =>
+    secondsAt(place) >= WAKING_S &&
+    metresBetween(place.points[0], reached) < metresBetween(left, reached);
+  const origin = travels(to) && !from.isTrusted ? skipped.findLastIndex(mayBeOrigin) : -1;
+  if (origin >= 0) return isPossible(from, skipped[origin], skipped.slice(0, origin));
   const pace = paceOfLink(from, to);
   if (pace >= MOVING_MPS) return isPossibleOnTheMove(from, to, pace);
   const between = [...(from.dropped ?? []), ...skipped];
   if (between.length === 1 && isGlimpsedOnTheWay(left, between[0], reached)) return true;
   const [since, misplaced] = travels(to) ? [left, []] : [lastSighting(left, to), between];
-  const unseen = silentSeconds(since.t, misplaced, reached.t);
+  const unseen = silentSeconds([{ points: [left], until: since.t }, ...misplaced, to]);
   return metresBetween(left, reached) <= DOOR_TO_DOOR_MPS * (unseen - DOOR_TO_DOOR_S);
 }
 

@@ -16,19 +16,22 @@ import { TOWN_MPS } from './links';
 /** The mean pace of a walk, with its short waits. */
 const WALK_MPS = { least: 0.85, most: 1.8 };
 /** A walker's position can leap this far at a vehicle's pace. */
-export const DRIVE_M = 200;
+const DRIVE_M = 200;
 /** A longer pause ends a trip. Red lights and pick-ups are shorter. */
 export const STAY = 4.5 * MINUTE;
-/** A still phone's last sighting is old, so setting off is dated from the first point on the way. */
-const FIRST_STEP = 5 * SECOND;
 /** A longer gap at a walking pace is as likely to be a drive and a stay. */
 const SILENT_WALK_M = 1000;
 
-export const paceOf = ({ metres, from, to }) => (metres * SECOND) / (to - from);
-export const isWalkingPace = (pace) => pace >= WALK_MPS.least && pace <= WALK_MPS.most;
+const paceOf = ({ metres, from, to }) => (metres * SECOND) / (to - from);
+/** Noise can put a walk this far ahead of the fastest walker. */
+const WALK_LEAD_M = 50;
+
+export const isBrisk = ({ isFast, gap, metres, from, to }) =>
+  isFast || (!gap && paceOf({ metres: metres - WALK_LEAD_M, from, to }) > WALK_MPS.most);
+const isWalkingPace = (pace) => pace >= WALK_MPS.least && pace <= WALK_MPS.most;
 export const touches = (a, b) => Boolean(a && b) && b.from - a.to < STAY;
 
-/** To the metre, which keeps a stored meter small. */
+/** Places are kept to the metre, which keeps a stored meter small. */
 const placeOf = ({ lat, lon }) => ({ lat: Number(lat.toFixed(5)), lon: Number(lon.toFixed(5)) });
 const minuteOf = (time) => Math.floor(time / MINUTE);
 
@@ -41,7 +44,7 @@ function spreadOverMinutes(metres, from, to) {
   return byMinute;
 }
 
-/** Whatever the error of its two ends, and any wait between them. */
+/** This holds whatever the error of the two ends, and whatever wait lay between them. */
 const isFasterThanWalking = (a, b) =>
   metresBetween(a, b) - (a.accuracy + b.accuracy) / 2 > WALK_MPS.most * secondsBetween(a, b);
 
@@ -57,9 +60,7 @@ function legOf(step, last) {
   const hasWait = isSilent ? hasStay : isSettingOff || isAfterHalt;
   // An unseen drive is taken to be at town speed, and the rest of its time to be a wait.
   const needed = (metres * SECOND) / (isFast || !isSilent ? TOWN_MPS : WALK_MPS.most);
-  const from = hasWait
-    ? Math.max(setOffAt, end.t - Math.max(FIRST_STEP, Math.round(needed)))
-    : setOffAt;
+  const from = hasWait ? Math.max(setOffAt, end.t - Math.round(needed)) : setOffAt;
   const seemsDriven = isFasterThanWalking(start, end);
   // A still phone is seen more often than its sightings are saved.
   const silentFrom = end.previousAt + (isSettingOff ? SIGHTING_S * SECOND : 0);

@@ -62,13 +62,14 @@ export function measureShift(shift, track) {
   const reading = readTrips(track);
   const tripChoices = extendOpenChoices(shift.tripChoices, reading);
   const trips = tripsWithin(reading, measuredTimes(shift, track), tripChoices);
+  const hadFixes = reading.measured || reading.roughSpells.length > 0;
   const counted = trips.filter(({ mode }) => mode !== 'unconfirmed');
   return {
     measured: reading.measured,
     trips,
     // How far an open one reaches is not known for good until its trip has ended.
     tripChoices: tripChoices.map((choice, i) => (choice.isOpen ? shift.tripChoices[i] : choice)),
-    untracked: reading.measured ? untrackedWithin(shift, track, reading) : [],
+    untracked: hadFixes ? untrackedWithin(shift, track, reading) : [],
     gpsKm: sumOf(counted, 'metres') / 1000,
     chosenKm: claimedKmOf(trips),
   };
