@@ -1,78 +1,62 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MODE_ICONS } from '../constants/icons';
 import { space } from '../constants/theme';
+import { payFor } from '../domain/pay';
 import { strings } from '../i18n/strings';
 import { AppText } from './AppText';
-import { kmOf } from './figures';
+import { hoursAndKmOf } from './figures';
 import { timesIn } from './format';
-import { Icon } from './Icon';
-import { Fill } from './Row';
+import { QuietAction } from './QuietAction';
 import { Touchable } from './Touchable';
 
 const { ending } = strings;
 
-const ICONS = {
-  lastActivity: 'clipboard-check-outline',
-  lastSign: 'crosshairs-off',
-  oldClock: 'history',
-  phoneClock: 'clock-outline',
-};
-
-function Offer({ offer, time, onPress }) {
-  const { reason, mode, hundredths, leftOutside } = offer;
-  const words =
-    reason === 'setOff'
-      ? ending.setOff(offer, kmOf({ kmHundredths: hundredths }))
-      : ending.offers[reason];
+function Offer({ offer: { at, reason, stay, leftOutside }, shift, rounding, kmAt, onPick }) {
+  const [pay] = useState(() => payFor({ ...shift, endAt: at, km: kmAt(at) }, rounding));
+  const title = `${timesIn(shift.zone).timeFrom(shift.startAt, at)} · ${hoursAndKmOf(pay)}`;
+  const words = stay ? ending.after(stay) : ending.offers[reason];
   const warning = leftOutside > 0 ? ending.leavesOutside(leftOutside) : undefined;
   const borderColor = useTheme().palette.divider;
   return (
     <Touchable
       testID="end-offer"
-      label={`${time} · ${words}`}
+      label={`${title} · ${words}`}
       accessibilityHint={warning}
       style={[styles.offer, { borderColor }]}
-      onPress={onPress}
+      onPress={() => onPick(at)}
     >
-      <Icon name={MODE_ICONS[mode] ?? ICONS[reason]} tone="blue" />
-      <Fill>
-        <AppText variant="strong">{time}</AppText>
-        <AppText tone="muted">{words}</AppText>
-        {warning && (
-          <AppText variant="caption" tone="amber">
-            {warning}
-          </AppText>
-        )}
-      </Fill>
-      <Icon name="chevron-right" />
+      <AppText variant="strong" tone="blue">
+        {title}
+      </AppText>
+      <AppText variant="caption" tone={warning ? 'amber' : 'muted'}>
+        {warning ? `${words} · ${warning}` : words}
+      </AppText>
     </Touchable>
   );
 }
 
-/** A time that is not on the day of `now` shows its day. */
-export function EndOffers({ offers, zone, now, onPick }) {
+/** Each offer shows the hours that `shift` would be paid under `rounding`, and `kmAt` its end. */
+export function EndOffers({ offers, ...shared }) {
+  const [showsHalts, setShowsHalts] = useState(false);
+  const halts = offers.filter(({ isFolded }) => isFolded);
+  const rowOf = (offer) => <Offer key={offer.at} offer={offer} {...shared} />;
   return (
     <View>
-      {offers.map((offer) => (
-        <Offer
-          key={offer.at}
-          offer={offer}
-          time={timesIn(zone).timeFrom(now, offer.at)}
-          onPress={() => onPick(offer.at)}
+      {offers.filter(({ isFolded }) => !isFolded).map(rowOf)}
+      {halts.length > 0 && (
+        <QuietAction
+          isOpen={showsHalts}
+          label={strings.trips.stops(halts.length)}
+          onPress={() => setShowsHalts(!showsHalts)}
         />
-      ))}
+      )}
+      {showsHalts && halts.map(rowOf)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xs,
-    paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  offer: { paddingVertical: space.sm, borderTopWidth: StyleSheet.hairlineWidth },
 });

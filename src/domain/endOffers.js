@@ -10,22 +10,29 @@ import { measureShift } from './trips/measurement';
 import { SLIVER_M } from './trips/tripChoices';
 import { wallOf } from './zones';
 
-/** Each has the `stay` before it, and the `mode` and `hundredths` of the travel up to the next. */
-const departuresIn = (measurement, startAt) =>
-  withStays(measurement, startAt).flatMap(({ parts }) => {
-    const moves = groupRuns(parts, (_, next) => next.setOffAt === undefined);
-    // A few steps to the car, or a shuffle in a queue, belong to the departure after them.
-    return groupRuns(moves, (move) => sumOf(move, 'metres') < SLIVER_M).map((some) => ({
-      at: lastOf(some)[0].setOffAt,
-      until: lastOf(lastOf(some)).to,
-      reason: 'setOff',
-      stay: some[0][0].stay,
-      mode: parts[0].mode,
-      hundredths: sumOf(some.flat(), 'hundredths'),
-    }));
-  });
+/** The wait between a longer walk and a drive may be where the shift ended. */
+const WALK_TO_CAR_M = 1000;
 
-/** One for each day, so that a tap on the morning after does not hide the true one. */
+/** A few steps, a shuffle in a queue or the walk to the car are one departure with what follows. */
+const leadsInto = (move, [next]) =>
+  next.stay.isHalt &&
+  sumOf(move, 'metres') <
+    (lastOf(move).mode === 'foot' && next.mode === 'vehicle' ? WALK_TO_CAR_M : SLIVER_M);
+
+/** Each departure has the `stay` that it ends, and the time `until` which its travel lasted. */
+function departuresIn(measurement, startAt) {
+  const parts = withStays(measurement, startAt).flatMap((trip) => trip.parts);
+  const moves = groupRuns(parts, (_, next) => !next.setOffAt && next.stay.isHalt);
+  const seen = moves.filter(([first]) => first.setOffAt);
+  return groupRuns(seen, leadsInto).map((some) => {
+    const [[{ stay }]] = some;
+    const [{ setOffAt }] = some.find((move) => sumOf(move, 'metres') >= SLIVER_M) ?? some[0];
+    const isFolded = stay.isHalt && !stay.isAtStart && !stay.isTurn;
+    return { at: setOffAt, until: lastOf(lastOf(some)).to, stay, isFolded };
+  });
+}
+
+/** Each day has one, so that a tap on the morning after does not hide the true one. */
 const lastActivitiesOf = (times, zone) =>
   groupRuns(times, (a, b) => dayOf(wallOf(a, zone)) === dayOf(wallOf(b, zone))).map((day) => ({
     at: lastOf(day),
@@ -43,8 +50,8 @@ export const activitiesAfter = (activities, endAt) =>
   activities.filter(({ at }) => clockMinutesBetween(endAt, at) > 0).length;
 
 /**
- * Returns `{ at, reason, leftOutside }`, latest first and none after `until`. `leftOutside` counts
- * the activities after it. `presents` are further offers, for a clock that was changed.
+ * Returns `{ at, leftOutside }` with a `reason` or a `stay`, latest first and none after `until`.
+ * `leftOutside` counts the activities after it. `presents` are offers for a clock that was changed.
  */
 export function endOffers(
   { startAt, zone },
@@ -59,13 +66,13 @@ export function endOffers(
     ...lastActivitiesOf(times, zone),
     ...lastSignsOf(life, times),
   ]
+    .sort((a, b) => Boolean(a.isFolded) - Boolean(b.isFolded))
     .filter(isPossible)
     .filter(({ at }, i, all) => all.findIndex((one) => !clockMinutesBetween(one.at, at)) === i)
     .map((offer) => ({ ...offer, leftOutside: activitiesAfter(activities, offer.at) }))
     .sort((a, b) => b.at - a.at);
 }
 
-/** For a running shift. */
 export function endsUpToNow({ shift, track, activities }, phoneTime) {
   const now = shiftTime(track, phoneTime);
   const presents =
@@ -84,7 +91,6 @@ export function endsUpToNow({ shift, track, activities }, phoneTime) {
   });
 }
 
-/** For a shift's form. */
 export const earlierEnds = ({ startAt, endAt, activities }, { zone, measurement, life }) =>
   endOffers(
     { startAt, zone },

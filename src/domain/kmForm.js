@@ -45,3 +45,6 @@ export function isListChangedSinceTyped(values, shift, track) {
   const rivalOf = (list) => readKm({ ...values, ...list }, { ...shift, endAt: null }, track).listKm;
   return values.km !== null && ![undefined, rivalOf(values.typedOver)].includes(rivalOf(values));
 }
+
+export const kmIfEndingAt = (endAt, values, { shift, track }) =>
+  kmField.safeParse(values.km).data ?? readKm({ ...values, endAt, km: null }, shift, track).km;

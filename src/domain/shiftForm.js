@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import { strings } from '../i18n/strings';
 import { placeInside } from './activityTimes';
 import { dayOf } from './calendar';
 import { rateText } from './decimals';
@@ -8,8 +7,8 @@ import { breakField, kmField, missedKmField, rateField, readForm, textField } fr
 import { listValuesOf, readKm } from './kmForm';
 import { MOST_NOTES } from './limits';
 import { ratesFor } from './pay';
-import { endError, isRunning, runningStartError } from './shiftTimes';
-import { clockMinutesBetween, DAY } from './time';
+import { breakError, endError, isRunning, runningStartError } from './shiftTimes';
+import { DAY } from './time';
 import { wallOf, withWall } from './zones';
 
 const FIGURES = z.object({
@@ -112,9 +111,9 @@ function timeErrors(values, saved, now) {
     ? { startAt: startAt !== saved.startAt && runningStartError(startAt, now) }
     : { endAt: endError(startAt, endAt, saved.zone) };
   if (errors.startAt || errors.endAt) return errors;
-  const length = Math.max(0, clockMinutesBetween(startAt, endAt ?? now));
   const breakMinutes = breakField.safeParse(values.breakMinutes).data;
-  return breakMinutes > length ? { breakMinutes: strings.errors.breakTooLong(length) } : {};
+  const error = breakError({ startAt, endAt: endAt ?? now, breakMinutes });
+  return error && { breakMinutes: error };
 }
 
 /** Also returns what `readKm` does. In `data`, `km` is null unless a total was typed. */

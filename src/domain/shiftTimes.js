@@ -46,9 +46,16 @@ export function doubtAboutTimes({ startAt, endAt }, now) {
   return now - startAt > OLD ? 'old' : null;
 }
 
-/** Reads the answer to "When did the shift end?". A clock that was changed has no say in it. */
-export function readEndForm({ endAt }, { startAt, zone }, now, reason) {
-  const inFuture = endAt > now && reason !== 'clockChanged';
-  const message = endError(startAt, endAt, zone) ?? (inFuture && errors.endInFuture);
+export function breakError({ startAt, endAt, breakMinutes }) {
+  const length = Math.max(0, clockMinutesBetween(startAt, endAt));
+  return breakMinutes > length ? errors.breakTooLong(length) : undefined;
+}
+
+/** Reads the answer to "When did the shift end?", which cannot be after `latest`. */
+export function readEndForm({ endAt }, shift, latest) {
+  const message =
+    endError(shift.startAt, endAt, shift.zone) ??
+    breakError({ ...shift, endAt }) ??
+    (endAt > latest && errors.endInFuture);
   return message ? { errors: { endAt: message } } : { errors: {}, data: { endAt } };
 }

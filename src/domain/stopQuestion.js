@@ -29,7 +29,7 @@ export function reasonToAskForEnd({ startAt }, track, phoneTime) {
   return now !== phoneTime || now < startAt ? 'clockChanged' : null;
 }
 
-/** "confirm", or the reason for asking when the shift ended. */
-export const stopQuestion = (shift, track, phoneTime) =>
+/** Returns "confirm", or why to ask for the end. The worker vouched for the shift at `vouchedAt`. */
+export const stopQuestion = (shift, track, phoneTime, vouchedAt = shift.startAt) =>
   reasonToAskForEnd(shift, track, phoneTime) ??
-  (mayBeForgotten(shift, phoneTime) ? 'long' : 'confirm');
+  (mayBeForgotten({ ...shift, startAt: vouchedAt }, phoneTime) ? 'long' : 'confirm');

@@ -7,9 +7,9 @@ import { selectLiveTrack } from '../store/liveSlice';
 import { stop } from '../store/shiftActions';
 
 /**
- * The steps of Stop. `question` is null, "confirm", or the reason for asking when the shift ended.
- * `pickedEnd` is an offer that awaits confirming, and `isPicking` is set once the worker has chosen
- * to give the end themselves.
+ * Runs the steps of Stop. `question` is null, "confirm", or the reason for asking when the shift
+ * ended. The answer that awaits confirming is a `pickedEnd`, or "now" as `vouchedAt` a moment, or
+ * one that the worker `isPicking` themselves.
  */
 export function useStopping(shift, onStopped) {
   const dispatch = useDispatch();
@@ -18,11 +18,7 @@ export function useStopping(shift, onStopped) {
   const [asked, setAsked] = useState(null);
   const [busyWith, setBusyWith] = useState(null);
   // A question left open when its shift ended must not greet the next one.
-  const {
-    question = null,
-    pickedEnd,
-    isPicking,
-  } = shift && asked?.shiftId === shift.id ? asked : {};
+  const step = shift && asked?.shiftId === shift.id ? asked : { question: null };
   const ask = (next, more) => setAsked({ shiftId: shift.id, question: next, ...more });
 
   // By way of an effect, so that `onStopped` knows what the worker is doing after the wait.
@@ -41,20 +37,12 @@ export function useStopping(shift, onStopped) {
     if (isSaved) setStoppedId(shift.id);
   }
 
+  const questionNow = () =>
+    stopQuestion(shift, selectLiveTrack(store.getState()), Date.now(), step.vouchedAt);
   // A shift that has its end already was confirmed, but could not be saved.
-  const begin = () =>
-    isRunning(shift) && unsavedEnd === null
-      ? ask(stopQuestion(shift, selectLiveTrack(store.getState()), Date.now()))
-      : stopAt();
+  const begin = () => (isRunning(shift) && unsavedEnd === null ? ask(questionNow()) : stopAt());
+  // The confirmation may have been left open for hours.
+  const confirm = () => (questionNow() === 'confirm' ? stopAt() : ask(questionNow()));
 
-  return {
-    question,
-    pickedEnd,
-    isPicking,
-    busy: busyWith === shift?.id,
-    unsavedEnd,
-    ask,
-    begin,
-    stopAt,
-  };
+  return { ...step, busy: busyWith === shift?.id, unsavedEnd, ask, begin, confirm, stopAt };
 }

@@ -5,8 +5,10 @@ function hoursAndMinutes(minutes) {
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 
-const stay = ({ minutes, isHalt, isAtStart }) =>
-  `${isHalt ? 'Stopped' : 'Stayed'} ${hoursAndMinutes(minutes)}${isAtStart ? ', where the shift began' : ''}`;
+function place({ isAtStart, isTurn }) {
+  if (isAtStart) return ' where the shift began';
+  return isTurn ? ' where the vehicle turned back' : '';
+}
 
 const activityCount = (number) => (number === 1 ? '1 activity' : `${number} activities`);
 
@@ -239,8 +241,8 @@ export const strings = {
       lastSign: 'The last sign before tracking went quiet',
       lastActivity: 'Your last activity of the day',
     },
-    setOff: (offer, km) =>
-      `${offer.stay ? `${stay(offer.stay)}, then set` : 'Set'} off ${offer.mode === 'foot' ? 'on foot' : 'in a vehicle'} for ${km}`,
+    after: (stay) =>
+      `After ${stay.minutes > 0 ? hoursAndMinutes(stay.minutes) : 'a stop'}${place(stay)}`,
     leavesOutside: (number) => `Leaves ${activityCount(number)} outside`,
     confirmPicked: (end) => `End this shift on ${end}?`,
     pick: 'Pick the end time',
@@ -322,7 +324,8 @@ export const strings = {
     purpose: 'Switch off what you do not claim.',
     modes: { vehicle: 'Vehicle', foot: 'On foot', unconfirmed: 'Unconfirmed' },
     straight: (km) => `${km} as a straight line`,
-    stay,
+    stay: (stay) =>
+      `${stay.isHalt ? 'Stopped' : 'Stayed'} ${hoursAndMinutes(stay.minutes)}${place(stay)}`,
     stops: (number) => `${counted(number, 'stop')} on the way`,
     parts: (number) => counted(number, 'part'),
     part: (number) => `Part ${number}`,

@@ -53,6 +53,7 @@ test('a fortnight with the usual slips ends in the right timesheet', async ({ wo
     await work('17T22:00', '18T06:00');
     await worker.tap('Stop shift');
     await worker.tap(/^Stop now/);
+    await worker.confirm('Stop');
     await expect(worker.field('End time')).toBeVisible();
     await expect(worker.part('paid-hours')).toContainText('8.00 h');
     await worker.save();

@@ -171,3 +171,22 @@ test('an appointment shows its client, day, hours, trips and Km without scrollin
   ])
     await expect(part).toBeInViewport({ ratio: 1 });
 });
+
+for (const [width, height] of [
+  [390, 844],
+  [320, 568],
+]) {
+  test(`the true end is in view after ten red lights, at ${width} wide`, async ({
+    worker,
+    page,
+  }) => {
+    const day = trace({ heading: 0 }).drive(5000).stay(3270, { every: 60 }).stay(40);
+    await page.setViewportSize({ width, height });
+    await worker.onboard();
+    await worker.start();
+    await worker.travel(day.repeat(10, () => day.drive(1000).stay(70)).drive(1000).fixes);
+    await worker.wait(14 * 60);
+    await worker.tap('Stop shift');
+    await expect(worker.button(/^10:00 · /)).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -22,22 +22,22 @@ describe('a Stop forgotten overnight', () => {
   test('shows its day, and offers the ends that the log supports', async () => {
     const phone = await nextMorning();
     expect(offers()).toContainEqual(
-      expect.stringMatching('Mon 12 Oct, 15:04 · Your last activity of the day'),
+      expect.stringMatching(/^15:04 · .* Your last activity of the day/),
     );
     await phone.tap('Cancel');
     shows('Since Mon 12 Oct, 14:00');
     await phone.tap('Stop shift');
-    await stopAtOffer(phone, /^Mon 12 Oct, 17:00 · Stayed 2 h 56 min/);
+    await stopAtOffer(phone, '17:00 · 3.00 h · 3.00 km · After 2 h 56 min');
     reads('paid-hours', /3\.00 h/);
     expect(typedIn('Km')).toBe('3.00');
   });
 
-  test('can still end now in one tap, and the form makes the same offers', async () => {
+  test('can still end now, and the form makes the same offers', async () => {
     const phone = await nextMorning();
-    await phone.tap(/^Stop now, after 17 h/);
+    await stopAtOffer(phone, /^Stop now, after 17 h/);
     expectKm(latestShift(phone), 12);
     await phone.tap('Ended earlier?');
-    await phone.tap(/^17:00 · Stayed/);
+    await phone.tap(/^17:00 · /);
     reads('paid-hours', /3\.00 h/);
     expect(typedIn('Km')).toBe('3.00');
   });
@@ -55,7 +55,7 @@ test('work that was logged after the last fix is the last sign', async () => {
   await phone.pass(2 * HOUR);
   await phone.launch();
   lacks(/^09:03/);
-  await stopAtOffer(phone, '11:33 · Your last activity of the day');
+  await stopAtOffer(phone, /^11:33 · .* Your last activity of the day/);
   reads('paid-hours', /2 h 33 min/);
 });
 
@@ -87,7 +87,7 @@ test.each(['ios', 'android'])(
     if (os === 'android') Object.assign(phone.gps, { clockAhead: -HOUR }).endProcess();
     await go((day) => day.stay(60).drive(6000).stay(6780, { every: 30 }));
     await phone.tap('Stop shift');
-    await stopAtOffer(phone, /^12:00 · Now, by the clock as it was/);
+    await stopAtOffer(phone, /^12:00 · .* Now, by the clock as it was/);
     reads('paid-hours', /3\.00 h/);
     expectKm(latestShift(phone), 8);
   },
@@ -100,7 +100,7 @@ test('a clock set back is noticed without GPS too', async () => {
   await phone.pass(15 * SECOND);
   await phone.pass(2 * HOUR);
   await phone.tap('Stop shift');
-  expect(offers()).toContainEqual(expect.stringMatching(/^13:00 · Now, by the clock as it was/));
+  expect(offers()).toContainEqual(expect.stringMatching(/^13:00 · .* Now, by the clock as it was/));
 });
 
 test('correcting the second 02:40 of a night to 02:30 takes ten minutes off', async () => {

@@ -158,7 +158,7 @@ test('the list reads as the day did, and a trip opens to its parts', async () =>
   await phone.tap('1 stop on the way');
   expect(screen.getAllByTestId('stay').map(({ children }) => children[0])).toEqual([
     'Stayed 1 h 5 min',
-    'Stopped 2 min, where the shift began',
+    'Stopped 2 min where the shift began',
   ]);
   await phone.tap(/Part 2 · 11\.00 km$/);
   await phone.tap(/Vehicle · 6\.00 of 17\.00 km$/);

@@ -100,7 +100,7 @@ describe.each([
     await phone.tap('Stop shift');
     // Only going back can be proved. Android's stored times are satellite time, which never did.
     const isNoticed = os === 'ios' || runtimes === 'in one runtime';
-    if (isNoticed) await phone.tap(/^09:15 · Now, by this phone/);
+    if (isNoticed) await phone.tap(/^09:15 · .* Now, by this phone/);
     await phone.tap('Stop');
     reads('paid-hours', /hours15 min/);
     expectKm(latestShift(phone), 15, 0.01);
@@ -159,7 +159,7 @@ test('a clock that goes forward on screen is asked about without GPS too', async
   phone.setClock(Date.now() + 37 * MINUTE);
   await phone.pass(HOUR);
   await phone.tap('Stop shift');
-  expect(offers()).toContainEqual(expect.stringMatching(/^10:00 · Now, by the clock as it was/));
+  expect(offers()).toContainEqual(expect.stringMatching(/^10:00 · .* Now, by the clock as it was/));
 });
 
 test.each(['always', 'foreground', 'denied'])(

@@ -240,7 +240,7 @@ describe.each(PLATFORMS)('%s', (os) => {
 
     test('can stop at the last fix seen, without the way home', async () => {
       const { phone, lastFixAt } = await relaunchedAtHome();
-      await stopAtOffer(phone, '10:02 · The last sign before tracking went quiet');
+      await stopAtOffer(phone, /^10:02 · .* The last sign before tracking went quiet/);
       expect(latestShift(phone)).toMatchObject({ status: 'completed', endAt: lastFixAt });
       expectKm(latestShift(phone), 2);
       expect(phone.gps.isOn()).toBe(false);
@@ -325,7 +325,7 @@ describe('the question about a quiet shift', () => {
     await phone.pass(30 * HOUR);
     await phone.launch();
     expect(screen.queryByText(ending.resume)).toBeNull();
-    await stopAtOffer(phone, 'Mon 12 Oct, 09:02 · The last sign before tracking went quiet');
+    await stopAtOffer(phone, /^09:02 · .* The last sign before tracking went quiet/);
     expect(latestShift(phone).status).toBe('completed');
   });
 });

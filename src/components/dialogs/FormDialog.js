@@ -18,10 +18,7 @@ export const useDialogForm = ({
   useForm({
     initialValues,
     read,
-    save: async (data) => {
-      await save(data);
-      onClose();
-    },
+    save: async (data) => (await save(data)) !== false && void onClose(),
   });
 
 /** The dialog around such a form. Where it `hasTypedText`, Cancel asks before dropping that. */

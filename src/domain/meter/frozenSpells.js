@@ -1,7 +1,7 @@
 // Notices a position that sticks while the phone is at speed. A still phone may repeat itself too.
 import { lastOf } from '../lists';
 import {
-  FAST_MPS,
+  AT_SPEED_MPS,
   isRepeat,
   isRough,
   metresBetween,
@@ -19,7 +19,7 @@ export function freezesAtSpeed(points, fix) {
   const [before, last] = [paceTo(a, b), paceTo(b, c)];
   const couldHaveStopped =
     last < Math.min(before / PACE_MARGIN, (BRISK_MPS2 * secondsBetween(b, c)) / 2);
-  return Math.min(before, last) >= 2 * FAST_MPS && !couldHaveStopped;
+  return Math.min(before, last) >= AT_SPEED_MPS && !couldHaveStopped;
 }
 
 /** Spells are `{ from, to, cause }`, with `to` null while one lasts. */

@@ -30,6 +30,8 @@ export const PACE_MARGIN = 1.5;
 
 /** Faster than anyone walks, with room for error. */
 export const FAST_MPS = 2.7;
+/** A vehicle this fast is on the road, and no longer in a driveway or a queue. */
+export const AT_SPEED_MPS = 2 * FAST_MPS;
 /** In accuracy this good, a bend in the fixes is a bend in the way. */
 export const CLEAR_M = 12;
 /** In worse accuracy than this, short steps are as likely to be drift. */
@@ -61,6 +63,10 @@ export function metresBetween(a, b) {
   const h = northward ** 2 + Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * eastward ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 }
+
+/** Gives the direction of a short step, in radians from north. */
+export const headingBetween = (a, b) =>
+  Math.atan2((b.lon - a.lon) * Math.cos(radians(a.lat)), b.lat - a.lat);
 
 export const secondsBetween = (a, b) => (b.t - a.t) / 1000;
 

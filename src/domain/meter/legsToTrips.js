@@ -43,10 +43,11 @@ const inOnePart = (a, b) => !b.isAfterHalt && !isLongGap(a) && !isLongGap(b);
 
 /** A gap with travel on both sides is a tunnel. Any other that ends at speed began the drive. */
 function withNeighbours(leg, i, legs) {
-  if (!leg.gap || legs[i + 1]?.from !== leg.to) return leg;
+  const next = legs[i + 1];
+  if (!leg.gap || next?.from !== leg.to) return leg;
   return legs[i - 1]?.to === leg.from
     ? { ...leg, gap: { ...leg.gap, isTunnel: true } }
-    : { ...leg, isFast: leg.isFast || legs[i + 1].isFast };
+    : { ...leg, gap: { ...leg.gap, endsOnRoad: !next.gap }, isFast: leg.isFast || next.isFast };
 }
 
 /** A drive takes in the legs beside it, however slow, for as long as they outpace a walker. */

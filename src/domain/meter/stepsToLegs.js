@@ -5,11 +5,21 @@
 //   byMinute     the metres that were seen being made in each clock minute from `from` on
 //   gap          `{ from }` if it is a straight line across a silence
 //   isFast       whether it is a drive, or may be the start of one
+//   headings     the directions of its first and its last step at speed, if it has any
 //   isAfterHalt  whether the worker stood for about a minute or more before it
 //   momentum     on the last leg, what is needed to tell whether the next step ends a halt
 import { lastOf } from '../lists';
 import { MINUTE, SECOND, startOfClockMinute } from '../time';
-import { FAST_MPS, isGap, metresBetween, NOTABLE_M, secondsBetween, SIGHTING_S } from './geometry';
+import {
+  AT_SPEED_MPS,
+  FAST_MPS,
+  headingBetween,
+  isGap,
+  metresBetween,
+  NOTABLE_M,
+  secondsBetween,
+  SIGHTING_S,
+} from './geometry';
 import { momentumAfter } from './halts';
 import { TOWN_MPS } from './links';
 
@@ -75,6 +85,7 @@ function legOf(step, last) {
     ...(isSilent
       ? { gap: { from: Math.max(silentFrom, end.stayedUntil ?? 0) } }
       : { byMinute: spreadOverMinutes(metres, from, end.t) }),
+    headings: pace >= AT_SPEED_MPS ? [Number(headingBetween(start, end).toFixed(1))] : [],
     isFast,
     isAfterHalt,
     momentum: { ...momentum, endsWait: hasWait },
@@ -88,7 +99,9 @@ function join(a, b) {
   b.byMinute.forEach((metres, i) => (byMinute[offset + i] += metres));
   const { from, start, isAfterHalt } = a;
   const [metres, fast, slow] = ['metres', 'fast', 'slow'].map((kind) => a[kind] + b[kind]);
-  return { ...b, from, start, isAfterHalt, metres, fast, slow, byMinute };
+  const headings = [...a.headings, ...b.headings];
+  headings.splice(1, headings.length - 2);
+  return { ...b, from, start, isAfterHalt, metres, fast, slow, byMinute, headings };
 }
 
 const isDrive = (leg) => leg.isFast && leg.metres >= DRIVE_M;

@@ -29,40 +29,44 @@ function withDoubt(trip) {
   };
 }
 
+/** A vehicle has turned back if it leaves within 45° of the way that it came from. */
+const turnsBack = (before, after) =>
+  Math.cos(lastOf(before.headings ?? []) - after.headings?.[0]) < -Math.SQRT1_2;
+
 /**
- * Gives each trip and part its `doubt`, and the `stay` before it: `{ minutes, isHalt, isAtStart }`
- * or null.
+ * Gives each trip and part its `doubt`, and the `stay` before it: its `minutes`, and whether it
+ * `isHalt`, `isAtStart` or `isTurn`. A stay that was mostly untracked has no minutes to show.
  */
 export function withStays({ trips, untracked }, startAt) {
   const origin = trips.find(({ start }) => start)?.start;
   let before = { to: startAt, end: origin };
 
-  function stayBefore(part, isHalt) {
+  function stayBefore(part) {
     const span = { from: before.to, to: part.doubt === 'unseen' ? part.whole.from : part.from };
-    const place = before.end ?? part.start;
-    before = part;
+    const [length, place] = [span.to - span.from, before.end ?? part.start];
     const blind = untracked
       .map((one) => cutTo(one, span))
       .map(({ from, to }) => Math.max(0, to - from));
-    const minutes = Math.round((span.to - span.from) / MINUTE);
-    if (minutes < 1 || sum(blind) > (span.to - span.from) / 2) return null;
-    return {
-      minutes,
-      isHalt,
+    const stay = {
+      minutes: sum(blind) > length / 2 ? 0 : Math.round(length / MINUTE),
+      isHalt: length < STAY,
       isAtStart: Boolean(place) && metresBetween(place, origin) < SAME_PLACE_M,
+      isTurn: length < STAY && turnsBack(before, part),
     };
+    before = part;
+    return stay;
   }
 
   return trips.map(withDoubt).map((trip) => {
-    const parts = trip.parts.map((part, i) => ({ ...part, stay: stayBefore(part, i > 0) }));
+    const parts = trip.parts.map((part) => ({ ...part, stay: stayBefore(part) }));
     return { ...trip, parts, stay: parts[0].stay };
   });
 }
 
 /** A trip takes over the stays before the folded walks that led up to it, without the brief waits. */
 function lastWithStays(trips) {
-  const stays = trips.map(({ stay }) => stay).filter((stay) => stay?.minutes * MINUTE >= STAY);
-  const stay = stays.length > 0 ? { ...lastOf(stays), minutes: sumOf(stays, 'minutes') } : null;
+  const stays = trips.map(({ stay }) => stay).filter(({ isHalt }) => !isHalt);
+  const stay = { ...lastOf(stays), minutes: sumOf(stays, 'minutes') };
   return trips.length > 1 ? { ...lastOf(trips), stay } : trips[0];
 }
 

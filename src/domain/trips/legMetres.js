@@ -2,6 +2,9 @@
 import { sum } from '../lists';
 import { cutTo, MINUTE, startOfClockMinute } from '../time';
 
+/** GPS that has slept indoors can wake this far down the street, or this long after its last fix. */
+const WAKING = { metres: 1000, time: 3 * MINUTE };
+
 function shareWithin(span, times) {
   const { from, to } = cutTo(span, times);
   return from < to ? (to - from) / (span.to - span.from) : 0;
@@ -19,10 +22,14 @@ function shareSeenWithin(leg, times) {
 export const gapsOf = (trips) =>
   trips.flatMap(({ parts }) => parts.flat()).filter(({ gap }) => gap);
 
-export const silenceOf = ({ gap, to }) => ({ from: gap.from, to });
+/** GPS that wakes on the road, near the stay or soon after it, has seen the departure. */
+export const wakesOnTheWay = ({ gap, metres, to }) =>
+  gap.endsOnRoad && (metres < WAKING.metres || to - gap.from <= WAKING.time);
+
+export const silenceOf = (leg) => ({ from: (wakesOnTheWay(leg) ? leg : leg.gap).from, to: leg.to });
 
 /** Nobody knows when in its silence such a trip was made, so it is never shared out. */
-export const isUndated = ({ gap }) => Boolean(gap) && !gap.isTunnel;
+export const isUndated = (leg) => Boolean(leg.gap) && !leg.gap.isTunnel && !wakesOnTheWay(leg);
 
 export const isMostlyOutside = (leg, times) =>
   isUndated(leg) && shareWithin(silenceOf(leg), times) <= 0.5;

@@ -1,22 +1,19 @@
 // Cuts a trip's parts to a shift's times, and again wherever a switch begins or ends inside one.
 import { groupRuns, lastOf, sumOf } from '../lists';
 import { cutTo } from '../time';
-import { isUndated, metresWithin, spanOf } from './legMetres';
+import { isUndated, metresWithin, spanOf, wakesOnTheWay } from './legMetres';
 import { isOnBy, SLIVER_M } from './tripChoices';
 
 /** Less than this left of a part is nothing. */
 const LEAST_PART_M = 10;
-/** GPS that has slept indoors can wake this far down the street. */
-const WAKING_M = 1000;
 
-/** When GPS saw the worker set off at the start of a leg, by leg. A silence hides that. */
+/** Maps each leg at which GPS saw the worker set off to that time. */
 function departuresOf(legs) {
   const departures = new Map();
   let ahead = sumOf(legs, 'metres');
   legs.forEach((leg, i) => {
-    const wakesOnTheWay = leg.metres < WAKING_M && legs[i + 1]?.from === leg.to && !legs[i + 1].gap;
     const setsOff = (i === 0 || leg.isAfterHalt) && ahead > SLIVER_M;
-    if (setsOff && (!leg.gap || wakesOnTheWay)) departures.set(leg, leg.gap ? leg.to : leg.from);
+    if (setsOff && (!leg.gap || wakesOnTheWay(leg))) departures.set(leg, leg.from);
     ahead -= leg.metres;
   });
   return departures;
@@ -59,6 +56,7 @@ export function partsWithin({ mode, parts }, times, choices) {
         setOffAt: first.whole.from <= first.leg.from ? departures.get(first.leg) : undefined,
         start: first.leg.start,
         end: last.leg.end,
+        headings: pieces.flatMap(({ leg }) => leg.headings),
         mode,
         isOn: first.isOn,
         metres: sumOf(pieces, 'metres'),

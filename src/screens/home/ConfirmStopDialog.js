@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppDialog, inPortal } from '../../components/dialogs/AppDialog';
-import { timesIn } from '../../components/format';
 import { endsUpToNow } from '../../domain/endOffers';
 import { isSlip } from '../../domain/shiftTimes';
 import { useNow } from '../../hooks/useNow';
@@ -14,9 +13,8 @@ import { orNotify } from '../../store/noticeSlice';
 import { removeShift } from '../../store/shiftActions';
 import { StopFacts } from './StopFacts';
 
-const { home, ending } = strings;
+const { home } = strings;
 
-/** Confirms an ordinary Stop, or the end that was picked from the offers. */
 export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
   const dispatch = useDispatch();
   const record = useRunningRecord(shift);
@@ -25,22 +23,7 @@ export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
   );
   const mayBeSlip = useNow((now) => !hasDraft && isSlip(shift, record.activities, now));
   const [hasOffers] = useState(() => endsUpToNow(record, Date.now()).length > 0);
-  const { question, pickedEnd } = stopping;
-  const confirm = { label: home.stop, tone: 'red', onPress: () => stopping.stopAt(pickedEnd) };
-
-  if (pickedEnd !== undefined) {
-    return (
-      <AppDialog
-        title={ending.confirmPicked(timesIn(shift.zone).dayAndTime(pickedEnd))}
-        message={home.confirmStop.message}
-        cancel={{ label: strings.common.back, onPress: () => stopping.ask(question) }}
-        confirm={confirm}
-      >
-        <StopFacts record={record} endAt={pickedEnd} />
-      </AppDialog>
-    );
-  }
-
+  const confirm = { label: home.stop, tone: 'red', onPress: stopping.confirm };
   const close = () => stopping.ask(null);
 
   function discard() {

@@ -11,9 +11,8 @@ export function StopDialogs({ shift, stopping }) {
     const track = selectLiveTrack(state);
     return track && quietSince(track.life);
   });
-  const { question, pickedEnd, busy, unsavedEnd } = stopping;
-  if (question === 'confirm' || pickedEnd !== undefined)
-    return <ConfirmStopDialog {...{ shift, stopping }} />;
+  const { question, busy, unsavedEnd } = stopping;
+  if (question === 'confirm') return <ConfirmStopDialog {...{ shift, stopping }} />;
 
   const isQuiet = lastFixAt !== null && !busy && unsavedEnd === null && isRunning(shift);
   const reason = question ?? (isQuiet && 'quiet');

@@ -5,7 +5,7 @@ import { PlainDialog } from '../../components/dialogs/AppDialog';
 import { EndOffers } from '../../components/EndOffers';
 import { strings } from '../../i18n/strings';
 
-export function EarlierEnds({ offers, startAt, zone, onPick }) {
+export function EarlierEnds({ offers, onPick, ...figures }) {
   const [open, setOpen] = useState(false);
   if (offers.length === 0) return null;
 
@@ -24,7 +24,7 @@ export function EarlierEnds({ offers, startAt, zone, onPick }) {
       />
       {open && (
         <PlainDialog title={strings.ending.title} cancel={{ onPress: () => setOpen(false) }}>
-          <EndOffers {...{ offers, zone }} now={startAt} onPick={pick} />
+          <EndOffers offers={offers} {...figures} onPick={pick} />
         </PlainDialog>
       )}
     </>

@@ -13,7 +13,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { isInside } from '../../domain/activityTimes';
 import { earlierEnds } from '../../domain/endOffers';
-import { isListChangedSinceTyped } from '../../domain/kmForm';
+import { isListChangedSinceTyped, kmIfEndingAt } from '../../domain/kmForm';
 import { payFor } from '../../domain/pay';
 import { formOfShift, readShiftForm } from '../../domain/shiftForm';
 import { isRunning } from '../../domain/shiftTimes';
@@ -77,6 +77,11 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
   const pay = form.data && payFor({ ...form.data, endAt, km: form.data.km ?? km }, roundingMinutes);
   const client = useSelector(selectClients).find(({ id }) => id === form.values.clientId);
 
+  const endFigures = {
+    shift: { ...shift, ...form.data, startAt: form.values.startAt },
+    rounding: roundingMinutes,
+    kmAt: (at) => kmIfEndingAt(at, form.values, { shift, track }),
+  };
   const times = { startAt: form.values.startAt, endAt, isRunning: running };
   const outside = form.data?.activities.filter(({ at }) => !isInside(at, times)).length;
 
@@ -99,7 +104,8 @@ export function ShiftEditor({ record, draftName, isNew, onBack }) {
       {outside > 0 && <Notice text={strings.activities.someOutside(outside)} />}
       {hasTrips && kilometres}
       <TimeCard
-        {...{ now, isNew, offers }}
+        {...{ now, isNew }}
+        ends={{ offers, ...(offers.length > 0 && endFigures) }}
         fields={Object.fromEntries(TIME_FIELDS.map((name) => [name, form.field(name)]))}
         setValues={form.setValues}
         shift={opened.shift}

@@ -29,7 +29,7 @@ function describeOverlap(other) {
 
 /** `fields` are the form's, `shift` is as the form opened it, and `now` is by its clock. */
 export const TimeCard = memoByValue(function TimeCard(props) {
-  const { fields, setValues, shift, offers, paidMinutes, now, isNew } = props;
+  const { fields, setValues, shift, ends, paidMinutes, now, isNew } = props;
   const settings = useSelector(selectSettings);
   const values = { startAt: fields.startAt.value, endAt: fields.endAt.value };
   const { zone } = shift;
@@ -65,7 +65,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
       {!running && (
         <>
           <MomentField label={text.end} zone={zone} {...fields.endAt} onChange={changeEnd} />
-          <EarlierEnds {...{ offers, zone }} startAt={values.startAt} onPick={changeEnd} />
+          <EarlierEnds {...ends} onPick={changeEnd} />
         </>
       )}
       {(doubt === 'future' || (doubt && isRetimed)) && <Notice text={text.doubts[doubt]} />}

@@ -57,12 +57,12 @@ function Stay({ stay, style }) {
 export const TripRow = memoByValue(function TripRow({ trip, endAt, onEnd, ...shared }) {
   const [isOpen, setOpen] = useState(false);
   const { mode, parts, stay } = trip;
-  const stops = mode === 'foot' ? 0 : parts.slice(1).filter((part) => part.stay).length;
+  const stops = mode === 'foot' ? 0 : parts.slice(1).filter((part) => part.stay.minutes > 0).length;
   // A walk's pauses matter to nobody, so it opens only where its parts are switched differently.
   const opens = mode !== 'foot' || isOpen || parts.some(({ isOn }) => isOn !== trip.isOn);
   return (
     <>
-      {stay && (
+      {stay?.minutes > 0 && (
         <Ruled>
           <Stay stay={stay} style={styles.parts} />
         </Ruled>
@@ -88,7 +88,7 @@ export const TripRow = memoByValue(function TripRow({ trip, endAt, onEnd, ...sha
             parts.length > 1 &&
             parts.map((part, i) => (
               <Fragment key={part.whole.from}>
-                {i > 0 && part.stay && <Stay stay={part.stay} />}
+                {i > 0 && part.stay.minutes > 0 && <Stay stay={part.stay} />}
                 <Travel testID="part" line={part} label={text.part(i + 1)} {...shared} />
               </Fragment>
             ))}
