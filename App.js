@@ -21,7 +21,7 @@ import { RecoveryScreen } from './src/screens/RecoveryScreen';
 import { logCrash } from './src/services/diagnostics';
 import { store } from './src/store';
 import { openLog } from './src/store/logActions';
-import { selectIsSetUp } from './src/store/logSlice';
+import { closed, selectIsSetUp } from './src/store/logSlice';
 
 function BackgroundWork() {
   useBackgroundWork();
@@ -58,6 +58,8 @@ function Launch() {
 
   useEffect(() => {
     dispatch(openLog());
+    // Android can mount the app again over the same store, which must then be read afresh.
+    return () => void dispatch(closed());
   }, [dispatch]);
 
   useEffect(() => {

@@ -23,4 +23,6 @@ export function timesheetName(range, clientNames) {
   );
 }
 
-export const backupName = (today) => `shift-log-backup-${isoDay(today)}.db`;
+/** A folder refuses a name that it has already, so there the name carries the time too. */
+export const backupName = (wall, withTime) =>
+  `shift-log-backup-${inFileName(new Date(wall).toISOString().slice(0, withTime ? 19 : 10))}.db`;

@@ -38,6 +38,9 @@ export function useDraft(form, name, draftOf, hasChanges = form.dirty) {
     dispatch(keepDraft({ name, ...draftOf(form.values) })).catch(() => {});
   });
 
+  // A form that closes with a write still due makes it at once.
+  useEffect(() => () => void (timer.current && keep()), []);
+
   const isOpen = !form.isSubmitting && !form.done;
   // Further typing does not put the write off.
   useEffect(() => {

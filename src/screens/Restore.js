@@ -50,16 +50,27 @@ function RestoreDialog({ backup, onClose }) {
 /** Restores a backup, after asking. `children` gets the props for the control that begins that. */
 export function Restore({ children }) {
   const dispatch = useDispatch();
-  const [{ isPicking, share, backup, refusal }, setState] = useState({});
+  const [{ reading, share, backup, refusal }, setState] = useState({});
   const close = () => setState({});
 
-  useEffect(() => (backup ? () => void backup.discard() : undefined), [backup]);
+  useEffect(() => () => reading?.abort(), [reading]);
 
   function begin() {
-    setState({ isPicking: true });
-    dispatch(chooseBackup((done) => setState({ isPicking: true, share: done }))).then(
-      (picked) => setState({ backup: picked }),
-      (error) => setState({ refusal: text.refusals[error.reason ?? 'unreadable'] }),
+    const own = new AbortController();
+    function onProgress(done) {
+      if (own.signal.aborted) throw new Error('The reading was cancelled');
+      setState({ reading: own, share: done });
+    }
+    function show(picked) {
+      if (own.signal.aborted) return picked?.discard();
+      own.signal.onabort = picked?.discard;
+      setState(picked ? { reading: own, backup: picked } : {});
+    }
+    setState({ reading: own });
+    dispatch(chooseBackup(onProgress)).then(
+      show,
+      ({ reason = 'unreadable' }) =>
+        own.signal.aborted || setState({ refusal: text.refusals[reason] }),
     );
   }
 
@@ -68,7 +79,7 @@ export function Restore({ children }) {
       {children({
         label: text.restore,
         icon: 'backup-restore',
-        disabled: isPicking,
+        disabled: Boolean(reading),
         onPress: begin,
       })}
       {share !== undefined && (

@@ -16,12 +16,15 @@ import { forgetLog, withGpsOff } from './tracking';
 const copyRows = (source, copy, onProgress) =>
   copyLog(source, copy, { zone: phoneZone(), onProgress });
 
-export const shareBackup = (now, onProgress) =>
-  shareDatabase(backupName(wallOf(now, phoneZone())), async (backup) => {
-    const losses = await withDb((log) => copyRows(log, backup, onProgress));
-    await updateSettings(backup, { isPro: false, proCheckedAt: null, backedUpAt: now });
-    return { losses };
-  });
+export const shareBackup = (now, onProgress, toFolder) =>
+  shareDatabase(
+    { name: backupName(wallOf(now, phoneZone()), toFolder), toFolder },
+    async (backup) => {
+      const losses = await withDb((log) => copyRows(log, backup, onProgress));
+      await updateSettings(backup, { isPro: false, proCheckedAt: null, backedUpAt: now });
+      return { losses };
+    },
+  );
 
 /**
  * Builds a log with `fill(next)`. Nothing changes until the worker has seen that, and `adopt` is
@@ -77,12 +80,15 @@ export async function pickBackup(onProgress) {
   const { adopt, ...proposal } = await proposeLog((next) =>
     fillFromBackup(picked.db, next, onProgress),
   ).finally(picked.discard);
+  let restoring = null;
   const restore = ({ isDamaged } = {}) =>
-    withGpsOff(async () => {
+    (restoring = withGpsOff(async () => {
       await adopt({ keepsOld: isDamaged || !proposal.replaces });
       await forgetLog();
-    });
-  return { ...proposal, restore };
+    }));
+  // The screen can go away during a restore, which must not lose the log that it is putting in place.
+  const discard = () => Promise.allSettled([restoring]).then(proposal.discard);
+  return { ...proposal, restore, discard };
 }
 
 /**

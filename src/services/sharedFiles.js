@@ -25,14 +25,19 @@ function newFolder() {
 
 const openIn = (folder, name) => openDatabaseAsync(name, { useNewConnection: true }, folder.uri);
 
+const nullIfCancelled = (error) =>
+  error.code === 'ERR_PICKER_CANCELLED' ? null : Promise.reject(error);
+
 export async function shareCsv(name, text) {
   const file = new File(newFolder(), name);
   await file.write(text);
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-/** Shares a new database, once `fill(db)` has written it, and resolves to its result. */
-export async function shareDatabase(name, fill) {
+/** Sends out the database that `fill(db)` writes. Resolves to its result, or null if cancelled. */
+export async function shareDatabase({ name, toFolder }, fill) {
+  const chosen = toFolder && (await Directory.pickDirectoryAsync().catch(nullIfCancelled));
+  if (chosen === null) return null;
   const folder = newFolder();
   const db = await openIn(folder, name);
   const result = await fill(db)
@@ -41,7 +46,10 @@ export async function shareDatabase(name, fill) {
       folder.delete();
       throw error;
     });
-  await shareAsync(new File(folder, name).uri, { mimeType: 'application/octet-stream' });
+  const file = new File(folder, name);
+  await (chosen
+    ? file.copy(chosen)
+    : shareAsync(file.uri, { mimeType: 'application/octet-stream' }));
   return result;
 }
 

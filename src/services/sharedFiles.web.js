@@ -15,7 +15,7 @@ function download(name, content, type) {
 
 export const shareCsv = async (name, text) => download(name, text, 'text/csv;charset=utf-8');
 
-export async function shareDatabase(name, fill) {
+export async function shareDatabase({ name }, fill) {
   const db = await openInMemory();
   try {
     const result = await fill(db);

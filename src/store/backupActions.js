@@ -4,10 +4,10 @@ import { logReplaced } from './logSlice';
 import { saveSettings } from './settingsActions';
 
 /** The share sheet does not say whether the file was kept, so the worker has to `confirm` that. */
-export const makeBackup = (onProgress) => async (dispatch) => {
+export const makeBackup = (onProgress, toFolder) => async (dispatch) => {
   const backedUpAt = Date.now();
-  const { losses } = await shareBackup(backedUpAt, onProgress);
-  return { losses, confirm: () => dispatch(saveSettings({ backedUpAt })) };
+  const backup = await shareBackup(backedUpAt, onProgress, toFolder);
+  return backup && { ...backup, confirm: () => dispatch(saveSettings({ backedUpAt })) };
 };
 
 /** Resolves to what `pickBackup` does, with a `restore` that also shows the restored log. */

@@ -25,6 +25,9 @@ const slice = createSlice({
     opened(log) {
       Object.assign(log, { isOpen: true, failure: null });
     },
+    closed(log) {
+      log.isOpen = false;
+    },
     logFailed(log, { payload: reason }) {
       if (log.failure !== 'damaged') log.failure = reason;
     },
@@ -41,7 +44,7 @@ const slice = createSlice({
   },
 });
 
-export const { flagRead, logFailed, logLoaded, logReplaced, opened } = slice.actions;
+export const { closed, flagRead, logFailed, logLoaded, logReplaced, opened } = slice.actions;
 export const logReducer = slice.reducer;
 
 export const selectSettings = (state) => state.log.settings;

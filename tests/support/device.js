@@ -33,7 +33,7 @@ const never = () => new Promise(() => {});
 const promisesSettled = () => new Promise((resolve) => setImmediate(resolve));
 
 export function createDevice({
-  os = 'ios',
+  os = ReactNative.Platform.OS,
   access = 'always',
   onboarded = true,
   now = MONDAY_9AM,
@@ -97,6 +97,7 @@ export function createDevice({
       Keyboard: { dismiss: () => (phone.keyboard.isOpen = false) },
       AccessibilityInfo: {
         ...ReactNative.AccessibilityInfo,
+        isReduceMotionEnabled: async () => phone.reducesMotion,
         sendAccessibilityEvent: (view) => (phone.readerFocus = view.props.children),
         announceForAccessibility: (text) => phone.announced.push(text),
       },
@@ -171,6 +172,8 @@ export function createDevice({
     announced: [],
     felt: [],
     keyboard: { isOpen: false },
+    reducesMotion: false,
+    countListeners: () => runtime.appStateListeners.size,
     nativeModules: {},
     settingsOpened: [],
     locale: {

@@ -18,7 +18,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Text, View } from 'react-native';
+import { BackHandler, Text, TextInput, View } from 'react-native';
 
 import { createDevice } from './device';
 
@@ -74,6 +74,7 @@ BackHandler.addEventListener = (_, handler) => {
 export function createPhone(options = {}) {
   let androidPicker = null;
   let mounted = null;
+  let App = null;
   const phone = createDevice({
     ...options,
     act,
@@ -100,7 +101,17 @@ export function createPhone(options = {}) {
 
     /** Starts a fresh runtime and mounts the app. iOS can do that with `onScreen: false`. */
     async launch({ onScreen = true } = {}) {
-      const App = phone.startRuntime({ onScreen });
+      App = phone.startRuntime({ onScreen });
+      await phone.mount();
+    },
+
+    /** Android can destroy the screens, and mount them again over the same runtime. */
+    unmount: () => phone.run(() => mounted.unmount()),
+    async remount() {
+      await phone.unmount();
+      await phone.mount();
+    },
+    async mount() {
       mounted = render(<App />);
       await phone.run();
       await phone.run();
@@ -121,6 +132,17 @@ export function createPhone(options = {}) {
       const field = screen.getAllByLabelText(label).findLast(({ type }) => type === 'TextInput');
       await phone.run(() => fireEvent.changeText(field, text));
       await phone.run(() => fireEvent(field, 'blur'));
+    },
+
+    /** Presses keys in a field that the app focused. On iOS, only a call to `focus` selects its text. */
+    pressKeys(label, keys) {
+      const field = screen
+        .UNSAFE_getAllByType(TextInput)
+        .findLast(({ props }) => props['aria-label'] === label);
+      const { value, autoFocus, selectTextOnFocus } = field.props;
+      const wasCalled = field.instance.focus.mock.contexts.includes(field.instance);
+      const isSelected = selectTextOnFocus && (autoFocus ? phone.os !== 'ios' : wasCalled);
+      return phone.type(label, isSelected ? keys : value + keys);
     },
 
     async pick(label, text) {
