@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { space } from '../constants/theme';
 
 export function FadeIn({ style, children }) {
-  const duration = 150 * useTheme().animation.scale;
+  const duration = useTheme().reducedMotion ? 0 : 150;
   const [progress] = useState(() => new Animated.Value(duration ? 0 : 1));
   const [translateY] = useState(() =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [space.sm, 0] }),

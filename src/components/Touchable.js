@@ -9,7 +9,7 @@ import { shielded } from './TapShield';
  * unless it `repeats`.
  */
 export function Touchable({ style, label, role = 'button', shrinks, repeats, onPress, ...props }) {
-  const moves = useTheme().animation.scale > 0 && shrinks;
+  const moves = !useTheme().reducedMotion && shrinks;
   return (
     <Pressable
       role={role}

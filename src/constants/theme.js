@@ -81,7 +81,8 @@ export function createTheme(scheme, reducedMotion) {
   return {
     ...base,
     palette,
-    animation: { scale: reducedMotion ? 0 : 1 },
+    // Paper overwrites a theme's `animation.scale`, so that cannot carry this setting.
+    reducedMotion,
     colors: {
       ...base.colors,
       primary: palette.blue,

@@ -18,7 +18,7 @@ export const privacyPolicy = [
     title: 'What leaves this device',
     paragraphs: [
       'A timesheet goes to the app that you share it with. It holds client names and shift notes, and no locations.',
-      'A backup goes to the app that you share it with. It holds everything, client notes and locations too, and is not encrypted.',
+      'A backup goes to the app or the folder that you choose. It holds everything, client notes and locations too, and is not encrypted.',
       'The app store is asked whether you have bought Pro.',
       'Unless you switch off Share diagnostics, counts of crashes and of use may be sent. They hold no names, notes, places or identifier, though the server that receives them sees your IP address.',
     ],

@@ -467,6 +467,7 @@ export const strings = {
   backup: {
     card: 'Backup',
     save: 'Save a backup',
+    toFolder: 'Save a backup to a folder',
     lastSaved: (time) => `Last saved ${time}`,
     neverSaved: 'Never saved',
     warning:

@@ -25,7 +25,7 @@ export function RootStack() {
     headerShown: false,
     // Without this a browser scrolls the whole page, taking the header and footer with it.
     cardStyle: { flex: 1 },
-    ...(theme.animation.scale === 0 && { animation: 'none' }),
+    ...(theme.reducedMotion && { animation: 'none' }),
   };
   return (
     <NavigationContainer theme={theme.navigation} documentTitle={DOCUMENT_TITLE}>

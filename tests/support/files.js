@@ -37,6 +37,7 @@ export function createFiles(os) {
     takeRoom: (bytes) => files.room >= bytes && (files.room -= bytes) >= 0,
     /** The bytes of the file that the worker picks next, or null to cancel. */
     toPick: null,
+    folderToPick: null,
     /** The app's files that are not its log or its reserve. */
     others: () =>
       [...stored.keys()].filter((uri) => !/SQLite\/shift-log\.db$|reserve$|^content:/.test(uri)),
@@ -65,6 +66,10 @@ export function createFiles(os) {
       }
 
       class Directory extends Entry {
+        static async pickDirectoryAsync() {
+          if (files.folderToPick) return new Directory(files.folderToPick);
+          throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+        }
         create() {}
         list() {
           const names = inside(this.uri).map((uri) => uri.slice(this.uri.length).split('/')[1]);

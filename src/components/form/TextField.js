@@ -11,6 +11,10 @@ import { useFieldLook } from './useFieldLook';
 /** A paste this long is refused as it comes, since merely drawing it would freeze the form. */
 const FLOOD = 2 * MOST_NOTES;
 
+/** On iOS `autoFocus` ignores `selectTextOnFocus`, and a call to `focus` honours it. */
+const FOCUS_ON_MOUNT =
+  Platform.OS === 'ios' ? { ref: (input) => input?.focus() } : { autoFocus: true };
+
 export const TextField = memo(function TextField({
   label,
   error: fault,
@@ -20,6 +24,7 @@ export const TextField = memo(function TextField({
   onChange,
   onFocus,
   onBlur,
+  autoFocus,
   ...input
 }) {
   const [focused, setFocused] = useState(false);
@@ -39,6 +44,7 @@ export const TextField = memo(function TextField({
     <FieldNote {...{ error, warning, hint, attention, focused }} testID={`field ${label}`}>
       <View>
         <TextInput
+          {...(autoFocus && FOCUS_ON_MOUNT)}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? warning ?? hint}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
@@ -19,13 +20,16 @@ export function BackupSettings() {
   const dispatch = useDispatch();
   const { backedUpAt } = useSelector(selectSettings);
   const zone = useNow((_, here) => here);
-  const [isAsking, setAsking] = useState(false);
+  const [asking, setAsking] = useState(null);
   const [share, setShare] = useState(0);
   const [shared, setShared] = useState(null);
 
   async function save() {
     setShare(0);
-    setShared(await dispatch(makeBackup(setShare)));
+    const backup = await dispatch(makeBackup(setShare, asking.toFolder));
+    if (!backup) return false;
+    const isWhole = Object.values(backup.losses).every((count) => count === 0);
+    return asking.toFolder && isWhole ? backup.confirm() : setShared(backup);
   }
 
   return (
@@ -34,16 +38,24 @@ export function BackupSettings() {
         icon="content-save-outline"
         label={text.save}
         value={backedUpAt ? text.lastSaved(timesIn(zone).dayAndTime(backedUpAt)) : text.neverSaved}
-        onPress={() => setAsking(true)}
+        onPress={() => setAsking({})}
       />
+      {/* Android's share sheet often has no way to save a file. */}
+      {Platform.OS === 'android' && (
+        <SettingRow
+          icon="folder-outline"
+          label={text.toFolder}
+          onPress={() => setAsking({ toFolder: true })}
+        />
+      )}
       <Restore>{(row) => <SettingRow {...row} />}</Restore>
-      {isAsking && (
+      {asking && (
         <FormDialog
           title={text.save}
           message={text.warning}
           failure={text.notSaved}
           save={save}
-          onClose={() => setAsking(false)}
+          onClose={() => setAsking(null)}
         >
           {(form) => form.isSubmitting && <Progress share={share} />}
         </FormDialog>
