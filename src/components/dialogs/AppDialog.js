@@ -87,9 +87,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '92%',
     maxWidth: 420,
-    maxHeight: '92%',
+    // On iOS this is a share of the dialog's own outer view, so the margins set the limit.
+    maxHeight: '100%',
+    flexShrink: 1,
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginVertical: space.md,
     borderRadius: radius.prominent,
   },
   body: { flexShrink: 1, marginTop: space.md },
