@@ -31,13 +31,18 @@ export const inPortal = (Content) =>
  */
 export function AppDialog({ title, message, confirm, cancel, holdsInput, takesFocus, children }) {
   const heading = useRef(null);
+  const hasFocus = useRef(takesFocus);
   useEffect(countDialog, []);
   useEffect(() => {
-    if (takesFocus) return;
     // The dialog makes room only for a keyboard that opens after it.
-    Keyboard.dismiss();
-    focusReaderOn(heading.current);
+    if (!takesFocus) Keyboard.dismiss();
   }, [takesFocus]);
+
+  // An effect would run before the phone has made the title's view.
+  function focusOnce() {
+    if (!hasFocus.current) focusReaderOn(heading.current);
+    hasFocus.current = true;
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -52,7 +57,13 @@ export function AppDialog({ title, message, confirm, cancel, holdsInput, takesFo
           <View role="dialog" aria-modal aria-label={title} style={styles.body}>
             <ScrollArea style={styles.scroller}>
               <View style={styles.content}>
-                <AppText ref={heading} variant="title" role="heading" aria-level={2}>
+                <AppText
+                  ref={heading}
+                  variant="title"
+                  role="heading"
+                  aria-level={2}
+                  onLayout={focusOnce}
+                >
                   {title}
                 </AppText>
                 {message && <AppText tone="muted">{message}</AppText>}
