@@ -15,7 +15,7 @@ export function ListCard({ title, value, tone, details, outlined, ...card }) {
       {...card}
     >
       <Row wraps style={styles.heading}>
-        <Share>
+        <Share least={160}>
           <AppText variant="section">{title}</AppText>
         </Share>
         <AppText variant="section" tone={tone}>

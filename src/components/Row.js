@@ -21,5 +21,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wraps: { flexWrap: 'wrap', alignItems: 'stretch' },
   fill: { flex: 1, minWidth: 0 },
-  share: { flexGrow: 1, flexShrink: 1, minWidth: 0, gap: space.sm },
+  // Yoga ignores the basis of a lone child that can also shrink, so its row would never wrap.
+  share: { flexGrow: 1, maxWidth: '100%', gap: space.sm },
 });

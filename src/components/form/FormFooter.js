@@ -17,7 +17,11 @@ export function FormFooter({ form, label = strings.common.save, childrenWidth, c
         </AppText>
       )}
       <Row>
-        {children && <Share least={childrenWidth}>{children}</Share>}
+        {children && (
+          <Share least={childrenWidth} style={{ flexShrink: 1 }}>
+            {children}
+          </Share>
+        )}
         <Share least={childrenWidth && 70}>
           <ActionButton mode="filled" label={label} {...form.submitButton} />
         </Share>
