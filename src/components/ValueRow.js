@@ -1,19 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Fill, Row } from './Row';
+import { Row } from './Row';
 
 export function ValueRow({ label, detail, value, tone, testID }) {
   return (
-    <Row accessible testID={testID}>
-      <Fill>
+    <Row wraps accessible testID={testID}>
+      <View style={styles.name}>
         <AppText>{label}</AppText>
         {detail && (
           <AppText variant="caption" tone="muted">
             {detail}
           </AppText>
         )}
-      </Fill>
+      </View>
       <AppText variant="strong" tone={tone} style={styles.value}>
         {value}
       </AppText>
@@ -22,5 +22,6 @@ export function ValueRow({ label, detail, value, tone, testID }) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '60%', textAlign: 'right' },
+  name: { flexShrink: 1 },
+  value: { flexGrow: 1, alignSelf: 'center', textAlign: 'right' },
 });
