@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { cappedText, radius, space, typeScale } from '../../constants/theme';
+import { useLineScale } from '../AppText';
 
 const INSET = space.sm + 2;
 const LABEL_TOP = 6;
@@ -9,7 +10,7 @@ const LABEL_TOP = 6;
 /** The outlined box of every field, with its label inside at the top. */
 export function useFieldLook({ error, focused }) {
   const { palette } = useTheme();
-  const labelScale = Math.min(useWindowDimensions().fontScale, cappedText.maxFontSizeMultiplier);
+  const labelScale = useLineScale(cappedText.maxFontSizeMultiplier);
   const tone = (error && 'red') || (focused && 'blue');
   return {
     labelProps: {

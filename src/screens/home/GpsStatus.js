@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, useLineScale } from '../../components/AppText';
 import { PlainDialog } from '../../components/dialogs/AppDialog';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -32,7 +32,7 @@ export function GpsStatus({ shift }) {
   const cause = useGpsStatus(shift, 'cause');
   const prompts = useLocationPrompts();
   const [isDisclosing, setDisclosing] = useState(false);
-  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const scale = useLineScale(LARGEST_TEXT);
   useAnnouncement(chip !== 'weak' && gps.chips[chip]);
 
   const prompt = REMEDIES[cause];
