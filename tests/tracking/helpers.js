@@ -1,8 +1,17 @@
+import path from 'path';
+
+import { Platform } from 'react-native';
+
 import { metresBetween } from '../../src/domain/meter';
 import { createDevice } from '../support/device';
 import { trace } from '../support/traces';
 
-export const PLATFORMS = ['ios', 'android'];
+const isThisSuite = (suite) => expect.getState().testPath.endsWith(path.normalize(suite));
+
+/** A suite that both Jest projects run leaves the other platform to the other project. */
+export const PLATFORMS = global.SUITES_ON_BOTH.some(isThisSuite)
+  ? [Platform.OS]
+  : ['ios', 'android'];
 
 const SETTINGS = { defaultKmRate: '0.99' };
 
