@@ -47,3 +47,18 @@ test('layout: Stop stays still when the line about GPS grows to two', async () =
   step.shows(/check your battery saver/);
   expect((await boxOf(phone, 'Stop shift')).top).toBeCloseTo(top);
 });
+
+test.each([
+  { state: 'no clients yet' },
+  { state: 'a client', client: 'Client A' },
+  { state: 'a long name', client: LONG_NAME },
+  { state: 'no client chosen', client: 'Client A', choice: 'No client' },
+])('layout: with $state, Stop is where Start was', async ({ client, choice }) => {
+  const phone = await openAppOn(DISPLAY);
+  if (client) await step.addClient(phone, client);
+  await phone.tap('Home');
+  if (choice) await step.choose(phone, 'Client', choice);
+  const { top } = await boxOf(phone, 'Start shift');
+  await phone.tap('Start shift');
+  expect((await boxOf(phone, 'Stop shift')).top).toBeCloseTo(top);
+});

@@ -1,7 +1,9 @@
 import { useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Screen } from '../../components/Screen';
+import { space } from '../../constants/theme';
 import { activeClients, lastUsedClient } from '../../domain/clients';
 import { NOTE_DRAFT } from '../../domain/drafts';
 import { useStoredDraft } from '../../hooks/useDraft';
@@ -33,6 +35,8 @@ export function HomeScreen({ navigation }) {
   const [noting, setNoting] = useState(
     unsavedNote && { shiftId: unsavedNote.shiftId, activity: unsavedNote.changes },
   );
+  // The running card is as tall as the cards it replaces, so that Stop is where Start was.
+  const [idleHeight, setIdleHeight] = useState();
   const openShift = (shiftId) => navigation.navigate('ShiftDetail', { shiftId });
   // A worker who went on to something else during the wait is left to it.
   const stopping = useStopping(shift, (id) => navigation.isFocused() && !noting && openShift(id));
@@ -50,16 +54,19 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen>
       {shift ? (
-        <RunningCard shift={shift} onEdit={() => openShift(shift.id)} />
+        <RunningCard shift={shift} minHeight={idleHeight} onEdit={() => openShift(shift.id)} />
       ) : (
-        <>
+        <View
+          style={{ gap: space.md }}
+          onLayout={({ nativeEvent }) => setIdleHeight(nativeEvent.layout.height)}
+        >
           <TodayCard />
           <ClientPicker
             {...{ clients, client }}
             onPick={setPickedId}
             onAdd={() => navigation.navigate('ClientEdit')}
           />
-        </>
+        </View>
       )}
       <ShiftButton
         state={shift ? (stopping.busy ? 'stopping' : 'running') : 'idle'}

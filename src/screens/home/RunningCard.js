@@ -32,9 +32,9 @@ function distanceLabel({ kmEdited, tripChoices }) {
   return leavesOutWalking(tripChoices) ? home.drivenDistance : home.distance;
 }
 
-export function RunningCard({ shift, onEdit }) {
+export function RunningCard({ shift, minHeight, onEdit }) {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { minHeight }]}>
       <Row>
         <Fill>
           <AppText variant="title" role="heading" aria-level={1} numberOfLines={2} {...cappedText}>
@@ -64,6 +64,11 @@ export function RunningCard({ shift, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, gap: space.sm, borderRadius: radius.prominent },
+  card: {
+    justifyContent: 'space-between',
+    paddingVertical: space.sm,
+    gap: space.sm,
+    borderRadius: radius.prominent,
+  },
   figures: { justifyContent: 'space-around' },
 });
