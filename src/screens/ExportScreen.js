@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../components/ActionButton';
+import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { SubsetDialog } from '../components/dialogs/ChoiceDialog';
 import { hoursOf, kmOf } from '../components/figures';
@@ -29,23 +30,16 @@ import { selectClients, selectSettings } from '../store/logSlice';
 
 const { export: text, figures } = strings;
 
-function ClientsField({ value, onChange }) {
-  const options = clientOptions(useSelector(selectClients));
+function ClientsField({ names, ...choice }) {
   const [open, setOpen] = useState(false);
-  const names = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
-  const shown = names.length > 1 ? text.clientCount(names.length) : names[0];
   return (
     <>
-      <PickerBox
-        label={text.clients}
-        text={shown ?? strings.allClients}
-        onPress={() => setOpen(true)}
-      />
+      <PickerBox label={text.clients} text={names} onPress={() => setOpen(true)} />
       {open && (
         <SubsetDialog
           title={text.clients}
           allLabel={strings.allClients}
-          {...{ options, value, onChange }}
+          {...choice}
           onClose={() => setOpen(false)}
         />
       )}
@@ -53,11 +47,12 @@ function ClientsField({ value, onChange }) {
   );
 }
 
-function Preview({ total }) {
+function Preview({ total, names }) {
   const money = useMoney();
   if (total.shifts === 0) return <Notice tone="blue" text={text.empty} />;
   return (
     <Card title={text.preview} testID="preview">
+      <AppText variant="strong">{names}</AppText>
       <ValueRow label={text.rows} value={total.shifts} />
       <ValueRow tone="blue" label={figures.hours} value={hoursOf(total)} />
       <ValueRow tone="amber" label={figures.km} value={kmOf(total)} />
@@ -73,9 +68,12 @@ export function ExportScreen({ navigation, route }) {
   const allowed = useProGate();
   const [firstDay, setFirstDay] = useState(route.params.range.from);
   const [lastDay, setLastDay] = useState(lastDayOf(route.params.range));
-  const [clientIds, setClientIds] = useState([]);
+  const [clientIds, setClientIds] = useState(route.params.clientIds);
   const [phase, setPhase] = useState('ready');
 
+  const options = clientOptions(useSelector(selectClients));
+  const chosen = options.filter(({ value }) => clientIds.includes(value));
+  const names = chosen.map(({ label }) => label).join(', ') || strings.allClients;
   const range = rangeOfDays(firstDay, lastDay);
   const error = dayRangeError(firstDay, lastDay);
   const preview = useExportPreview(range, clientIds);
@@ -135,7 +133,7 @@ export function ExportScreen({ navigation, route }) {
             </Share>
           </Row>
         </FieldNote>
-        <ClientsField value={clientIds} onChange={setClientIds} />
+        <ClientsField {...{ names, options }} value={clientIds} onChange={setClientIds} />
         <ValueRow label={text.format} value={text.csv} />
       </Card>
       {!isPro && (
@@ -151,7 +149,7 @@ export function ExportScreen({ navigation, route }) {
       {isRunning && <Notice text={strings.summary.runningLeftOut} />}
       {hasUnsavedShift && <Notice text={text.unsaved} />}
       <LoadFailure query={preview} />
-      {total && <Preview total={total} />}
+      {total && <Preview {...{ total, names }} />}
     </Screen>
   );
 }

@@ -7,10 +7,12 @@ import { Card } from '../components/Card';
 import { Figure } from '../components/Figure';
 import { hoursAndKmOf, hoursOf, kmOf } from '../components/figures';
 import { formatDay, formatRange } from '../components/format';
+import { Icon } from '../components/Icon';
 import { IconAction } from '../components/IconAction';
 import { LoadFailure } from '../components/LoadFailure';
 import { Fill, Row, Share } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { Touchable } from '../components/Touchable';
 import { ValueRow } from '../components/ValueRow';
 import { space } from '../constants/theme';
 import { useIsBackupDue } from '../hooks/useIsBackupDue';
@@ -22,17 +24,26 @@ import { announce } from '../utils/announce';
 
 const { summary: text, figures } = strings;
 
-function Tile({ least = 130, ...figure }) {
+const Tile = (figure) => (
+  <Card style={styles.tile}>
+    <Figure variant="title" testID={figure.label} {...figure} />
+  </Card>
+);
+
+function ClientRow({ client, onPress }) {
+  const { amount } = useMoney();
+  const [label, value] = [client.name ?? strings.noClient, amount(client.cents)];
+  const detail = `${hoursOf(client)} · ${amount(client.hourCents)}\n${kmOf(client)} · ${amount(client.kmCents)}`;
   return (
-    <Share least={least}>
-      <Card style={styles.tile}>
-        <Figure variant="title" testID={figure.label} {...figure} />
-      </Card>
-    </Share>
+    <Touchable label={`${strings.export.title} ${label}, ${detail}, ${value}`} onPress={onPress}>
+      <ValueRow tone="green" {...{ label, detail, value }}>
+        <Icon name="chevron-right" />
+      </ValueRow>
+    </Touchable>
   );
 }
 
-function Totals({ summary: { total, byClient, byDay } }) {
+function Totals({ summary: { total, byClient, byDay }, onExport }) {
   const { amount } = useMoney();
   const row = (part) => ({ detail: hoursAndKmOf(part), value: amount(part.cents), tone: 'green' });
   const dayOff = { value: strings.common.unknown, tone: 'muted' };
@@ -52,7 +63,7 @@ function Totals({ summary: { total, byClient, byDay } }) {
       <Card title={text.byClient} testID="by-client">
         {byClient.length === 0 && <AppText tone="muted">{text.empty}</AppText>}
         {byClient.map((client) => (
-          <ValueRow key={client.id} label={client.name ?? strings.noClient} {...row(client)} />
+          <ClientRow key={client.id} client={client} onPress={() => onExport([client.id])} />
         ))}
       </Card>
       <Card title={text.byDay} testID="by-day">
@@ -80,6 +91,7 @@ function QuietNotes({ week }) {
 export function SummaryScreen({ navigation }) {
   const [offset, setOffset] = useState(0);
   const { query, week, summary } = useWeek(offset);
+  const onExport = (clientIds) => navigation.navigate('Export', { range: week, clientIds });
 
   function show(next) {
     setOffset(next);
@@ -102,7 +114,7 @@ export function SummaryScreen({ navigation }) {
               mode="filled"
               icon="export-variant"
               label={strings.export.title}
-              onPress={() => navigation.navigate('Export', { range: week })}
+              onPress={() => onExport([])}
             />
           </Share>
         </Row>
@@ -133,13 +145,19 @@ export function SummaryScreen({ navigation }) {
         </Row>
       </Card>
       <QuietNotes week={week} />
-      {summary ? <Totals summary={summary} /> : <LoadFailure query={query} />}
+      {summary ? <Totals {...{ summary, onExport }} /> : <LoadFailure query={query} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   period: { padding: space.sm },
-  tile: { flexGrow: 1, paddingHorizontal: space.xs, paddingVertical: space.sm + space.xs },
+  // A tile is as wide as its figure needs, and takes a line of its own if that is over half.
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm + space.xs,
+  },
   closer: { marginTop: -space.sm },
 });
