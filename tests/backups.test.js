@@ -80,7 +80,7 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await phone.tap('Settings');
     await step.pickBackup(phone, backup);
     shows(
-      '1 shift here is not in the file, and will be lost. The shift that is running now will be lost.',
+      'Missing from the file or changed since, and will be lost: the shift that is running now.',
     );
     await phone.tap('Cancel');
     expect(phone.shifts()).toHaveLength(2);

@@ -69,7 +69,7 @@ async function expectWorkingApp(databaseBytes) {
   phone.files.toPick = phone.files.shared[0].bytes;
   await phone.run(async () => {
     const backup = await pickBackup();
-    expect(Object.values(backup.losses)).toEqual([0, 0, 0, 0, 0, 0]);
+    expect(Object.values(backup.losses)).toEqual(Array(8).fill(0));
     await backup.restore();
   });
   expectShifts();

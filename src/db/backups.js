@@ -1,10 +1,9 @@
-// What backup and restore need to know of a log, besides copying it.
+// Reads what backup and restore need to know of a log.
 import { LONGEST_SHIFT } from '../domain/shiftTimes';
 import { listActivities } from './activities';
 import { forgivingDamage } from './copyLog';
 import { LogError, mentions } from './failures';
 import { isNewer, versionOf } from './migrations';
-import { eachShift } from './readableRows';
 import { isLog } from './schemaShape';
 import { getActiveShift, updateShift } from './shifts';
 import { readTrack } from './tracks';
@@ -26,29 +25,29 @@ export const checkBackup = (db) =>
     if (!(await isLog(db))) throw new LogError(isOurs ? 'damaged' : 'foreign');
   });
 
-/**
- * What the `log` would lose to `copy`: how many `shifts` that lacks, and whether one `isRunning`.
- */
+/** Counts the completed `shifts` and the `clients` of `log` that are newer than `copy` has them. */
 export async function countReplaced(log, copy) {
-  let shifts = 0;
-  await eachShift(log, async (some) => {
-    const { missing } = await copy.getFirstAsync(
-      'SELECT count(*) AS missing FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM shifts WHERE shifts.id = value)',
-      [JSON.stringify(some.map(({ id }) => id))],
+  async function countNewer(table, condition) {
+    const { rows } = await log.getFirstAsync(
+      `SELECT json_group_object(id, updatedAt) AS rows FROM ${table} WHERE ${condition}`,
     );
-    shifts += missing;
-  });
+    const { count } = await copy.getFirstAsync(
+      `SELECT count(*) AS count FROM json_each(?) WHERE NOT EXISTS
+       (SELECT 1 FROM ${table} WHERE ${table}.id = key AND updatedAt >= value)`,
+      [rows],
+    );
+    return count;
+  }
   const held = await countContents(log);
   return {
-    shifts,
+    shifts: await countNewer('shifts', "status = 'completed'"),
+    clients: await countNewer('clients', 'true'),
     isRunning: (await getActiveShift(log)) !== null,
     isEmpty: held.shifts + held.clients === 0,
   };
 }
 
-/**
- * Ends a shift that was running in a backup at its last sign. Resolves to whether there was one.
- */
+/** Ends a shift that was running in a backup at its last sign. Resolves to whether there was one. */
 export async function endAtLastSign(db) {
   const shift = await getActiveShift(db);
   if (!shift) return false;

@@ -40,11 +40,12 @@ function mendedShift(row, zone) {
 }
 
 /** Resolves to how many rows were `lost`, or null if that is unknown, and how many were `altered`. */
-async function copyTable(source, copy, table, zone) {
+async function copyTable(source, copy, table, zone, advance) {
   const columns = await columnsOf(copy, table);
   const altered = new Set();
 
   function take(rows) {
+    advance(rows.length);
     const valid = rows.flatMap((read) => {
       // Values are matched by their place, since damage can change a column's name.
       const values = Object.values(read);
@@ -85,36 +86,52 @@ async function mendReferences(db) {
   );
 }
 
-/**
- * `source` is null where its file would not open. Resolves to the losses: for `shifts`, `clients`,
- * `activities` and `settings`, how many or null if unknown, how many records were `altered`, and
- * how many shifts lost `points`.
- */
+/** Copying a shift's points takes about as long as this many rows of another table. */
+const POINTS_IN_ROWS = 20;
+
+/** Resolves to `advance(rows)`, which tells `onProgress` each whole percent that is done. */
+async function beginProgress(source, tables, onProgress) {
+  let [done, total] = [0, POINTS_IN_ROWS * (await countRows(source, 'shifts'))];
+  for (const { name } of tables) total += await countRows(source, name);
+  const percentAt = (rows) => Math.floor((100 * rows) / Math.max(1, total, rows));
+  return (rows) => {
+    const before = percentAt(done);
+    done += rows;
+    if (percentAt(done) > before) onProgress?.(percentAt(done) / 100);
+  };
+}
+
+/** Resolves to each kind of loss, as a count or null if unknown. `source` is null if it won't open. */
 export const copyLog = (source, copy, { zone, onProgress }) =>
   forgivingDamage(source, async () => {
     const version = source && (await isLog(source)) && (await closestSchema(source, copy)).version;
     await copy.execAsync('PRAGMA secure_delete = ON; BEGIN');
     await migrate(copy, 0, version || SCHEMA_VERSION, zone);
     const copied = {};
-    for (const { name } of await copy.getAllAsync(TABLES, [])) {
+    const tables = await copy.getAllAsync(TABLES, []);
+    const advance = version && (await beginProgress(source, tables, onProgress));
+    for (const { name } of tables) {
       copied[name] = version
-        ? await copyTable(source, copy, name, zone)
+        ? await copyTable(source, copy, name, zone, advance)
         : { lost: null, altered: 0 };
     }
-    const points = version ? await copyPoints(source, copy, onProgress) : 0;
+    const points = version ? await copyPoints(source, copy, () => advance(POINTS_IN_ROWS)) : 0;
     await migrate(copy, version || SCHEMA_VERSION, SCHEMA_VERSION, zone);
     const settings = 1 - (await countRows(copy, 'settings'));
     // Lost settings may have held an opt-out. They leave the log to be set up again.
     await insertDefaults(copy, { diagnosticsEnabled: false });
     await mendReferences(copy);
     await copy.execAsync('COMMIT');
-    const { shifts, clients, activityLogs } = copied;
+    const { shifts, clients, activityLogs, activityTypes } = copied;
+    const touched = ({ lost, altered }) => (lost === null ? null : lost + altered);
     return {
       shifts: shifts.lost,
-      clients: clients.lost,
+      clients: touched(clients),
       activities: activityLogs.lost,
       settings,
-      altered: shifts.altered + clients.altered + activityLogs.altered,
+      types: touched(activityTypes),
+      shiftValues: shifts.altered,
+      activityValues: activityLogs.altered,
       points,
     };
   });

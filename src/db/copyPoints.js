@@ -2,7 +2,7 @@
 // objects.
 import { DAY, MINUTE } from '../domain/time';
 import { nullIfDamaged } from './failures';
-import { columnsOf, countRows, eachShift } from './readableRows';
+import { columnsOf } from './readableRows';
 
 // `quote` keeps a number exact, and turns whatever damage has left into a harmless SQL value.
 const readSql = (columns) => `
@@ -37,16 +37,15 @@ async function copyRange(job, shiftId, [from, to]) {
 }
 
 /** Copies the points of the shifts that `copy` has. Resolves to how many of them lost some. */
-export async function copyPoints(source, copy, onProgress) {
-  const total = await countRows(copy, 'shifts');
+export async function copyPoints(source, copy, afterShift) {
   const columns = (await columnsOf(copy, 'trackPoints')).filter((name) => name !== 'shiftId');
-  let [done, damaged] = [0, 0];
-  await eachShift(copy, async (shifts) => {
-    for (const shift of shifts) {
-      const isWhole = await copyRange({ source, copy, columns }, shift.id, rangeOfPoints(shift));
-      if (!isWhole) damaged += 1;
-    }
-    onProgress?.((done += shifts.length) / total);
-  });
+  let damaged = 0;
+  for (const shift of await copy.getAllAsync(
+    'SELECT id, startAt, createdAt FROM shifts ORDER BY id',
+    [],
+  )) {
+    if (!(await copyRange({ source, copy, columns }, shift.id, rangeOfPoints(shift)))) damaged += 1;
+    afterShift();
+  }
   return damaged;
 }

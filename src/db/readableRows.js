@@ -1,5 +1,4 @@
 // Reads whatever SQLite can still read of a table, a page of rows at a time.
-import { lastOf } from '../domain/lists';
 import { nullIfDamaged } from './failures';
 
 const PAGE = 200;
@@ -53,17 +52,6 @@ export async function eachRowScanned(db, table, take) {
       if (rows || limit === 1) offset += limit;
       [limit, misses] = rows ? [Math.min(PAGE, 2 * limit), 0] : [1, misses + 1];
     }
-  }
-}
-
-/**
- * Awaits `take(shifts)` for all the shifts of a sound log, each as `{ id, startAt, createdAt }`.
- */
-export async function eachShift(db, take) {
-  const sql = `SELECT rowid, id, startAt, createdAt FROM shifts WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE}`;
-  for (let shifts = await db.getAllAsync(sql, [0]); shifts.length > 0;) {
-    await take(shifts);
-    shifts = await db.getAllAsync(sql, [lastOf(shifts).rowid]);
   }
 }
 

@@ -487,14 +487,13 @@ export const strings = {
     holds: (contents, day) => `The file${day ? `, saved ${day},` : ''} holds ${contents}.`,
     wasRunning: 'A shift that was running in it comes back ended at its last sign.',
     replaces: 'It replaces your settings and all that is here now.',
-    willLose: ({ shifts, isRunning }) =>
-      [
-        shifts > 0 &&
-          `${counted(shifts, 'shift')} here ${shifts === 1 ? 'is' : 'are'} not in the file, and will be lost.`,
-        isRunning && 'The shift that is running now will be lost.',
-      ]
-        .filter(Boolean)
-        .join(' '),
+    willLose: (kinds) =>
+      `Missing from the file or changed since, and will be lost: ${kinds.join('; ')}.`,
+    newer: {
+      shifts: (number) => counted(number, 'shift'),
+      clients: (number) => counted(number, 'client'),
+      isRunning: () => 'the shift that is running now',
+    },
     replacesDamaged: 'It replaces the log that cannot be read, whose file is kept.',
     replace: 'Restore',
     restored: 'Backup restored',
@@ -514,7 +513,10 @@ export const strings = {
     clients: (number) => `the details of ${counted(number ?? 'some', 'client')}`,
     activities: (number) => activityCount(number ?? 'some'),
     settings: () => 'your settings',
-    altered: (number) => `a value in ${counted(number, 'record')}`,
+    types: (number) => `${number ?? 'some'} of your quick activities`,
+    shiftValues: (number) =>
+      `a time, rate or km of ${counted(number, 'shift')}, marked in its notes`,
+    activityValues: (number) => `the time or note of ${activityCount(number)}`,
     points: (number) => `GPS points of ${counted(number, 'shift')}, but not the km`,
   },
 

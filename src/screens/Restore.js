@@ -22,6 +22,9 @@ function RestoreDialog({ backup, onClose }) {
   const dispatch = useDispatch();
   const { holds, replaces } = backup;
   const savedOn = holds.savedAt && timesIn(phoneZone()).day(holds.savedAt);
+  const lost = Object.entries(text.newer).flatMap(([kind, words]) =>
+    replaces?.[kind] ? words(replaces[kind]) : [],
+  );
   return (
     <FormDialog
       title={text.confirmRestore}
@@ -38,9 +41,7 @@ function RestoreDialog({ backup, onClose }) {
           {!replaces?.isEmpty && (
             <AppText>{replaces ? text.replaces : text.replacesDamaged}</AppText>
           )}
-          {(replaces?.shifts > 0 || replaces?.isRunning) && (
-            <Notice tone="red" text={text.willLose(replaces)} />
-          )}
+          {lost.length > 0 && <Notice tone="red" text={text.willLose(lost)} />}
         </>
       )}
     </FormDialog>
@@ -83,7 +84,7 @@ export function Restore({ children }) {
         onPress: begin,
       })}
       {share !== undefined && (
-        <PlainDialog title={text.reading}>
+        <PlainDialog title={text.reading} holdsInput cancel={{ onPress: close }}>
           <Spinner label={strings.common.working} />
           <Progress share={share} />
         </PlainDialog>

@@ -100,6 +100,12 @@ export function createDatabase(files, bytes, onKill) {
     failAt: (pattern, options) => setTrap({ pattern, message: 'disk I/O error', ...options }),
     /** Kills the app just before a statement that matches, or just `after` it. */
     killAt: (pattern, options) => setTrap({ pattern, kills: true, ...options }),
+    /** Makes a statement that matches take until the returned function is called. */
+    holdAt(pattern) {
+      let resume;
+      setTrap({ pattern, until: new Promise((resolve) => (resume = resolve)) });
+      return resume;
+    },
     /** Whether a trap is still waiting for its statement. */
     isArmed: () => traps.length > 0,
     failWrites(fail = true) {
@@ -131,6 +137,7 @@ export function createDatabase(files, bytes, onKill) {
         onKill();
         return never();
       }
+      if (trap?.until) return trap.until.then(run);
       if (trap) throw new Error(trap.message);
       const lacksRoom = !findRoomFor(sql);
       if (lacksRoom || (writesFail && WRITE.test(sql))) throw new Error('database or disk is full');
