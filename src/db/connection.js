@@ -59,7 +59,7 @@ async function prepare(db) {
 const openFile = (name) => openDatabaseAsync(name, { useNewConnection: true });
 
 async function open() {
-  const db = await openFile(logFileName());
+  const db = await openFile(await logFileName());
   try {
     await prepare(db);
     return db;
@@ -128,7 +128,7 @@ export function reportDamageTo(listener) {
 export const withDamagedDb = (read) =>
   inTurn(async () => {
     await disconnect();
-    const db = await openFile(logFileName()).catch(nullIfDamaged);
+    const db = await openFile(await logFileName()).catch(nullIfDamaged);
     return read(db).finally(() => db?.closeAsync().catch(() => {}));
   });
 
