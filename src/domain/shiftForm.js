@@ -8,7 +8,6 @@ import { listValuesOf, readKm } from './kmForm';
 import { MOST_NOTES } from './limits';
 import { ratesFor } from './pay';
 import { breakError, endError, isRunning, runningStartError } from './shiftTimes';
-import { DAY } from './time';
 import { wallOf, withWall } from './zones';
 
 const FIGURES = z.object({
@@ -93,15 +92,11 @@ export function withTimes(values, times, zone) {
   return { ...next, activities, lastValidTimes: null };
 }
 
-/** For a new shift, where picking the day it was worked should not leave the end behind. */
-export function withStartAndEndDay(values, startAt, { zone, endAt: offeredEnd }) {
-  const wall = (time) => wallOf(time, zone);
-  const moved = dayOf(wall(startAt)) - dayOf(wall(values.startAt));
-  // An end that the worker has put before the start, and then the day before, make an overnight
-  // shift.
-  const isEndPicked = (wall(values.endAt) - wall(offeredEnd)) % DAY !== 0;
-  const isOvernight = isEndPicked && values.endAt <= values.startAt && moved === -DAY;
-  const endAt = withWall(values.endAt, zone, wall(values.endAt) + (isOvernight ? 0 : moved));
+/** A new shift's end moves to another day with its start, until it has a day of its own. */
+export function withStartAndEndDay(values, startAt, zone) {
+  const day = (time) => dayOf(wallOf(time, zone));
+  const moved = day(values.endAt) === day(values.startAt) ? day(startAt) - day(values.startAt) : 0;
+  const endAt = withWall(values.endAt, zone, wallOf(values.endAt, zone) + moved);
   return withTimes(values, { startAt, endAt }, zone);
 }
 

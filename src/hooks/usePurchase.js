@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { strings } from '../i18n/strings';
 import { canSellPro, getProPrice, isTestPurchase } from '../services/billing';
+import { selectSettings } from '../store/logSlice';
 import { noticeShown } from '../store/noticeSlice';
 import { purchasePro, restorePurchase } from '../store/proActions';
 
@@ -11,20 +12,25 @@ const { pro } = strings;
 /** Buying and restoring Pro, with the wait and what to say when it does not end in Pro. */
 export function usePurchase() {
   const dispatch = useDispatch();
-  const [{ waiting, problem }, setState] = useState({ waiting: false, problem: null });
+  const { isPro } = useSelector(selectSettings);
+  const [{ waiting, problem, wasPro }, setState] = useState({ waiting: false, problem: null });
 
   async function ask(request, free) {
     setState({ waiting: true, problem: null });
     const outcome = await dispatch(request()).catch(() => 'unreachable');
     if (outcome === 'purchased') dispatch(noticeShown(pro.unlocked));
-    setState({ waiting: false, problem: { ...pro.problems, free }[outcome] ?? null });
+    setState({
+      waiting: false,
+      problem: { ...pro.problems, free }[outcome] ?? null,
+      wasPro: isPro,
+    });
   }
 
   return {
     canSell: canSellPro(),
     isTest: isTestPurchase,
     waiting,
-    problem,
+    problem: isPro === wasPro ? problem : null,
     buy: () => ask(purchasePro, pro.notBought),
     restore: () => ask(restorePurchase, pro.nothingToRestore),
   };

@@ -208,3 +208,38 @@ test('an export shows its two kinds of earnings, and is named for its clients', 
     await phone.tap(name);
   expect(phone.files.shared[0].uri).toMatch(/timesheet-2-clients-Client-A-Client-B-2026-10-12-to/);
 });
+
+test('a shift added just after another warns of no overlap until its times are entered', async () => {
+  const phone = await openApp();
+  await addShift(phone, {});
+  await draftShift(phone, {});
+  lacks(/overlaps/);
+  await fill(phone, { 'Start time': '08:30' });
+  shows(/overlaps/);
+});
+
+test('an end date that was picked first stays when the start date is picked', async () => {
+  const phone = await openApp({ now: Date.parse('2027-01-06T09:00+11:00') });
+  await draftShift(phone, { 'End date': '2027-01-04', 'Start date': '2027-01-04' });
+  expect(step.shown(/^End date/)).toBe('End date: Mon 4 Jan');
+});
+
+test('a hidden activity can be added to a shift', async () => {
+  const phone = await openApp();
+  phone.database.query('UPDATE activityTypes SET hidden = 1');
+  await phone.launch();
+  await draftShift(phone, {});
+  await phone.tap('Add activity');
+  await choose(phone, 'Activity', 'Transport');
+  for (const name of ['Done', 'Save']) await phone.tap(name);
+  expect(rowsOf(phone, 'activityLogs')).toMatchObject([{ activityTypeId: 'transport' }]);
+});
+
+test('buying Pro takes away the message that no purchase was found', async () => {
+  const phone = await openApp();
+  for (const name of ['Settings', 'Restore purchase']) await phone.tap(name);
+  shows(/has no Pro purchase/);
+  await step.buyPro(phone);
+  shows('Pro is unlocked');
+  lacks(/has no Pro purchase/);
+});

@@ -18,9 +18,7 @@ export const ActivityDialog = inPortal(
   ({ activity, saved, types, place, zone, save, onChange, onClose }) => {
     const form = useDialogForm({ initialValues: activity, read: readActivityForm, save, onClose });
     useEffect(() => void onChange(form.values), [form.values, onChange]);
-    const options = types
-      .filter(({ id, hidden }) => !hidden || id === saved?.activityTypeId)
-      .map(({ id, label }) => ({ value: id, label }));
+    const options = types.map(({ id, label }) => ({ value: id, label }));
     return (
       <DialogForForm
         form={form}

@@ -48,7 +48,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
   }
   const changeStart = (startAt) =>
     setValues((form) =>
-      isNew ? withStartAndEndDay(form, startAt, shift) : withTimes(form, { startAt }, zone),
+      isNew ? withStartAndEndDay(form, startAt, zone) : withTimes(form, { startAt }, zone),
     );
   const changeEnd = (endAt) => setValues((form) => withTimes(form, { endAt }, zone));
 
@@ -84,7 +84,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
           value={pay ? hoursOf(pay) : strings.common.unknown}
         />
       )}
-      {overlapping && <Notice text={describeOverlap(overlapping)} />}
+      {overlapping && (isRetimed || !isNew) && <Notice text={describeOverlap(overlapping)} />}
     </Card>
   );
 });
