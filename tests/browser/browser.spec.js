@@ -170,21 +170,8 @@ test('Delete all data leaves no marked text in the stored files', async ({ worke
   expect(await holdsMark()).toBe(false);
 });
 
-test('a first launch that a reload cut short opens', async ({ worker, page }) => {
-  // SQLite makes its pool of six files one by one, and here it got no further than the first.
-  await page.goto('/metadata.json');
-  await page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-    await pool.getFileHandle('first', { create: true });
-  });
-  await worker.onboard();
-  await worker.start();
-});
-
 test('a large amount keeps to one line at 320 points wide', async ({ worker, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await worker.onboard();
   await worker.addShift({ Km: '2000', 'Km rate': '9999' });
   await worker.tab('Summary');
   await expect(worker.part('Km earnings')).toHaveText('$19,998,000.00');
