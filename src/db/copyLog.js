@@ -49,7 +49,7 @@ async function copyTable(source, copy, table, zone, advance) {
     const valid = rows.flatMap((read) => {
       // Values are matched by their place, since damage can change a column's name.
       const values = Object.values(read);
-      const row = Object.fromEntries(columns.map((column, i) => [column, values[i] ?? null]));
+      const row = Object.fromEntries(columns.map(({ name }, i) => [name, values[i] ?? null]));
       const sound = table === 'shifts' ? mendedShift(row, zone) : mended(table, row);
       if (sound && sound !== row) altered.add(row.id);
       return sound ?? [];

@@ -4,10 +4,14 @@ import { DAY, MINUTE } from '../domain/time';
 import { nullIfDamaged } from './failures';
 import { columnsOf } from './readableRows';
 
-// `quote` keeps a number exact, and turns whatever damage has left into a harmless SQL value.
+// Both formats keep a value exact, and turn whatever damage has left into a harmless SQL value.
+// `quote` takes any value, but is the slower for numbers.
+const isNumber = ({ type, notnull }) => type === 'REAL' && notnull;
+const formatOf = (column) => (isNumber(column) ? '%!.17g' : '%s');
+const valueOf = (column) => (isNumber(column) ? column.name : `quote(${column.name})`);
 const readSql = (columns) => `
-  SELECT group_concat(format('(${columns.map(() => '%s')})', ${columns.map((name) => `quote(${name})`)}))
-    AS points FROM trackPoints
+  SELECT group_concat(format('(${columns.map(formatOf)})', ${columns.map(valueOf)})) AS points
+  FROM trackPoints
   WHERE shiftId = ? AND recordedAt >= ? AND recordedAt < ?
     AND lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180 AND accuracyM BETWEEN 0 AND 1e9`;
 
@@ -25,7 +29,8 @@ async function copyRange(job, shiftId, [from, to]) {
     .catch(nullIfDamaged);
   if (row?.points) {
     await copy.runAsync(
-      `INSERT OR IGNORE INTO trackPoints (shiftId, ${columns}) SELECT ?, * FROM (VALUES ${row.points})`,
+      `INSERT OR IGNORE INTO trackPoints (shiftId, ${columns.map(({ name }) => name)})
+       SELECT ?, * FROM (VALUES ${row.points})`,
       [shiftId],
     );
   } else if (!row && to - from > 5 * MINUTE) {
@@ -38,7 +43,7 @@ async function copyRange(job, shiftId, [from, to]) {
 
 /** Copies the points of the shifts that `copy` has. Resolves to how many of them lost some. */
 export async function copyPoints(source, copy, afterShift) {
-  const columns = (await columnsOf(copy, 'trackPoints')).filter((name) => name !== 'shiftId');
+  const columns = (await columnsOf(copy, 'trackPoints')).filter(({ name }) => name !== 'shiftId');
   let damaged = 0;
   for (const shift of await copy.getAllAsync(
     'SELECT id, startAt, createdAt FROM shifts ORDER BY id',

@@ -55,8 +55,7 @@ export async function eachRowScanned(db, table, take) {
   }
 }
 
-export const columnsOf = async (db, table) =>
-  (await db.getAllAsync(`PRAGMA table_info(${table})`, [])).map(({ name }) => name);
+export const columnsOf = (db, table) => db.getAllAsync(`PRAGMA table_info(${table})`, []);
 
 /**
  * Resolves to null where damage hides the count. SQLite counts by an index, which seldom shares
