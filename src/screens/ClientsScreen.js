@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { AddButton } from '../components/AddButton';
 import { CardList } from '../components/CardList';
-import { EmptyState } from '../components/EmptyState';
+import { Banner } from '../components/Banner';
 import { TextField } from '../components/form/TextField';
 import { ListCard } from '../components/ListCard';
 import { Screen } from '../components/Screen';
@@ -33,20 +33,14 @@ export function ClientsScreen({ navigation }) {
   const money = useMoney();
   const clients = useSelector(selectClients);
   const [search, setSearch] = useState('');
-  // An old search would hide a client who has just been added or renamed.
-  const names = clients
-    .map(({ name }) => name)
-    .sort()
-    .join('\n');
-  const [searched, setSearched] = useState(names);
-  if (names !== searched) {
-    setSearched(names);
-    setSearch('');
-  }
   const hasClients = clients.length > 0;
 
   const open = useCallback(
-    (clientId) => navigation.navigate('ClientEdit', { clientId }),
+    (clientId) => {
+      // An old search would hide a client who has just been added or renamed.
+      setSearch('');
+      navigation.navigate('ClientEdit', { clientId });
+    },
     [navigation],
   );
   const renderClient = ({ item: { id, name, hourlyRate, archived } }) => (
@@ -70,9 +64,9 @@ export function ClientsScreen({ navigation }) {
         initialNumToRender={12}
         ListEmptyComponent={
           hasClients ? (
-            <EmptyState icon="magnify" title={text.noMatch} message={text.noMatchHint} />
+            <Banner icon="magnify" title={text.noMatch} message={text.noMatchHint} />
           ) : (
-            <EmptyState icon="account-outline" title={text.empty} message={text.emptyHint} />
+            <Banner icon="account-outline" title={text.empty} message={text.emptyHint} />
           )
         }
       />

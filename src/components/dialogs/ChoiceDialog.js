@@ -1,76 +1,72 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Fill } from '../Row';
 import { Touchable } from '../Touchable';
-import { AppDialog, inPortal } from './AppDialog';
+import { PlainDialog } from './AppDialog';
 
 const MARKS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
   checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
 };
 
-function Choice({ role, label, checked, onPress }) {
+const Choices = ({ role, options, checked, onPress }) =>
+  options.map((option) => {
+    const isOn = checked.includes(option);
+    return (
+      <Touchable
+        key={String(option.value)}
+        isRow
+        role={role}
+        label={option.label}
+        aria-checked={isOn}
+        onPress={() => onPress(option)}
+      >
+        <Icon name={MARKS[role][Number(isOn)]} tone={isOn ? 'blue' : 'muted'} />
+        <Fill>
+          <AppText variant="value">{option.label}</AppText>
+        </Fill>
+      </Touchable>
+    );
+  });
+
+/** `options` are `{ value, label }`. `children(open, chosen)` draws the control that opens them. */
+export function ChoiceDialog({ title, message, options, value, onChange, children }) {
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  function choose(option) {
+    setOpen(false);
+    if (option !== chosen) onChange(option.value);
+  }
   return (
-    <Touchable {...{ role, label, onPress }} aria-checked={checked} style={styles.choice}>
-      <Icon name={MARKS[role][Number(checked)]} tone={checked ? 'blue' : 'muted'} />
-      <Fill>
-        <AppText variant="value">{label}</AppText>
-      </Fill>
-    </Touchable>
+    <>
+      {children(() => setOpen(true), chosen)}
+      {isOpen && (
+        <PlainDialog {...{ title, message }} cancel={{ onPress: () => setOpen(false) }}>
+          <View role="radiogroup" aria-label={title}>
+            <Choices role="radio" options={options} checked={[chosen]} onPress={choose} />
+          </View>
+        </PlainDialog>
+      )}
+    </>
   );
 }
 
-/** `options` are `{ value, label }`. Choosing one closes the dialog. */
-export const ChoiceDialog = inPortal(({ title, message, options, value, onChange, onClose }) => (
-  <AppDialog title={title} message={message} cancel={{ onPress: onClose }}>
-    <View role="radiogroup" aria-label={title}>
-      {options.map((option) => (
-        <Choice
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          checked={option.value === value}
-          onPress={() => {
-            onClose();
-            if (option.value !== value) onChange(option.value);
-          }}
-        />
-      ))}
-    </View>
-  </AppDialog>
-));
-
 /** An empty `value` stands for all of the options, and shows as `allLabel`. */
-export const SubsetDialog = inPortal(({ title, allLabel, options, value, onChange, onClose }) => {
-  const toggle = (one) =>
-    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
+export function SubsetDialog({ title, allLabel, options, value, onChange, onClose }) {
+  const all = { label: allLabel };
+  const checked = value.length > 0 ? options.filter((one) => value.includes(one.value)) : [all];
+  const toggled = (one) =>
+    value.includes(one) ? value.filter((other) => other !== one) : [...value, one];
+  const onPress = (option) => onChange(option === all ? [] : toggled(option.value));
   return (
-    <AppDialog title={title} cancel={{ label: strings.common.done, onPress: onClose }}>
+    <PlainDialog title={title} cancel={{ label: strings.common.done, onPress: onClose }}>
       <View>
-        <Choice
-          role="checkbox"
-          label={allLabel}
-          checked={value.length === 0}
-          onPress={() => onChange([])}
-        />
-        {options.map((option) => (
-          <Choice
-            key={String(option.value)}
-            role="checkbox"
-            label={option.label}
-            checked={value.includes(option.value)}
-            onPress={() => toggle(option.value)}
-          />
-        ))}
+        <Choices role="checkbox" options={[all, ...options]} {...{ checked, onPress }} />
       </View>
-    </AppDialog>
+    </PlainDialog>
   );
-});
-
-const styles = StyleSheet.create({
-  choice: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-});
+}

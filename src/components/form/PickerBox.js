@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { space } from '../../constants/theme';
 import { strings } from '../../i18n/strings';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -15,7 +12,8 @@ export function PickerBox({ label, text, icon = 'chevron-down', error, onPress }
   return (
     <Touchable
       label={strings.common.labelled(label, text)}
-      style={[frame, styles.box]}
+      isRow
+      style={[frame, { gap: 0 }]}
       onPress={onPress}
     >
       <AppText {...labelProps}>{label}</AppText>
@@ -26,7 +24,3 @@ export function PickerBox({ label, text, icon = 'chevron-down', error, onPress }
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-});

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { AppText, useLineScale } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChoiceDialog } from '../../components/dialogs/ChoiceDialog';
@@ -18,7 +16,6 @@ const LINES = 2 * typeScale.body.lineHeight + typeScale.title.lineHeight;
 
 export function ClientPicker({ clients, client, onPick, onAdd }) {
   const money = useMoney();
-  const [open, setOpen] = useState(false);
   const minHeight = LINES * useLineScale(cappedText.maxFontSizeMultiplier);
 
   if (clients.length === 0) {
@@ -28,32 +25,30 @@ export function ClientPicker({ clients, client, onPick, onAdd }) {
 
   const name = client?.name ?? strings.noClient;
   return (
-    <>
-      <Card label={strings.common.labelled(home.client, name)} onPress={() => setOpen(true)}>
-        <Row style={{ minHeight }}>
-          <Fill>
-            <AppText tone="muted">{home.client}</AppText>
-            <AppText variant="title" tone="blue" numberOfLines={2} {...cappedText}>
-              {name}
-            </AppText>
-            {client && (
-              <AppText tone="muted">
-                {strings.figures.perHour(money.rate(client.hourlyRate))}
+    <ChoiceDialog
+      title={home.chooseClient}
+      options={clientOptions(clients)}
+      value={client?.id ?? null}
+      onChange={onPick}
+    >
+      {(open) => (
+        <Card label={strings.common.labelled(home.client, name)} onPress={open}>
+          <Row style={{ minHeight }}>
+            <Fill>
+              <AppText tone="muted">{home.client}</AppText>
+              <AppText variant="title" tone="blue" numberOfLines={2} {...cappedText}>
+                {name}
               </AppText>
-            )}
-          </Fill>
-          <Icon name="chevron-down" tone="blue" />
-        </Row>
-      </Card>
-      {open && (
-        <ChoiceDialog
-          title={home.chooseClient}
-          options={clientOptions(clients)}
-          value={client?.id ?? null}
-          onChange={onPick}
-          onClose={() => setOpen(false)}
-        />
+              {client && (
+                <AppText tone="muted">
+                  {strings.figures.perHour(money.rate(client.hourlyRate))}
+                </AppText>
+              )}
+            </Fill>
+            <Icon name="chevron-down" tone="blue" />
+          </Row>
+        </Card>
       )}
-    </>
+    </ChoiceDialog>
   );
 }

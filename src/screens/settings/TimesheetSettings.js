@@ -45,21 +45,11 @@ function TypedSetting({ name, icon, field, shown }) {
 function ChosenSetting({ name, options, ...row }) {
   const dispatch = useDispatch();
   const value = useSelector(selectSettings)[name];
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
+  const onChange = (choice) => dispatch(orNotify(saveSettings({ [name]: choice })));
   return (
-    <>
-      <SettingRow {...row} value={chosen.label} onPress={() => setOpen(true)} />
-      {open && (
-        <ChoiceDialog
-          title={row.label}
-          message={row.hint}
-          {...{ options, value }}
-          onChange={(choice) => dispatch(orNotify(saveSettings({ [name]: choice })))}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <ChoiceDialog title={row.label} message={row.hint} {...{ options, value, onChange }}>
+      {(open, chosen) => <SettingRow {...row} value={chosen.label} onPress={open} />}
+    </ChoiceDialog>
   );
 }
 

@@ -22,6 +22,7 @@ export function ListLine({ icon, isOn, title, label, figure, caption, action, ..
       aria-checked={isOn}
       label={[title, label, figure ?? action].join(' · ')}
       accessibilityHint={caption}
+      isRow
       style={styles.line}
       {...props}
     >
@@ -52,10 +53,5 @@ export function ListLine({ icon, isOn, title, label, figure, caption, action, ..
 const styles = StyleSheet.create({
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
   facts: { flexDirection: 'row', flexWrap: 'wrap' },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm + space.xs,
-    paddingVertical: space.sm,
-  },
+  line: { paddingVertical: space.sm },
 });

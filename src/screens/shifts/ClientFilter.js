@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -12,27 +11,20 @@ import { selectClients } from '../../store/logSlice';
 const ALL = { value: undefined, label: strings.allClients };
 
 /** `value` is undefined for all clients, and null for shifts without one. */
-export function ClientFilter({ value, onChange }) {
+export function ClientFilter(choice) {
   const options = [ALL, ...clientOptions(useSelector(selectClients))];
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
   return (
-    <>
-      <ActionButton
-        icon="filter-variant"
-        label={chosen.label}
-        mode={chosen === ALL ? 'outlined' : 'filled'}
-        style={styles.chip}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChoiceDialog
-          title={strings.shifts.filter}
-          {...{ options, value, onChange }}
-          onClose={() => setOpen(false)}
+    <ChoiceDialog title={strings.shifts.filter} options={options} {...choice}>
+      {(open, chosen) => (
+        <ActionButton
+          icon="filter-variant"
+          label={chosen.label}
+          mode={chosen === ALL ? 'outlined' : 'filled'}
+          style={styles.chip}
+          onPress={open}
         />
       )}
-    </>
+    </ChoiceDialog>
   );
 }
 

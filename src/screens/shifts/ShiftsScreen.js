@@ -6,7 +6,7 @@ import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { CardList } from '../../components/CardList';
 import { DeleteShiftDialog } from '../../components/dialogs/DeleteShiftDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { Banner } from '../../components/Banner';
 import { formatRange } from '../../components/format';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
@@ -91,7 +91,7 @@ export function ShiftsScreen({ navigation }) {
         }
         ListEmptyComponent={
           shifts && (
-            <EmptyState
+            <Banner
               icon="clock-outline"
               {...(clientId === undefined ? text.empty : text.emptyFilter)}
             />
