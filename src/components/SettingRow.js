@@ -18,7 +18,7 @@ export function SettingRow({ icon, label, value, hint, tone, trailing, ...props 
       {...(props.onPress && { label: name, accessibilityHint: hint })}
       {...props}
     >
-      <Icon name={icon} tone={tone} />
+      {icon && <Icon name={icon} tone={tone} />}
       <Fill>
         <AppText variant="value" tone={tone}>
           {label}

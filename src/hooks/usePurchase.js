@@ -30,7 +30,7 @@ export function usePurchase() {
     canSell: canSellPro(),
     isTest: isTestPurchase,
     waiting,
-    problem: isPro === wasPro ? problem : null,
+    problem: isPro && !wasPro ? null : problem,
     buy: () => ask(purchasePro, pro.notBought),
     restore: () => ask(restorePurchase, pro.nothingToRestore),
   };

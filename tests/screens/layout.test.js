@@ -34,7 +34,10 @@ test('layout: Restore’s warning of lost shifts shows without scrolling', async
   await step.addShift(phone, {});
   await phone.tap('Settings');
   await step.pickBackup(phone, backup);
-  const warning = await boxOf(phone, '1 shift here is not in the file, and will be lost.');
+  const warning = await boxOf(
+    phone,
+    'Missing from the file or changed since, and will be lost: 1 shift.',
+  );
   expect(belowFold(warning)).toBe(0);
 });
 

@@ -27,7 +27,6 @@ export function LoggedWork({ onOpen }) {
             <SettingRow
               key={shift.id}
               testID="today-shift"
-              icon="check-circle-outline"
               label={shift.clientName ?? strings.noClient}
               value={`${timesIn(shift.zone).span(shift)} · ${hoursAndKmOf(payFor(shift, roundingMinutes))}`}
               onPress={() => onOpen(shift.id)}
