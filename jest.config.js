@@ -43,5 +43,7 @@ module.exports = {
   projects: [project('ios', ['tests/**/*.test.js']), project('android', SUITES_ON_BOTH)],
   // Jest would keep a core for its main process, which has almost nothing to do.
   maxWorkers: '100%',
+  // A worker that has grown larger is slow to exit, and Jest then warns of a leak.
+  workerIdleMemoryLimit: '700MB',
   testTimeout: 60_000,
 };
