@@ -4,6 +4,6 @@ import { AppText } from './AppText';
 /** `share` runs from 0 to 1. */
 export const Progress = ({ share }) => (
   <AppText centred tone="muted" testID="progress">
-    {strings.common.progress(Math.floor(100 * share))}
+    {strings.common.progress(Math.round(100 * share))}
   </AppText>
 );

@@ -40,8 +40,8 @@ export const isSlip = (shift, activities, now) =>
   shift.notes === '' &&
   !shift.kmEdited;
 
-/** Times that can be saved, but are seldom meant. */
-export function doubtAboutTimes({ startAt, endAt }, now) {
+/** These times can be saved, but are seldom meant. */
+export function warningAboutTimes({ startAt, endAt }, now) {
   if (endAt !== null && clockMinutesBetween(now, endAt) > 0) return 'future';
   return now - startAt > OLD ? 'old' : null;
 }

@@ -86,6 +86,7 @@ export const strings = {
     endTooLate: 'A shift can last at most 24 hours. Check the end date.',
     endInFuture: 'The end cannot be in the future.',
     notANumber: 'Enter a plain number, with digits only and a dot for decimals.',
+    notChanged: 'Nothing was changed. Check that there is free storage, then try again.',
     notLoaded: 'This could not be loaded. Your log is unchanged.',
     notSaved: 'That could not be saved. Check that there is free storage, then try again.',
     outOfRange: (max) => `Enter a number from 0 to ${max}.`,
@@ -304,7 +305,7 @@ export const strings = {
       hourlyRate: 'The hourly rate is 0, so these hours earn nothing.',
       kmRate: 'The km rate is 0, so kilometres earn nothing.',
     },
-    doubts: {
+    warnings: {
       future: 'This shift ends in the future. Check its dates.',
       old: 'This shift is from long ago. Check the year.',
     },
@@ -472,7 +473,6 @@ export const strings = {
     neverSaved: 'Never saved',
     warning:
       'The file holds your whole log, with client notes and the locations of your shifts. It is not encrypted, so keep it somewhere private.',
-    notSaved: 'The backup could not be saved. Check that there is free storage, then try again.',
     wasKept: {
       title: 'Did you save the file?',
       message: 'It is a backup only once it is somewhere outside this app, such as Files or Drive.',
@@ -497,7 +497,6 @@ export const strings = {
     replacesDamaged: 'It replaces the log that cannot be read, whose file is kept.',
     replace: 'Restore',
     restored: 'Backup restored',
-    notRestored: 'Nothing was changed. Check that there is free storage, then try again.',
     refused: 'This file cannot be restored',
     refusals: {
       foreign: 'It is not a backup from this app. Your log is unchanged.',
@@ -531,7 +530,6 @@ export const strings = {
     keeps: (contents) => `It keeps ${contents}.`,
     mendedShift: 'Damage changed this shift. Check its times, rates and km.',
     repaired: (shifts) => `${counted(shifts, 'shift')} kept. Check your recent weeks.`,
-    notRepaired: 'Nothing was changed. Check that there is free storage, then try again.',
     lostClient: 'Client (name lost)',
     lostActivity: 'Activity (name lost)',
   },

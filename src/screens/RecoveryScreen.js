@@ -59,7 +59,7 @@ export function RecoveryScreen({ reason }) {
             onPress={examine}
           />
           {share !== undefined && <Progress share={share} />}
-          {hasFailed && <Notice tone="red" text={text.notRepaired} />}
+          {hasFailed && <Notice tone="red" text={strings.errors.notChanged} />}
           <Restore>
             {(button) => (
               <ActionButton {...button} disabled={button.disabled || share !== undefined} />
@@ -71,7 +71,7 @@ export function RecoveryScreen({ reason }) {
         <FormDialog
           {...text.confirm}
           confirm={{ label: text.go }}
-          failure={text.notRepaired}
+          failure={strings.errors.notChanged}
           save={keepWhatIsReadable}
           onClose={() => setState({})}
         >

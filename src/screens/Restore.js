@@ -29,7 +29,7 @@ function RestoreDialog({ backup, onClose }) {
     <FormDialog
       title={text.confirmRestore}
       confirm={{ label: text.replace, tone: 'red' }}
-      failure={text.notRestored}
+      failure={strings.errors.notChanged}
       save={() => backup.restore().then(() => dispatch(noticeShown(text.restored)))}
       onClose={onClose}
     >

@@ -53,7 +53,6 @@ export function BackupSettings() {
         <FormDialog
           title={text.save}
           message={text.warning}
-          failure={text.notSaved}
           save={save}
           onClose={() => setAsking(null)}
         >

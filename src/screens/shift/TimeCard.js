@@ -11,7 +11,7 @@ import { Notice } from '../../components/Notice';
 import { clientOptions } from '../../components/options';
 import { ValueRow } from '../../components/ValueRow';
 import { withClient, withStartAndEndDay, withTimes } from '../../domain/shiftForm';
-import { doubtAboutTimes, isRunning } from '../../domain/shiftTimes';
+import { warningAboutTimes, isRunning } from '../../domain/shiftTimes';
 import { useOverlappingShift } from '../../hooks/useShiftRecord';
 import { strings } from '../../i18n/strings';
 import { selectClients, selectSettings } from '../../store/logSlice';
@@ -40,7 +40,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
   );
   const overlapping = useOverlappingShift(shift.id, values.startAt, values.endAt);
   const isRetimed = values.startAt !== shift.startAt || values.endAt !== shift.endAt;
-  const doubt = doubtAboutTimes(values, now);
+  const warning = warningAboutTimes(values, now);
 
   function changeClient(clientId) {
     const client = clients.find(({ id }) => id === clientId);
@@ -68,7 +68,7 @@ export const TimeCard = memoByValue(function TimeCard(props) {
           <EarlierEnds {...ends} onPick={changeEnd} />
         </>
       )}
-      {(doubt === 'future' || (doubt && isRetimed)) && <Notice text={text.doubts[doubt]} />}
+      {(warning === 'future' || (warning && isRetimed)) && <Notice text={text.warnings[warning]} />}
       <TextField
         label={text.breakMinutes}
         {...NUMERIC}
