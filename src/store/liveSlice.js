@@ -27,9 +27,6 @@ const slice = createSlice({
       live.activities.push(activity);
       live.lastLogged = { id: activity.id, loggedAt };
     },
-    activityUndone(live, { payload: id }) {
-      live.activities = live.activities.filter((activity) => activity.id !== id);
-    },
     gpsChanged(live, { payload: gps }) {
       live.gps = gps;
     },
@@ -41,8 +38,7 @@ const slice = createSlice({
     }),
 });
 
-export const { shiftStarted, trackChanged, activityLogged, activityUndone, gpsChanged } =
-  slice.actions;
+export const { shiftStarted, trackChanged, activityLogged, gpsChanged } = slice.actions;
 export const liveReducer = slice.reducer;
 
 export const selectLiveShift = (state) => state.live.shift;

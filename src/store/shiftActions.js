@@ -6,7 +6,7 @@ import { noteAliveAt } from '../db/tracks';
 import { NOTE_DRAFT } from '../domain/drafts';
 import { saveShiftEdits } from '../services/shiftEditing';
 import { alignTracking, resumeQuietShift, startShift, stopShift } from '../services/tracking';
-import { activityLogged, activityUndone, selectLiveShift, shiftStarted } from './liveSlice';
+import { activityLogged, selectLiveShift, shiftStarted } from './liveSlice';
 import { changeLog } from './logActions';
 import { selectSettings } from './logSlice';
 
@@ -19,7 +19,7 @@ export const stop = (shiftId, pickedEnd) => () => stopShift(shiftId, pickedEnd);
 
 export const resume = () => resumeQuietShift;
 
-const log = (shiftId, activity, alsoWrite) => async (dispatch, getState) => {
+export const logActivity = (shiftId, activity, alsoWrite) => async (dispatch, getState) => {
   async function write(db) {
     await insertActivities(db, shiftId, [activity]);
     await noteAliveAt(db, shiftId, activity.at);
@@ -31,15 +31,10 @@ const log = (shiftId, activity, alsoWrite) => async (dispatch, getState) => {
   dispatch(activityLogged({ activity, loggedAt: Date.now() }));
 };
 
-export const logActivity = (shiftId, activity) => log(shiftId, activity);
-
 export const logNotedActivity = (shiftId, activity) =>
-  log(shiftId, activity, (db) => deleteDraft(db, NOTE_DRAFT));
+  logActivity(shiftId, activity, (db) => deleteDraft(db, NOTE_DRAFT));
 
-export const undoActivity = (id) => async (dispatch) => {
-  await withDb((db) => deleteActivity(db, id));
-  dispatch(activityUndone(id));
-};
+export const undoActivity = (id) => changeLog((db) => deleteActivity(db, id));
 
 export const keepDraft = (draft) => () => withDb((db) => saveDraft(db, draft));
 
