@@ -39,14 +39,8 @@ export const listLastStoppedShifts = (db) =>
 const earliestStartReaching = (time) => time - LONGEST_SHIFT - MINUTE;
 
 /** The completed shifts that may touch a range, and the active one. */
-export async function listShiftsNear(db, { from, to }) {
-  const near = await all(db, "WHERE startAt BETWEEN ? AND ? AND status = 'completed'", [
-    earliestStartReaching(from),
-    to,
-  ]);
-  const active = await getActiveShift(db);
-  return active ? [...near, active] : near;
-}
+export const listShiftsNear = (db, { from, to }) =>
+  all(db, "WHERE startAt BETWEEN ? AND ? OR status = 'active'", [earliestStartReaching(from), to]);
 
 /** The moments at which a range of wall times can lie, in any zone. */
 const anywhere = ({ from, to }) => [from - FURTHEST_OFFSET, to + FURTHEST_OFFSET];
@@ -92,9 +86,4 @@ export const deleteShift = (db, id) => db.runAsync('DELETE FROM shifts WHERE id 
 
 /** The start of the first shift after `time`, or null. */
 export const firstStartAfter = async (db, time) =>
-  (
-    await db.getFirstAsync(
-      'SELECT startAt FROM shifts WHERE startAt > ? ORDER BY startAt LIMIT 1',
-      [time],
-    )
-  )?.startAt ?? null;
+  (await db.getFirstAsync('SELECT min(startAt) AS at FROM shifts WHERE startAt > ?', [time])).at;
