@@ -99,11 +99,7 @@ function judge(from, chain, untracked) {
       (wasUntracked(untracked, before, place) && wasUntracked(untracked, place, after));
     if (!isExplained) {
       const doubt = { from: before.until, to: after.points[0].t, metres, reason: 'detour' };
-      return {
-        cluster: lastOf(place.clusters),
-        verdict: isStray(place) ? 'false' : 'doubt',
-        doubt,
-      };
+      return isStray(place) ? [] : { cluster: lastOf(place.clusters), verdict: 'doubt', doubt };
     }
     before = withPaceFrom(before, place);
     return place.clusters.map((cluster) => ({ cluster, verdict: 'visited' }));
@@ -116,7 +112,6 @@ function judge(from, chain, untracked) {
  *   visited  the worker went there from the cluster before
  *   doubt    it lies between two silences and off the way, which fits an errand and a false position
  *   jumped   the worker is there, but cannot have come from the cluster before
- *   false    a stray fix
  */
 export function judgeClusters(from, clusters, untracked) {
   const chain = bestChain(from, clusters, from ? null : clusters.find(lasts));

@@ -1,5 +1,6 @@
 // Notices a position that sticks while the phone is at speed. A still phone may repeat itself too.
 import { lastOf } from '../lists';
+import { openCause, withCause } from '../tracking/untracked';
 import {
   AT_SPEED_MPS,
   isRepeat,
@@ -23,15 +24,9 @@ export function freezesAtSpeed(points, fix) {
 }
 
 /** Spells are `{ from, to, cause }`, with `to` null while one lasts. */
-export const isInSpell = (spells) => lastOf(spells)?.to === null;
-
 export function frozenAfter(spells, points, point) {
-  if (!isInSpell(spells)) {
-    const lasts =
-      freezesAtSpeed(points, point) && secondsBetween(lastOf(points), point) >= SIGHTING_S;
-    return lasts ? [...spells, { from: lastOf(points).t, to: null, cause: 'frozen' }] : spells;
-  }
-  return isRepeat(lastOf(points), point)
-    ? spells
-    : [...spells.slice(0, -1), { ...lastOf(spells), to: point.t }];
+  const last = lastOf(points);
+  if (openCause(spells)) return isRepeat(last, point) ? spells : withCause(spells, null, point.t);
+  const lasts = freezesAtSpeed(points, point) && secondsBetween(last, point) >= SIGHTING_S;
+  return lasts ? withCause(spells, 'frozen', last.t) : spells;
 }

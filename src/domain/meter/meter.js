@@ -14,7 +14,7 @@
 import { byTime, lastOf } from '../lists';
 import { judgeClusters } from './clustersToVerdicts';
 import { afterPoint, newThinner, REMEMBERED, repeatsRecent, thin } from './fixesToPoints';
-import { frozenAfter, isInSpell } from './frozenSpells';
+import { frozenAfter } from './frozenSpells';
 import { isRough } from './geometry';
 import { tripsOf } from './legsToTrips';
 import { addToClusters, continues, travels } from './pointsToClusters';
@@ -45,7 +45,7 @@ export const isCurrentMeter = (meter) => meter.version === METER_VERSION;
 /** The time of the newest fix that the meter has taken note of. */
 export const lastSeenAt = ({ thinner }) => thinner.seen?.t ?? -Infinity;
 
-export const isFrozen = (meter) => isInSpell(meter.frozen);
+export const isFrozen = (meter) => lastOf(meter.frozen)?.to === null;
 
 export const newestPoints = ({ thinner }) => thinner.recent;
 

@@ -73,7 +73,6 @@ export function withDropped(path, clusters) {
 
 /** Carries out one of `judgeClusters`'s verdicts. */
 export function applyVerdict(path, { cluster, verdict, doubt }, accepted) {
-  if (verdict === 'false') return path;
   if (verdict === 'doubt') return withDoubt(path, doubt);
   const start = verdict === 'jumped' ? jumpTo(path, cluster.points[0], accepted) : path;
   const [first, ...rest] = cluster.points;

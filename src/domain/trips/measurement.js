@@ -4,7 +4,7 @@ import { readMeter, STAY } from '../meter';
 import { cutTo, MINUTE, overlaps, startOfClockMinute } from '../time';
 import { gapsOf, silenceOf } from './legMetres';
 import { extendOpenChoices } from './tripChoices';
-import { claimedKmOf, tripsWithin } from './tripsWithin';
+import { tripsWithin } from './tripsWithin';
 
 /** A shorter time without tracking, such as a permission prompt, is not worth a line. */
 const NOTABLE = 2 * MINUTE;
@@ -71,6 +71,6 @@ export function measureShift(shift, track) {
     tripChoices: tripChoices.map((choice, i) => (choice.isOpen ? shift.tripChoices[i] : choice)),
     untracked: hadFixes ? untrackedWithin(shift, track, reading) : [],
     gpsKm: sumOf(counted, 'metres') / 1000,
-    chosenKm: claimedKmOf(trips),
+    chosenKm: sumOf(trips, 'claimed') / 100,
   };
 }

@@ -82,5 +82,3 @@ export function tripsWithin(reading, times, choices) {
     .map((doubt) => unconfirmedTrip(doubt, times, choices));
   return [...trips, ...unconfirmed].sort((a, b) => a.from - b.from);
 }
-
-export const claimedKmOf = (trips) => sumOf(trips, 'claimed') / 100;
