@@ -11,9 +11,8 @@ const NOTICED_LATE = ['off', 'noPermission'];
 
 export const openCause = (spans) => (lastOf(spans)?.to === null ? lastOf(spans).cause : null);
 
-/** Ends the open span and begins one for `cause`, if any. Unchanged spans keep their identity. */
+/** Ends the open span and begins one for `cause`, if any. */
 export function withCause(spans, cause, now, lastFixAt) {
-  if (cause === openCause(spans)) return spans;
   const closed = spans.map((span) => ({ ...span, to: span.to ?? now }));
   if (!cause) return closed;
   const since = NOTICED_LATE.includes(cause) ? lastFixAt : now;

@@ -20,8 +20,7 @@ export const wantsGps = (active, now) =>
 const noteCause = (cause) =>
   changeActiveTrack((track, shift, now) => {
     const lastFixAt = track.life.lastFixAt ?? shift.createdAt;
-    const untracked = withCause(track.untracked, cause, now, lastFixAt);
-    return untracked === track.untracked ? track : { ...track, untracked };
+    return { ...track, untracked: withCause(track.untracked, cause, now, lastFixAt) };
   }).catch(() => {});
 
 async function followPlan({ mode, cause }, { untracked }, restart) {
