@@ -1,9 +1,8 @@
-import { checked } from './rowRules';
-import { insertRows, updateRow, withBooleans } from './rows';
+import { insertRows, readerOf, updateRow } from './rows';
 
 export async function listActivityTypes(db) {
   const rows = await db.getAllAsync('SELECT * FROM activityTypes ORDER BY sortOrder');
-  return rows.map((row) => checked('activityTypes', row)).map(withBooleans('hidden', 'builtIn'));
+  return rows.map(readerOf('activityTypes', ['hidden', 'builtIn']));
 }
 
 export const insertActivityType = (db, id, label) =>
@@ -22,7 +21,7 @@ export async function listActivities(db, shiftId) {
      FROM activityLogs WHERE shiftId = ? ORDER BY at, rowid`,
     [shiftId],
   );
-  return rows.map((row) => checked('activityLogs', row));
+  return rows.map(readerOf('activityLogs'));
 }
 
 export const insertActivities = (db, shiftId, activities) =>

@@ -1,6 +1,5 @@
 import { sortClients } from '../domain/clients';
-import { checked } from './rowRules';
-import { insertRows, updateRow, withBooleans } from './rows';
+import { insertRows, readerOf, updateRow } from './rows';
 
 /** `lastShiftAt` is the start of the client's latest shift that has begun by `now`, or null. */
 export async function listClients(db, now) {
@@ -11,9 +10,7 @@ export async function listClients(db, now) {
      FROM clients`,
     [now],
   );
-  return sortClients(
-    rows.map((row) => checked('clients', row)).map(withBooleans('archived', 'hasShifts')),
-  );
+  return sortClients(rows.map(readerOf('clients', ['archived', 'hasShifts'])));
 }
 
 export const insertClient = (db, client) => insertRows(db, 'clients', [client]);

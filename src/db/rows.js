@@ -1,4 +1,5 @@
 // Table and column names come from the code. Values are always bound.
+import { checked } from './rowRules';
 
 function bindable(value) {
   if (typeof value === 'boolean') return Number(value);
@@ -36,8 +37,10 @@ export function updateRow(db, table, id, changes) {
   return db.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, values);
 }
 
-/** Returns a function that turns a row's 0 and 1 back into booleans. */
-export const withBooleans =
-  (...columns) =>
-  (row) =>
-    row && { ...row, ...Object.fromEntries(columns.map((column) => [column, row[column] === 1])) };
+/** Returns a function that checks a row of `table`, and turns its 0 and 1 back into `booleans`. */
+export const readerOf =
+  (table, booleans = []) =>
+  (row) => ({
+    ...checked(table, row),
+    ...Object.fromEntries(booleans.map((column) => [column, row[column] === 1])),
+  });

@@ -5,7 +5,7 @@ import { MINUTE, overlaps } from '../domain/time';
 
 const touches = (a, b) => Boolean(a && b) && b.from - a.to < 4.5 * MINUTE;
 
-function tripsListedBy({ road }) {
+function tripsListedBy(road) {
   const stretches = road.stretches.map((stretch, i, all) => {
     const isParking =
       stretch.metres < 240 && (touches(all[i - 1], stretch) || touches(stretch, all[i + 1]));
@@ -34,7 +34,7 @@ function upgraded(choices, trips, isActive) {
 }
 
 const SWITCHED = `
-  SELECT switched.*, status FROM (
+  SELECT switched.*, status, meter -> '$.road' AS road FROM (
     SELECT id AS shiftId, NULL AS draft, tripChoices AS choices FROM shifts
     UNION ALL SELECT shiftId, name, iif(json_valid(changes), changes -> 'tripChoices', NULL) FROM drafts
   ) AS switched JOIN shifts ON id = switched.shiftId JOIN tracks USING (shiftId)
@@ -42,12 +42,9 @@ const SWITCHED = `
     AND json_type(meter, '$.road.stretches') = 'array'`;
 
 export async function upgradeTripChoices(db) {
-  for (const { shiftId, draft, choices, status } of await db.getAllAsync(SWITCHED, [])) {
-    const { meter } = await db.getFirstAsync('SELECT meter FROM tracks WHERE shiftId = ?', [
-      shiftId,
-    ]);
+  for (const { shiftId, draft, choices, status, road } of await db.getAllAsync(SWITCHED, [])) {
     const text = JSON.stringify(
-      upgraded(JSON.parse(choices), tripsListedBy(JSON.parse(meter)), status === 'active'),
+      upgraded(JSON.parse(choices), tripsListedBy(JSON.parse(road)), status === 'active'),
     );
     await (draft
       ? db.runAsync(
