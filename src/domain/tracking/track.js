@@ -107,7 +107,7 @@ export function afterSigns(track, signs, now, isRevival) {
 }
 
 /** Returns false where a delivery changed nothing that a restart would miss. */
-export const isWorthSaving = (before, after) =>
-  ['meter', 'dating', 'correction', 'untracked'].some((part) => before[part] !== after[part]) ||
-  before.life.quietFrom !== after.life.quietFrom ||
-  after.life.lastFixAt - before.life.lastFixAt >= PULSE;
+export const isWorthSaving = ({ stored, track }) =>
+  ['meter', 'dating', 'correction', 'untracked'].some((part) => stored[part] !== track[part]) ||
+  stored.life.quietFrom !== track.life.quietFrom ||
+  track.life.lastFixAt - stored.life.lastFixAt >= PULSE;

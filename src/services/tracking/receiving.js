@@ -9,11 +9,10 @@ import { finishPendingWork } from './upkeep';
 const RECHECK_ACCESS_EVERY = 30 * SECOND;
 
 // Periods are counted by stored times, since Android may start a new runtime for each fix.
-const periodOf = (time) => Math.floor(time / RECHECK_ACCESS_EVERY);
+const periodOf = ({ life }) => Math.floor(life.lastFixAt / RECHECK_ACCESS_EVERY);
 
-const needsAligning = ({ active, now, saved, heardBefore }) =>
-  !wantsGps(active, now) ||
-  (saved && periodOf(saved.track.life.lastFixAt) !== periodOf(heardBefore));
+const needsAligning = ({ active, now, saved }) =>
+  !wantsGps(active, now) || (saved && periodOf(saved.track) !== periodOf(active.stored));
 
 // Deliveries that were saved together share an outcome, and need this once.
 const finishPendingOnce = coalesced(finishPendingWork);

@@ -63,17 +63,17 @@ async function measureActive(db, record, deliveries) {
   );
   const claim = claimFixes(record.shift, track, fixes, now, passedSince(track.meter));
   const signed = { ...record, track: afterSigns(track, claim.signs, now, !memory.hasShownLife) };
-  return { ...claim, now, delay, record: await withClaim(db, signed, claim) };
+  return { ...claim, now, delay, active: await withClaim(db, signed, claim) };
 }
 
 /** A still phone's fixes change nothing, and memory shows that. A write always follows a read. */
 async function measureByMemoryOrLog(db, deliveries) {
-  async function measure(before) {
-    const active = before && (await measureActive(db, before, deliveries));
-    return { before, active, isDue: active && isWorthSaving(before.stored, active.record.track) };
-  }
-  const recalled = memory.lastRead && (await measure(recordOf(memory.lastRead)));
-  return recalled && !recalled.isDue ? recalled : measure(await readActive(db));
+  const recalled =
+    memory.lastRead && (await measureActive(db, recordOf(memory.lastRead), deliveries));
+  if (recalled && !isWorthSaving(recalled.active)) return recalled;
+  const record = await readActive(db);
+  if (record) return measureActive(db, record, deliveries);
+  return { active: null, signs: [], earlier: deliveries.flatMap(({ fixes }) => fixes) };
 }
 
 /** Android can deliver a batch after Stop, even during the next shift. */
@@ -96,24 +96,16 @@ async function measureStopped(db, fixes, now) {
  * past shift changed.
  */
 export async function recordDeliveries(db, deliveries) {
-  const { before, active, isDue } = await measureByMemoryOrLog(db, deliveries);
-  const others = active ? active.earlier : deliveries.flatMap(({ fixes }) => fixes);
-  const past = await measureStopped(db, others, lastOf(deliveries).at);
+  const { active, signs, earlier, now, delay } = await measureByMemoryOrLog(db, deliveries);
+  const isDue = active && isWorthSaving(active);
+  const past = await measureStopped(db, earlier, lastOf(deliveries).at);
 
   let saved = null;
   if (isDue || past.length > 0) {
     await inTransaction(db, async () => {
       for (const record of past) await saveRecord(db, record);
-      if (isDue) saved = await saveRecord(db, active.record);
+      if (isDue) saved = await saveRecord(db, active);
     });
   }
-  return {
-    active: active?.record ?? null,
-    heardBefore: before?.stored.life.lastFixAt,
-    signs: active?.signs ?? [],
-    now: active?.now ?? lastOf(deliveries).at,
-    delay: active?.delay,
-    saved,
-    pastChanged: past.length > 0,
-  };
+  return { active, signs, now, delay, saved, pastChanged: past.length > 0 };
 }
