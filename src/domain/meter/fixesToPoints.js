@@ -69,46 +69,42 @@ function isWorthKeeping({ recent }, fix) {
   return seconds >= ON_FOOT_S.least && seconds <= ON_FOOT_S.most && fix.accuracy <= OUTDOORS_M;
 }
 
+const isReplayed = (thinner, fix) => isRepeat(thinner.seen, fix) || repeatsRecent(thinner, fix);
+
+/** A fix that becomes no point is still saved now and then, as the newest sighting. */
+export const isSighting = (thinner, fix) =>
+  secondsBetween(thinner.seen, fix) >= SIGHTING_S && !isReplayed(thinner, fix);
+
 /**
- * Returns the next thinner and the new points: the fix or none, after the last sighting or a turn
- * among the `passed` fixes. The final fix is always kept. The thinner is the same object where
- * nothing needs saving.
+ * Returns the new points: the fix or none, after the last sighting or a turn among the `passed`
+ * fixes. The final fix is always kept.
  */
 export function thin(thinner, fix, { isFinal, passed }) {
   const { recent, seen } = thinner;
-  if (!seen) return { thinner: afterPoint(thinner, fix), points: [fix] };
+  if (!seen) return [fix];
   const last = lastOf(recent);
   const isDue = secondsBetween(seen, fix) >= SIGHTING_S;
   const isStale = secondsBetween(last, fix) >= STILL_INTERVAL_S;
 
   const stuck = lastOf(passed);
-  if (stuck && !isFinal && freezesAtSpeed([...recent, stuck], fix))
-    return keep(thinner, stuck, false);
-  if (isRepeat(seen, fix) || repeatsRecent(thinner, fix)) {
+  if (stuck && !isFinal && freezesAtSpeed([...recent, stuck], fix)) return [stuck];
+  if (isReplayed(thinner, fix)) {
     // Kept now and then, to show how long the phone went on claiming that place.
     const isKept = isStale || isFinal || (isDue && freezesAtSpeed(recent, fix));
-    return isKept ? keep(thinner, fix, true) : { thinner, points: [] };
+    return isKept ? keep(thinner, fix, true) : [];
   }
   const hasMoved = isRough(fix) ? isDue && isBeyondNoise(last, fix) : isWorthKeeping(thinner, fix);
   const turn = hasMoved && !isRough(fix) && turnBetween(last, passed, fix);
-  if (turn) {
-    // A fix too close to the turn could not be counted, and would take the place of one that can.
-    const points = isFinal || isStepApart(turn, fix) ? [turn, fix] : [turn];
-    return { thinner: points.reduce(afterPoint, thinner), points };
-  }
+  // A fix too close to the turn could not be counted, and would take the place of one that can.
+  if (turn) return isFinal || isStepApart(turn, fix) ? [turn, fix] : [turn];
   const thaws = recent.length > 1 && isRepeat(last, recent[recent.length - 2]);
-  if (hasMoved || isFinal || thaws || (isDue && isStale)) {
-    return keep(thinner, fix, isBeyondNoise(seen, fix));
-  }
-  return { thinner: isDue ? { recent, seen: fix } : thinner, points: [] };
+  const isKept = hasMoved || isFinal || thaws || (isDue && isStale);
+  return isKept ? keep(thinner, fix, isBeyondNoise(seen, fix)) : [];
 }
 
 /** Without the sighting before it, a jump after a long rest would look like a slow trip. */
-function keep(thinner, fix, needsSighting) {
-  const { recent, seen } = thinner;
-  const points = needsSighting && seen.t > lastOf(recent).t ? [seen, fix] : [fix];
-  return { thinner: points.reduce(afterPoint, thinner), points };
-}
+const keep = ({ recent, seen }, fix, needsSighting) =>
+  needsSighting && seen.t > lastOf(recent).t ? [seen, fix] : [fix];
 
 /**
  * Chooses from fixes that came late, in order, those that fill a hole among the stored `points`
@@ -127,9 +123,9 @@ export function thinLate(points, fixes) {
       !after || secondsBetween(fix, after) >= (isBeyondNoise(fix, after) ? INTERVAL_S : WITNESS_S);
     const isStale = last && secondsBetween(last, fix) > STILL_INTERVAL_S + SILENCE_S;
     if (isStale || !last || (hasRoom && isWorthKeeping(thinner, fix))) {
-      const step = keep(thinner, fix, Boolean(last) && isBeyondNoise(thinner.seen, fix));
-      thinner = step.thinner;
-      kept.push(...step.points);
+      const added = keep(thinner, fix, Boolean(last) && isBeyondNoise(thinner.seen, fix));
+      thinner = added.reduce(afterPoint, thinner);
+      kept.push(...added);
     } else {
       thinner = { ...thinner, seen: fix };
     }

@@ -13,7 +13,14 @@
 // A meter is a cache: `rebuildMeter` makes it again from the points.
 import { byTime, lastOf } from '../lists';
 import { judgeClusters } from './clustersToVerdicts';
-import { afterPoint, newThinner, REMEMBERED, repeatsRecent, thin } from './fixesToPoints';
+import {
+  afterPoint,
+  isSighting,
+  newThinner,
+  REMEMBERED,
+  repeatsRecent,
+  thin,
+} from './fixesToPoints';
 import { frozenAfter } from './frozenSpells';
 import { isRough } from './geometry';
 import { tripsOf } from './legsToTrips';
@@ -84,6 +91,9 @@ const addPoint = (meter, point, context) => ({
   usable: meter.usable + Number(!isRough(point)),
 });
 
+const withSighting = (meter, seen) =>
+  seen.t > lastSeenAt(meter) ? { ...meter, thinner: { ...meter.thinner, seen } } : meter;
+
 /** The path as it stands if no more points come. */
 const settledPath = (meter, context) =>
   closePath(decide(meter, meter.clusters.length, context).path, context.accepted);
@@ -111,12 +121,11 @@ export function addFixes(before, fixes, untracked, finalFix) {
   let passed = [];
   for (const fix of fixes) {
     const kept = thin(meter.thinner, fix, { isFinal: fix === finalFix, passed });
+    for (const point of kept) meter = addPoint(meter, point, context);
+    if (kept.length === 0 && isSighting(meter.thinner, fix)) meter = withSighting(meter, fix);
+    points.push(...kept);
     if (!isRough(fix)) passed = [...passed.slice(1 - MOST_PASSED), fix];
-    passed = passed.filter(({ t }) => t > kept.thinner.seen.t);
-    if (kept.thinner === meter.thinner) continue;
-    for (const point of kept.points) meter = addPoint(meter, point, context);
-    meter = { ...meter, thinner: kept.thinner };
-    points.push(...kept.points);
+    passed = passed.filter(({ t }) => t > lastSeenAt(meter));
   }
   if (points.length === 0) return { meter, points, passed, accept: [], reject: [] };
 
@@ -147,8 +156,7 @@ export function rebuildMeter(points, untracked) {
 /** Makes a meter again with `late` points among the stored ones. */
 export function addLatePoints({ thinner }, stored, late, untracked) {
   const { meter, ...changes } = rebuildMeter([...stored, ...late].sort(byTime), untracked);
-  const seen = thinner.seen.t > meter.thinner.seen.t ? thinner.seen : meter.thinner.seen;
-  return { ...changes, points: late, meter: { ...meter, thinner: { ...meter.thinner, seen } } };
+  return { ...changes, points: late, meter: withSighting(meter, thinner.seen) };
 }
 
 /** All that the points show, whatever the shift's times. */
