@@ -7,19 +7,17 @@ import { mended } from './rowRules';
 import { insertRows, overwrite } from './rows';
 
 function trackOf(row) {
-  const sound = mended('tracks', row);
-  const { aliveAt, lastFixAt, quietFrom, quietUntil, stoppedAt, correction } = sound;
-  const [dating, untracked, quietSpells] = ['dating', 'untracked', 'quietSpells'].map((column) =>
-    JSON.parse(sound[column]),
+  const { meter, checksum, dating, untracked, stoppedAt, correction, ...life } = mended(
+    'tracks',
+    row,
   );
-  const life = { aliveAt, lastFixAt, quietFrom, quietUntil, quietSpells };
   return {
-    meter: parseChecked(row.meter, row.checksum),
-    dating,
-    untracked,
+    meter: parseChecked(meter, checksum),
+    dating: JSON.parse(dating),
+    untracked: JSON.parse(untracked),
     stoppedAt,
     correction,
-    life,
+    life: { ...life, quietSpells: JSON.parse(life.quietSpells) },
   };
 }
 
