@@ -1,13 +1,10 @@
 // Decides what GPS should be doing. docs/tracking.md has this as a table.
 import { lastOf } from '../lists';
-import { isRunning, isTooLong } from '../shiftTimes';
+import { isTooLong } from '../shiftTimes';
 import { QUIET } from './signOfLife';
 import { openCause } from './untracked';
 
 export const canTrack = (access) => access === 'always' || access === 'foreground';
-
-export const needsGps = (shift, now, awaitsFinalFix) =>
-  isRunning(shift) ? !isTooLong(shift.startAt, now) : awaitsFinalFix;
 
 /**
  * A shift that passes 24 hours with no sign of life on the way may only have a wrong date. Once GPS

@@ -57,6 +57,3 @@ export async function changeActiveTrack(change) {
   });
   if (live) announceTrack(live);
 }
-
-/** Saves a change of the clock that `readActive` has found. */
-export const saveClockCheck = () => changeActiveTrack((track) => track);

@@ -1,11 +1,11 @@
 // The one place that brings GPS into line with the stored shift and the current permissions.
 import { withDb } from '../../db/connection';
-import { isRunning } from '../../domain/shiftTimes';
-import { needsGps, planGps, planPastLimit } from '../../domain/tracking/plan';
+import { isRunning, isTooLong } from '../../domain/shiftTimes';
+import { planGps, planPastLimit } from '../../domain/tracking/plan';
 import { shiftTime } from '../../domain/tracking/shiftTime';
 import { openCause, withCause } from '../../domain/tracking/untracked';
 import { createQueue } from '../../utils/async';
-import { changeActiveTrack, readActive, saveClockCheck } from './activeTrack';
+import { changeActiveTrack, readActive } from './activeTrack';
 import { isOnScreen, refreshAccess, switchGps } from './gpsSwitch';
 import { memory } from './memory';
 import { announceTrack, updateStatus } from './status';
@@ -14,7 +14,8 @@ const inTurn = createQueue();
 
 /** `active` is a `{ shift, track }` or null, and `now` the shift time. */
 export const wantsGps = (active, now) =>
-  active !== null && needsGps(active.shift, now, memory.awaitsFinalFix);
+  active !== null &&
+  (isRunning(active.shift) ? !isTooLong(active.shift.startAt, now) : memory.awaitsFinalFix);
 
 // Where this fails, the next alignment tries again.
 const noteCause = (cause) =>
@@ -39,7 +40,8 @@ async function align(restart) {
   memory.mayHaveShift = active !== null;
   // Stop's questions need the track, also where a full phone lets nothing be saved.
   if (active && restart) announceTrack(active);
-  if (active && active.track !== active.stored) await saveClockCheck().catch(() => {});
+  // This saves a change of the clock that `readActive` has found.
+  if (active?.track !== active?.stored) await changeActiveTrack((track) => track).catch(() => {});
   const now = shiftTime(active?.track, Date.now());
   const plan = wantsGps(active, now)
     ? planGps(await refreshAccess(), isOnScreen())
