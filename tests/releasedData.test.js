@@ -254,3 +254,29 @@ describe.each(['log', 'backup'])('a %s of schema version 3, with typed km', (kin
     shows('Use the list’s 5.00 km');
   });
 });
+
+describe('a log of schema version 4', () => {
+  const open = () =>
+    openApp({
+      now: Date.parse('2026-10-11T22:23:42.000Z'),
+      databaseBytes: readFileSync(join(__dirname, 'fixtures', 'schema-4.db')),
+    });
+
+  test('keeps a shift’s missed km and its switch', async () => {
+    const phone = await open();
+    await phone.tap('Shifts');
+    await phone.tap(/14\.00 km/);
+    expect(['Km', 'Missed km'].map(typedIn)).toEqual(['14.00', '6.00']);
+    expect(screen.getByLabelText(/Vehicle · 3\.00 km$/)).not.toBeChecked();
+  });
+
+  test('keeps a running shift’s missed km, and the total in its draft', async () => {
+    const phone = await open();
+    await phone.travel(
+      step.journey({ origin: { lat: -37.6930884, lon: 144.96 } }).drive(1000).fixes,
+    );
+    await step.stopShift(phone);
+    expect(typedIn('Km')).toBe('9');
+    shows('Use the list’s 4.50 km');
+  });
+});
