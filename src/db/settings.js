@@ -7,7 +7,10 @@ const toSettings = readerOf('settings', [
   'leavesOutWalking',
 ]);
 
-export const getSettings = async (db) =>
-  toSettings(await db.getFirstAsync('SELECT * FROM settings'));
+/** A log that `hasShifts` but is not set up has lost its settings to damage. */
+const SETTINGS =
+  'SELECT *, NOT isSetUp AND EXISTS (SELECT 1 FROM shifts) AS hasShifts FROM settings';
+
+export const getSettings = async (db) => toSettings(await db.getFirstAsync(SETTINGS));
 
 export const updateSettings = (db, changes) => updateRow(db, 'settings', 1, changes);

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { listCompletedShifts } from '../db/shifts';
@@ -13,10 +12,7 @@ export function useWeek(offset = 0) {
   const weekStartDay = useSelector((state) => state.log.settings.weekStartDay);
   const roundingMinutes = useSelector((state) => state.log.settings.roundingMinutes);
   const today = useToday();
-  const week = useMemo(
-    () => weekOf(today + 7 * offset * DAY, weekStartDay),
-    [today, offset, weekStartDay],
-  );
+  const week = weekOf(today + 7 * offset * DAY, weekStartDay);
   const query = useQuery([week, roundingMinutes], async (db) =>
     summariseWeek(await listCompletedShifts(db, week), week, roundingMinutes),
   );

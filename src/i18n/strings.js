@@ -333,7 +333,7 @@ export const strings = {
     partOf: (on, all) => `${on} of ${all}`,
     walksLeftOut: (number, km) => `${counted(number, 'walk')} left out, ${km}`,
     endAt: (time) => `End the shift at ${time}`,
-    doubts: {
+    caveats: {
       unseen:
         'GPS did not see this trip, so it may not have happened. Switch it off if it did not.',
       unseenEnd:

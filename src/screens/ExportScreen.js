@@ -30,6 +30,12 @@ import { selectClients, selectSettings } from '../store/logSlice';
 
 const { export: text, figures } = strings;
 
+const DayBox = (box) => (
+  <Share least={140}>
+    <MomentBox mode="date" {...box} />
+  </Share>
+);
+
 function ClientsField({ names, ...choice }) {
   const [open, setOpen] = useState(false);
   return (
@@ -114,23 +120,8 @@ export function ExportScreen({ navigation, route }) {
       <Card title={text.rangeCard}>
         <FieldNote error={error}>
           <Row wraps>
-            <Share least={140}>
-              <MomentBox
-                mode="date"
-                label={text.firstDay}
-                value={firstDay}
-                onChange={setFirstDay}
-              />
-            </Share>
-            <Share least={140}>
-              <MomentBox
-                mode="date"
-                label={text.lastDay}
-                value={lastDay}
-                error={error}
-                onChange={setLastDay}
-              />
-            </Share>
+            <DayBox label={text.firstDay} value={firstDay} onChange={setFirstDay} />
+            <DayBox label={text.lastDay} value={lastDay} error={error} onChange={setLastDay} />
           </Row>
         </FieldNote>
         <ClientsField {...{ names, options }} value={clientIds} onChange={setClientIds} />

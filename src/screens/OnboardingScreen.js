@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../components/ActionButton';
 import { Banner } from '../components/Banner';
@@ -15,7 +15,6 @@ import { Notice } from '../components/Notice';
 import { ROUNDING_OPTIONS, WEEK_START_OPTIONS } from '../components/options';
 import { Screen } from '../components/Screen';
 import { firstSettings, readSettingsForm } from '../domain/forms';
-import { useHasShifts } from '../hooks/useHasShifts';
 import { MAY_DECLINE_FIRST, useLocationPrompts } from '../hooks/useLocationPrompts';
 import { strings } from '../i18n/strings';
 import { finishOnboarding } from '../store/settingsActions';
@@ -60,7 +59,7 @@ function SetupStep() {
     read: readSettingsForm,
     save: (settings) => dispatch(finishOnboarding(settings)),
   });
-  const hasShifts = useHasShifts();
+  const hasShifts = useSelector(({ log }) => log.settings.hasShifts === 1);
   const { title, message, finish } = text.setup;
   return (
     <Screen title={strings.appName} footer={<FormFooter form={form} label={finish} />}>

@@ -10,7 +10,6 @@ import { timesIn } from '../components/format';
 import { Losses } from '../components/Losses';
 import { Notice } from '../components/Notice';
 import { Progress } from '../components/Progress';
-import { Spinner } from '../components/Spinner';
 import { strings } from '../i18n/strings';
 import { chooseBackup } from '../store/backupActions';
 import { noticeShown } from '../store/noticeSlice';
@@ -85,7 +84,6 @@ export function Restore({ children }) {
       })}
       {share !== undefined && (
         <PlainDialog title={text.reading} holdsInput cancel={{ onPress: close }}>
-          <Spinner label={strings.common.working} />
           <Progress share={share} />
         </PlainDialog>
       )}

@@ -97,6 +97,9 @@ export function SummaryScreen({ navigation }) {
     setOffset(next);
     announce(text.weekName(next));
   }
+  const arrow = (icon, label, step) => (
+    <IconAction repeats {...{ icon, label }} onPress={() => show(offset + step)} />
+  );
 
   return (
     <Screen
@@ -122,12 +125,7 @@ export function SummaryScreen({ navigation }) {
     >
       <Card tint="blue" style={styles.period}>
         <Row>
-          <IconAction
-            icon="chevron-left"
-            repeats
-            label={text.previous}
-            onPress={() => show(offset - 1)}
-          />
+          {arrow('chevron-left', text.previous, -1)}
           <Fill>
             <AppText variant="section" tone="blue" centred>
               {text.weekName(offset)}
@@ -136,12 +134,7 @@ export function SummaryScreen({ navigation }) {
               {formatRange(week)}
             </AppText>
           </Fill>
-          <IconAction
-            icon="chevron-right"
-            repeats
-            label={text.next}
-            onPress={() => show(offset + 1)}
-          />
+          {arrow('chevron-right', text.next, 1)}
         </Row>
       </Card>
       <QuietNotes week={week} />

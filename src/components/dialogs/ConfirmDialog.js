@@ -1,16 +1,15 @@
-import { AppDialog, inPortal } from './AppDialog';
+import { PlainDialog } from './AppDialog';
 
-export const ConfirmDialog = inPortal(({ label, tone = 'red', onConfirm, onClose, ...text }) => {
+export function ConfirmDialog({ label, tone = 'red', cancelLabel, onConfirm, onClose, ...words }) {
   const confirm = () => {
     onClose();
     onConfirm();
   };
-  const { cancelLabel, ...words } = text;
   return (
-    <AppDialog
+    <PlainDialog
       {...words}
       cancel={{ onPress: onClose, ...(cancelLabel && { label: cancelLabel }) }}
       confirm={onConfirm && { label, tone, onPress: confirm }}
     />
   );
-});
+}

@@ -13,19 +13,19 @@ const isUnseen = ({ metres, straightMetres }) =>
   straightMetres >= NOTABLE_M && metres - straightMetres < NOTABLE_M;
 
 /**
- * A straight line with seen travel after it is a tunnel. One that nothing bears out is in doubt.
+ * A straight line with seen travel after it is a tunnel. One that nothing bears out gets a caveat.
  */
-function withDoubt(trip) {
+function withCaveat(trip) {
   const notable = trip.parts.filter(({ metres }) => metres >= NOTABLE_M);
   const parts = trip.parts.map((part) => ({
     ...part,
-    doubt: part === lastOf(notable) && isUnseen(part) ? 'unseen' : part.reason,
+    caveat: part === lastOf(notable) && isUnseen(part) ? 'unseen' : part.reason,
   }));
-  const endsUnseen = parts.some(({ doubt }) => doubt === 'unseen');
+  const endsUnseen = parts.some(({ caveat }) => caveat === 'unseen');
   return {
     ...trip,
     parts,
-    doubt: endsUnseen ? (notable.length === 1 ? 'unseen' : 'unseenEnd') : trip.reason,
+    caveat: endsUnseen ? (notable.length === 1 ? 'unseen' : 'unseenEnd') : trip.reason,
   };
 }
 
@@ -34,7 +34,7 @@ const turnsBack = (before, after) =>
   Math.cos(lastOf(before.headings ?? []) - after.headings?.[0]) < -Math.SQRT1_2;
 
 /**
- * Gives each trip and part its `doubt`, and the `stay` before it: its `minutes`, and whether it
+ * Gives each trip and part its `caveat`, and the `stay` before it: its `minutes`, and whether it
  * `isHalt`, `isAtStart` or `isTurn`. A stay that was mostly untracked has no minutes to show.
  */
 export function withStays({ trips, untracked }, startAt) {
@@ -42,7 +42,7 @@ export function withStays({ trips, untracked }, startAt) {
   let before = { to: startAt, end: origin };
 
   function stayBefore(part) {
-    const span = { from: before.to, to: part.doubt === 'unseen' ? part.whole.from : part.from };
+    const span = { from: before.to, to: part.caveat === 'unseen' ? part.whole.from : part.from };
     const [length, place] = [span.to - span.from, before.end ?? part.start];
     const blind = untracked
       .map((one) => cutTo(one, span))
@@ -57,7 +57,7 @@ export function withStays({ trips, untracked }, startAt) {
     return stay;
   }
 
-  return trips.map(withDoubt).map((trip) => {
+  return trips.map(withCaveat).map((trip) => {
     const parts = trip.parts.map((part) => ({ ...part, stay: stayBefore(part) }));
     return { ...trip, parts, stay: parts[0].stay };
   });
@@ -81,7 +81,7 @@ export function dayLines(measurement, startAt, isFolded) {
   return [...trips, ...measurement.untracked].sort((a, b) => a.from - b.from);
 }
 
-const needsALook = (line) => Boolean(line.cause || line.doubt) || line.claimed < line.hundredths;
+const needsALook = (line) => Boolean(line.cause || line.caveat) || line.claimed < line.hundredths;
 
 /** Picks the lines that show before "Show more". */
 export function firstLines(lines, wasJustSwitched) {

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -12,35 +12,23 @@ import { strings } from '../../i18n/strings';
 import { announce } from '../../utils/announce';
 import { vibrate } from '../../utils/vibrate';
 
-/** How long the tick shows. A second tap in that time is taken for a slip. */
-const TICK_TIME = 1000;
+/** A second tap within this time is taken for a slip. */
+const SLIP_TIME = 1000;
 
 /** `onLog` resolves to whether the activity was saved. */
 export const ActivityTile = memo(function ActivityTile({ type, lastTime, times, onLog, onNote }) {
   const { palette } = useTheme();
-  const [phase, setPhase] = useState('ready');
-  const ticked = phase === 'ticked';
-
-  useEffect(() => {
-    if (!ticked) return undefined;
-    const timer = setTimeout(() => setPhase('ready'), TICK_TIME);
-    return () => clearTimeout(timer);
-  }, [ticked]);
+  const tappedAt = useRef(-Infinity);
 
   async function log() {
-    if (phase !== 'ready') return;
-    setPhase('saving');
-    const saved = await onLog(type);
-    if (saved) {
-      vibrate();
-      announce(strings.activities.announced(type.label));
-    }
-    setPhase(saved ? 'ticked' : 'ready');
+    if (Math.abs(Date.now() - tappedAt.current) < SLIP_TIME) return;
+    tappedAt.current = Date.now();
+    if (!(await onLog(type))) return;
+    vibrate();
+    announce(strings.activities.announced(type.label));
   }
 
-  const look = ticked
-    ? { backgroundColor: palette.tint.green, borderColor: palette.green }
-    : { backgroundColor: palette.bar, borderColor: palette.divider };
+  const look = { backgroundColor: palette.bar, borderColor: palette.divider };
   return (
     <Share>
       <Touchable
@@ -52,7 +40,7 @@ export const ActivityTile = memo(function ActivityTile({ type, lastTime, times, 
         onLongPress={() => onNote(type)}
         onAccessibilityAction={() => onNote(type)}
       >
-        <Icon name={ticked ? 'check' : activityIcon(type.id)} tone={ticked ? 'green' : 'blue'} />
+        <Icon name={activityIcon(type.id)} tone="blue" />
         <AppText centred>{type.label}</AppText>
         {times > 0 && (
           <AppText variant="caption" tone="green" testID="tally" centred>

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppDialog, inPortal } from '../../components/dialogs/AppDialog';
+import { QuietAction } from '../../components/QuietAction';
 import { endsUpToNow } from '../../domain/endOffers';
 import { isSlip } from '../../domain/shiftTimes';
 import { useNow } from '../../hooks/useNow';
@@ -35,12 +36,7 @@ export const ConfirmStopDialog = inPortal(({ shift, stopping }) => {
     <AppDialog {...home.confirmStop} cancel={{ onPress: close }} confirm={confirm}>
       <StopFacts record={record} />
       {hasOffers && (
-        <ActionButton
-          mode="text"
-          icon="history"
-          label={strings.shift.endedEarlier}
-          onPress={() => stopping.ask('earlier')}
-        />
+        <QuietAction label={strings.shift.endedEarlier} onPress={() => stopping.ask('earlier')} />
       )}
       {mayBeSlip && (
         <ActionButton icon="delete-outline" tone="red" label={home.discard} onPress={discard} />

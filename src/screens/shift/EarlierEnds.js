@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { ActionButton } from '../../components/ActionButton';
 import { PlainDialog } from '../../components/dialogs/AppDialog';
 import { EndOffers } from '../../components/EndOffers';
+import { QuietAction } from '../../components/QuietAction';
 import { strings } from '../../i18n/strings';
 
 export function EarlierEnds({ offers, onPick, ...figures }) {
@@ -16,12 +16,7 @@ export function EarlierEnds({ offers, onPick, ...figures }) {
 
   return (
     <>
-      <ActionButton
-        mode="text"
-        icon="history"
-        label={strings.shift.endedEarlier}
-        onPress={() => setOpen(true)}
-      />
+      <QuietAction label={strings.shift.endedEarlier} onPress={() => setOpen(true)} />
       {open && (
         <PlainDialog title={strings.ending.title} cancel={{ onPress: () => setOpen(false) }}>
           <EndOffers offers={offers} {...figures} onPick={pick} />

@@ -63,12 +63,7 @@ export function KilometresCard({ form, shift, offers }) {
         value={gps.measured ? inKm(gps.gpsKm) : text.notMeasured}
       />
       {gps.measured && hasKmEdits(values) && (
-        <ActionButton
-          mode="text"
-          icon="restore"
-          label={text.resetKm}
-          onPress={() => setValues(withKmReset)}
-        />
+        <QuietAction label={text.resetKm} onPress={() => setValues(withKmReset)} />
       )}
     </Card>
   );

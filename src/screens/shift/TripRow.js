@@ -28,8 +28,8 @@ function figureOf({ hundredths, claimed, isOn }) {
   return isOn && claimed < hundredths ? text.partOf(hundredthsText(claimed), all) : all;
 }
 
-const captionOf = ({ doubt, straightMetres }) =>
-  text.doubts[doubt] ??
+const captionOf = ({ caveat, straightMetres }) =>
+  text.caveats[caveat] ??
   (straightMetres >= NOTABLE_M ? text.straight(inKm(straightMetres / 1000)) : undefined);
 
 function Travel({ line, startAt, zone, onSwitch, ...props }) {
