@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Row } from './Row';
 
-export function ValueRow({ label, detail, value, tone, testID, children }) {
+export function ValueRow({ label, detail, value, tone, testID }) {
   return (
     <Row wraps accessible testID={testID}>
       <View style={styles.name}>
@@ -17,7 +17,6 @@ export function ValueRow({ label, detail, value, tone, testID, children }) {
       <AppText variant="strong" tone={tone} style={styles.value}>
         {value}
       </AppText>
-      {children}
     </Row>
   );
 }

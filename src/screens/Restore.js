@@ -34,13 +34,13 @@ function RestoreDialog({ backup, onClose }) {
     >
       {() => (
         <>
+          {lost.length > 0 && <Notice tone="red" text={text.willLose(lost)} />}
           <AppText>{text.holds(contentsOf(holds), savedOn)}</AppText>
           <Losses losses={backup.losses} />
           {backup.wasRunning && <AppText>{text.wasRunning}</AppText>}
           {!replaces?.isEmpty && (
             <AppText>{replaces ? text.replaces : text.replacesDamaged}</AppText>
           )}
-          {lost.length > 0 && <Notice tone="red" text={text.willLose(lost)} />}
         </>
       )}
     </FormDialog>

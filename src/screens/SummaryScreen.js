@@ -35,10 +35,15 @@ function ClientRow({ client, onPress }) {
   const [label, value] = [client.name ?? strings.noClient, amount(client.cents)];
   const detail = `${hoursOf(client)} · ${amount(client.hourCents)}\n${kmOf(client)} · ${amount(client.kmCents)}`;
   return (
-    <Touchable label={`${strings.export.title} ${label}, ${detail}, ${value}`} onPress={onPress}>
-      <ValueRow tone="green" {...{ label, detail, value }}>
-        <Icon name="chevron-right" />
-      </ValueRow>
+    <Touchable
+      isRow
+      label={`${strings.export.title} ${label}, ${detail}, ${value}`}
+      onPress={onPress}
+    >
+      <Fill>
+        <ValueRow tone="green" {...{ label, detail, value }} />
+      </Fill>
+      <Icon name="chevron-right" />
     </Touchable>
   );
 }

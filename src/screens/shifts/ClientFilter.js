@@ -29,5 +29,5 @@ export function ClientFilter(choice) {
 }
 
 const styles = StyleSheet.create({
-  chip: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: space.xs },
+  chip: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: space.sm },
 });
