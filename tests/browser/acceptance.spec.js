@@ -155,7 +155,10 @@ test('check 10: the summary adds up two shifts, by client too', async ({ worker 
   await expect(worker.part('Hour earnings')).toHaveText('$285.35');
   await expect(worker.part('Km earnings')).toHaveText('$14.35');
   await expect(worker.part('Total')).toHaveText('$299.70');
-  await expect(worker.part('by-client')).toHaveText(/Client A.*\$189\.90Client B.*\$109\.80/);
+  await expect(worker.part('by-client').getByRole('button')).toHaveText([
+    /Client A.*\$189\.90/,
+    /Client B.*\$109\.80/,
+  ]);
 });
 
 test('check 11: the exported week has a row a shift and matches the summary', async ({
