@@ -156,8 +156,8 @@ test('check 10: the summary adds up two shifts, by client too', async ({ worker 
   await expect(worker.part('Km earnings')).toHaveText('$14.35');
   await expect(worker.part('Total')).toHaveText('$299.70');
   await expect(worker.part('by-client').getByRole('button')).toHaveText([
-    /Client A.*\$189\.90/,
-    /Client B.*\$109\.80/,
+    /Client A.*\$180\.00\s.*\$9\.90\$189\.90/,
+    /Client B.*\$105\.35\s.*\$4\.45\$109\.80/,
   ]);
 });
 
